@@ -1,0 +1,18 @@
+export type NotificationChannel = 'reminders' | 'timers';
+
+export interface LocalNotification {
+  id: string;
+  title: string;
+  body: string;
+  deliverAt: Date;
+}
+
+export interface Notifications {
+  /** Replaces every pending notification of `channel`. An empty list cancels them. */
+  replaceScheduled(channel: NotificationChannel, notifications: LocalNotification[]): Promise<void>;
+  /**
+   * Calls `listener` when the user opens a notification, including the one that launched the app.
+   * Returns the unsubscribe function.
+   */
+  subscribeToPresses(listener: (channel: NotificationChannel) => void): () => void;
+}
