@@ -1,0 +1,13 @@
+import type { CalendarDate } from '../../../../shared/dates.js';
+import type { ParsedReceipt } from '../../../../shared/parsedLine.js';
+import { decodeImage } from './decode/decode-image.js';
+import { parseRows } from './parse-rows.js';
+import { readRows } from './recognize/read-rows.js';
+
+/**
+ * Reads the purchases from a photo or screenshot of a receipt. `today` bounds the purchase date.
+ * Throws `MediaError` when `image` cannot be decoded.
+ */
+export async function parseReceipt(image: Uint8Array, today: CalendarDate): Promise<ParsedReceipt> {
+  return parseRows(await readRows(await decodeImage(image)), today);
+}
