@@ -1,0 +1,211 @@
+import fc from 'fast-check';
+import { isCalendarDate } from '../dates.ts';
+import { UNITS } from '../enums.ts';
+import { foods } from '../foods/index.ts';
+import { MAX_NAME_LENGTH, MAX_PRICE, MAX_QUANTITY, MIN_QUANTITY } from '../limits.ts';
+import { isIncludedByDefault } from '../parsedLine.ts';
+import { parseItemList } from './index.ts';
+
+// A Sunday.
+const today = '2027-01-10';
+const parse = text => parseItemList(text, { today });
+const summarize = text => parse(text).map(line => `${line.quantity} ${line.unit} ${line.name}`);
+const getField = (text, field) => parse(text).map(line => line[field]);
+
+describe('amounts', () => {
+  it.each([
+    ['2 l milk', '2 l Milk'],
+    ['milk 2l', '2 l Milk'],
+    ['1,5 kg potatoes', '1.5 kg Potatoes'],
+    ['1 1/2 cups flour', '1.5 cup Flour'],
+    ['1½ l milk', '1.5 l Milk'],
+    ['75 cl wine', '750 ml Wine'],
+    ['two hundred and fifty grams of butter', '250 g Butter'],
+    ['two fifty grams of butter', '250 g Butter'],
+    ['two thousand five hundred grams of flour', '2500 g Flour'],
+    ['one point two five litres of water', '1.25 l Water'],
+    ['one and a half kilos of onions', '1.5 kg Onions'],
+    ['a kilo and a half of rice', '1.5 kg Rice'],
+    ['three quarters of a litre of cream', '0.75 l Cream'],
+    ['a third of a cup of honey', '0.33333333 cup Honey'],
+    ['a dozen eggs', '12 pcs Eggs'],
+    ['half a dozen eggs', '6 pcs Eggs'],
+    ['a couple of lemons', '2 pcs Lemons'],
+    ['eggs x12', '12 pcs Eggs'],
+    ['a quarter pound of ham', '113.398 g Ham'],
+    ['1 lb 4 oz beef', '566.99 g Beef'],
+    ['12 fl. oz. cream', '354.882 ml Cream'],
+    ['two 400 gram cans of tomatoes', '800 g Tomatoes'],
+    ['two four hundred gram cans of tomatoes', '800 g Tomatoes'],
+    ['2 x 400g chickpeas', '800 g Chickpeas'],
+    ['2 cans tomatoes (400 g)', '800 g Tomatoes'],
+    ['two packs of six eggs', '12 pcs Eggs'],
+    ['three cloves of garlic', '9 g Garlic'],
+  ])('reads "%s"', (text, expected) => {
+    expect(summarize(text)).toEqual([expected]);
+  });
+
+  it('lets the decimal separator settle 1,500', () => {
+    const [line] = parseItemList('1,500 kg flour', { today, decimalSeparator: ',' });
+    expect(line.quantity).toBe(1.5);
+  });
+
+  it.each(['milk', '2 milk', 'two bags of rice'])('counts packs in "%s"', text => {
+    expect(getField(text, 'isPackCount')).toEqual([true]);
+  });
+
+  it.each(['six eggs', 'three carrots', '500 g rice'])('counts the food itself in "%s"', text => {
+    expect(getField(text, 'isPackCount')).toEqual([false]);
+  });
+
+  it.each(['0 apples', '100000 g rice'])('leaves "%s" unchecked', text => {
+    expect(parse(text).map(isIncludedByDefault)).toEqual([false]);
+  });
+});
+
+describe('names', () => {
+  it.each([
+    ['milk, eggs and bread', ['Milk', 'Eggs', 'Bread']],
+    ['milk eggs bread', ['Milk', 'Eggs', 'Bread']],
+    ['salt and pepper', ['Salt', 'Pepper']],
+    ['half and half and milk', ['Half and half', 'Milk']],
+    ['okay so um I bought some rice, please', ['Rice']],
+    ['raspberry yogurt', ['Raspberry yogurt']],
+    ['garlic crackers, milk', ['Garlic crackers', 'Milk']],
+    ['Zorblax milk', ['Zorblax milk']],
+    ['butter, unsalted', ['Butter, unsalted']],
+    ['2% milk', ['2% milk']],
+    ['JALAPEÑOS', ['Jalapeños']],
+    ['no added sugar jam', ['No added sugar jam']],
+  ])('reads "%s"', (text, expected) => {
+    expect(getField(text, 'name')).toEqual(expected);
+  });
+
+  it('keeps a food that the lexicon does not know', () => {
+    expect(summarize('200 g zorblax')).toEqual(['200 g Zorblax']);
+  });
+
+  it('pairs amounts with the names before them in a list with no commas', () => {
+    expect(summarize('milk 2 l eggs 12')).toEqual(['2 l Milk', '12 pcs Eggs']);
+  });
+
+  it('reads every food of the lexicon as one line', () => {
+    const misreadNames = foods
+      .map(food => food.name)
+      .filter(name => summarize(`200 g ${name}`).join().toLowerCase() !== `200 g ${name}`);
+    expect(misreadNames).toEqual([]);
+  });
+});
+
+describe('corrections', () => {
+  it.each([
+    ['two, sorry, three lemons', ['3 pcs Lemons']],
+    ['two, um, lemons', ['2 pcs Lemons']],
+    ['four apples, no, make that six apples, and a lime', ['6 pcs Apples', '1 pcs Lime']],
+    ['two kilos of sugar, sorry, three', ['3 kg Sugar']],
+    ['two lemons, I mean limes', ['2 pcs Limes']],
+    ['two lemons and milk, scratch that', ['2 pcs Lemons']],
+  ])('reads "%s"', (text, expected) => {
+    expect(summarize(text)).toEqual(expected);
+  });
+});
+
+describe('locations', () => {
+  it.each([
+    ['put the peas in the freezer', ['freezer']],
+    ['milk, peas and salmon in the freezer', [null, 'freezer', 'freezer']],
+    ['peas in the freezer and feta in the fridge', ['freezer', 'fridge']],
+    ['Freezer: peas, salmon', ['freezer', 'freezer']],
+    ['Freezer:\npeas\nFridge:\nmilk', ['freezer', 'fridge']],
+  ])('reads %j', (text, expected) => {
+    expect(getField(text, 'location')).toEqual(expected);
+  });
+});
+
+describe('prices', () => {
+  it.each([
+    ['bread £1.20', 1.2],
+    ['butter 250 g 2,49 €', 2.49],
+    ['milk 1 l 1.29', 1.29],
+    ['six eggs for two dollars fifty', 2.5],
+    ['milk for one ninety nine', 1.99],
+    ['3 lemons 50p each', 1.5],
+    ['two pounds of beef for five pounds', 5],
+  ])('reads "%s"', (text, expected) => {
+    expect(getField(text, 'price')).toEqual([expected]);
+  });
+});
+
+describe('use-by dates', () => {
+  it.each([
+    ['use by Friday', '2027-01-15'],
+    ['use-by tomorrow', '2027-01-11'],
+    ['expires in three days', '2027-01-13'],
+    ['best before 12 May', '2027-05-12'],
+    ['best before May 12th, 2028', '2028-05-12'],
+    ['use by the twenty first', '2027-01-21'],
+    ['use by 30 December', '2026-12-30'],
+    ['use by 2027-02-03', '2027-02-03'],
+    ['use by 25/01', '2027-01-25'],
+    ['use by 3.2.27', '2027-02-03'],
+  ])('reads "%s"', (phrase, expected) => {
+    expect(getField(`milk, ${phrase}`, 'useBy')).toEqual([expected]);
+  });
+
+  it.each(['03/04', '30 February'])('leaves the line unchecked for %s', date => {
+    expect(parse(`milk use by ${date}`).map(isIncludedByDefault)).toEqual([false]);
+  });
+});
+
+describe('pasted lists', () => {
+  it.each([
+    ['bullets', '• 1.5 l milk\n- 6 eggs\n* rice'],
+    ['checkboxes', '- [ ] 1.5 l milk\n- [x] 6 eggs\n☐ rice'],
+    ['numbering', '1. 1.5 l milk\n2) 6 eggs\n(3) rice'],
+    ['blank lines', '\n1.5 l milk\n\n\n6 eggs\n  \nrice\n'],
+    ['a title', 'Shopping list\n1.5 l milk\n6 eggs\nrice'],
+    ['a title above a blank line', 'Saturday\n\n1.5 l milk\n6 eggs\nrice'],
+    ['section headings', '## Cheese and milk\n1.5 l milk\n6 eggs\nOther:\nrice'],
+    ['upper case', '1.5 L MILK\n6 EGGS\nRICE'],
+    ['Windows line ends', '\ufeff1.5 l milk\r\n6 eggs\r\nrice\r\n'],
+    ['decimal commas', '1,5 l milk\n6 eggs\nrice'],
+    ['no-break spaces', '1.5\u00a0l milk\n6\u00a0eggs\nrice'],
+    ['spreadsheet columns', 'Item\tQuantity\nmilk\t1.5\tl\neggs\t6\nrice'],
+  ])('gives the lines of a clean list with %s', (_, text) => {
+    expect(summarize(text)).toEqual(['1.5 l Milk', '6 pcs Eggs', '1 pcs Rice']);
+  });
+});
+
+describe('arbitrary text', () => {
+  const fragment = fc.constantFrom(
+    ...'milk|eggs|zorblax|two|hundred|thousand|half|a|and|of|point|dozen|kg|cans|x|0|7|1/0|0.001|99999999999|£|for|each|use by|in|days|May|31/12|sorry|no|scratch that|freezer|,|:|\n|-'.split(
+      '|',
+    ),
+  );
+  const text = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.array(fragment, { maxLength: 30, size: 'max' }).map(fragments => fragments.join(' ')),
+  );
+  const isInRange = line =>
+    line.name.length >= 1 &&
+    line.name.length <= MAX_NAME_LENGTH &&
+    line.quantity >= MIN_QUANTITY &&
+    line.quantity <= MAX_QUANTITY &&
+    UNITS.includes(line.unit) &&
+    (line.price === null || (line.price >= 0 && line.price <= MAX_PRICE)) &&
+    (line.useBy === null || isCalendarDate(line.useBy));
+
+  it('gives only values in range', () => {
+    const property = fc.property(text, input => {
+      expect(parse(input).filter(line => !isInRange(line))).toEqual([]);
+    });
+    fc.assert(property, { seed: 1, numRuns: 2000 });
+  });
+
+  it.each(['milk ', 'two ', '1', '1,', 'a', 'point five ', 'zorblax ', '- ', '\n'])(
+    'survives 20,000 repetitions of %j',
+    repeated => {
+      expect(parse(repeated.repeat(20_000)).every(isInRange)).toBe(true);
+    },
+  );
+});

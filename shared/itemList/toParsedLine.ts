@@ -1,0 +1,61 @@
+import pluralize from 'pluralize';
+import { findFood } from '../foods/index.ts';
+import { MAX_NAME_LENGTH, MAX_PRICE, MAX_QUANTITY, MIN_QUANTITY } from '../limits.ts';
+import type { ParsedLine } from '../parsedLine.ts';
+import { fromBaseQuantity, toAmount, toBaseQuantity } from '../units.ts';
+import type { StatedItem } from './items.ts';
+import type { StatedAmount } from './readAmount.ts';
+
+const KNOWN_FOOD_CONFIDENCE = 1;
+const UNKNOWN_FOOD_CONFIDENCE = 0.7;
+/** For a line with a value that is out of range or unreadable: it starts unchecked. */
+const DOUBTFUL_CONFIDENCE = 0.3;
+
+function toSentenceCase(name: string): string {
+  return name.charAt(0).toUpperCase() + name.slice(1).toLowerCase();
+}
+
+/** A bare number counts packs of a food that has no pieces: "2 milk", but not "2 carrots". */
+function isPackCount(name: string, amount: StatedAmount | undefined): boolean {
+  if (!amount) return true;
+  if (amount.unit !== null) return false;
+  if (amount.hasContainer) return true;
+  const food = findFood(name);
+  if (!food || food.unit === 'pcs') return false;
+  if (['produce', 'meat', 'fish'].includes(food.category)) {
+    return pluralize.singular(name) === name && pluralize.singular(food.name) === food.name;
+  }
+  return true;
+}
+
+function getLineTotal({ price, amount }: StatedItem): number | null {
+  if (!price) return null;
+  const itemCount = price.isPerItem && amount?.unit === null ? amount.quantity : 1;
+  return Math.round(price.value * itemCount * 100) / 100;
+}
+
+export function toParsedLine(row: string, item: StatedItem): ParsedLine {
+  const name = toSentenceCase(row.slice(item.name.start, item.name.end).replace(/\s+/g, ' '));
+  const { quantity, unit } = toAmount(item.amount?.quantity ?? 1, item.amount?.unit ?? 'pcs');
+  const price = getLineTotal(item);
+
+  const isQuantityValid = quantity >= MIN_QUANTITY && quantity <= MAX_QUANTITY;
+  const isPriceValid = price === null || price <= MAX_PRICE;
+  const isValid =
+    isQuantityValid && isPriceValid && name.length <= MAX_NAME_LENGTH && item.useBy !== null;
+  const nameConfidence = item.name.hasFood ? KNOWN_FOOD_CONFIDENCE : UNKNOWN_FOOD_CONFIDENCE;
+
+  return {
+    rawText: row.slice(item.start, item.end),
+    name: name.slice(0, MAX_NAME_LENGTH).trim(),
+    quantity: isQuantityValid ? fromBaseQuantity(toBaseQuantity(quantity, unit), unit) : 1,
+    unit,
+    isPackCount: isPackCount(name, item.amount),
+    price: isPriceValid ? price : null,
+    discount: 0,
+    confidence: isValid ? nameConfidence : DOUBTFUL_CONFIDENCE,
+    isFood: true,
+    location: item.location ?? null,
+    useBy: item.useBy ?? null,
+  };
+}
