@@ -1,0 +1,30 @@
+import type { ArtworkName } from '../../shared/artwork';
+import type { Unit } from '../../shared/enums';
+import type { MinorUnits } from '../money';
+
+export const COOK_STATUSES = ['cooking', 'finished', 'abandoned'] as const;
+export type CookStatus = (typeof COOK_STATUSES)[number];
+
+/** What one cook event removed from one item. */
+export interface Deduction {
+  itemId: string;
+  itemName: string;
+  /** In `unit`. */
+  amount: number;
+  unit: Unit;
+  value: MinorUnits;
+}
+
+/** Keeps its own copy of titles and names, so that it outlives the recipe and the items. */
+export interface CookEvent {
+  id: string;
+  recipeId: string;
+  recipeTitle: string;
+  recipeArtwork: ArtworkName;
+  servings: number;
+  startedAt: string;
+  finishedAt: string | null;
+  status: CookStatus;
+  deductions: Deduction[];
+  estimatedSaving: MinorUnits;
+}

@@ -1,0 +1,52 @@
+import { foldName, getCoveredNames, normalizeName } from '../../shared/foods';
+import type { PreparedRecipe } from '../matching/preparedRecipe';
+import type { StoredRecipe } from './recipe';
+
+// Built on the first search, and dropped with the recipe when the catalogue changes.
+const searchTexts = new WeakMap<StoredRecipe, string>();
+
+/**
+ * Returns the recipes in which every word of `query` starts a word of the title, cuisine, meal type
+ * or ingredients, or that use the food that `query` names. Title matches come first; within each
+ * group the order of `recipes` is kept.
+ */
+export function searchRecipes<T extends PreparedRecipe>(recipes: readonly T[], query: string): T[] {
+  const foldedQuery = foldName(query);
+  if (foldedQuery === '') return [...recipes];
+  const prefixes = foldedQuery.split(' ').map(word => ` ${word}`);
+  const foodKey = `|${normalizeName(query)}|`;
+
+  const titleMatches: T[] = [];
+  const otherMatches: T[] = [];
+  for (const prepared of recipes) {
+    const text = getSearchText(prepared.recipe);
+    const lastIndex = findLastPrefixIndex(text, prefixes);
+    if (lastIndex >= 0 && lastIndex < text.indexOf('\n')) titleMatches.push(prepared);
+    else if (lastIndex >= 0 || text.includes(foodKey)) otherMatches.push(prepared);
+  }
+  return titleMatches.concat(otherMatches);
+}
+
+/** Returns the highest index at which a prefix first occurs, or -1 when one does not occur. */
+function findLastPrefixIndex(text: string, prefixes: readonly string[]): number {
+  let lastIndex = -1;
+  for (const prefix of prefixes) {
+    const index = text.indexOf(prefix);
+    if (index < 0) return -1;
+    lastIndex = Math.max(lastIndex, index);
+  }
+  return lastIndex;
+}
+
+/** The first line holds the title's words, the second all other words, the third the food names. */
+function getSearchText(recipe: StoredRecipe): string {
+  let text = searchTexts.get(recipe);
+  if (text === undefined) {
+    const { title, cuisine, mealType, ingredients } = recipe;
+    const details = [cuisine, mealType, ...ingredients.map(({ name }) => name)].join(' ');
+    const foodNames = ingredients.flatMap(({ normalizedName }) => getCoveredNames(normalizedName));
+    text = ` ${foldName(title)}\n ${foldName(details)}\n|${foodNames.join('|')}|`;
+    searchTexts.set(recipe, text);
+  }
+  return text;
+}
