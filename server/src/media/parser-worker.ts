@@ -1,0 +1,26 @@
+import type { CalendarDate } from '../../../shared/dates.js';
+import { MediaError } from './media-error.js';
+import type { ParseJob, ParseOutcome } from './parse-job.js';
+
+// Ctrl-C and service managers signal the whole process group. A worker ignores them so that the
+// server can drain, and exits with the server instead.
+process.on('SIGINT', () => {});
+process.on('SIGTERM', () => {});
+process.on('disconnect', () => process.exit());
+
+/** Returns the function that a worker module exports as `handleJob`. */
+export function createJobHandler<Result>(
+  parse: (media: Uint8Array, today: CalendarDate) => Promise<Result>,
+) {
+  return async ({ media, today }: ParseJob): Promise<ParseOutcome<Result>> => {
+    try {
+      return { result: await parse(media, today) };
+    } catch (error) {
+      if (!(error instanceof MediaError)) throw error;
+      return { refusal: { reason: error.reason, message: error.message } };
+    }
+  };
+}
+
+/** Does nothing. A worker can answer it only after its module has loaded the engine. */
+export function confirmReady(): void {}

@@ -1,0 +1,8 @@
+import { ApiProperty } from '@nestjs/swagger';
+import { UploadFieldsDto } from '../../media/dto/upload-fields.dto.js';
+
+export class RecordingUploadDto extends UploadFieldsDto {
+  /** Declared for OpenAPI. The controller receives the file separately from the fields. */
+  @ApiProperty({ type: String, format: 'binary', description: 'AAC, WebM/Opus or WAV.' })
+  audio?: never;
+}
