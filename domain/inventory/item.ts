@@ -1,5 +1,7 @@
 import type { CalendarDate } from '../../shared/dates';
 import type { Category, Location, Unit } from '../../shared/enums';
+import { normalizeName } from '../../shared/foods';
+import { convertAmount } from '../../shared/units';
 import type { MinorUnits } from '../money';
 
 export const ITEM_SOURCES = ['manual', 'receipt', 'voice'] as const;
@@ -29,4 +31,42 @@ export interface InventoryItem extends ItemDraft {
   source: ItemSource;
   createdAt: string;
   updatedAt: string;
+}
+
+export function createItem(
+  draft: ItemDraft,
+  id: string,
+  source: ItemSource,
+  now: string,
+): InventoryItem {
+  return {
+    ...draft,
+    id,
+    normalizedName: normalizeName(draft.name),
+    initialQuantity: draft.quantity,
+    countedValue: 0,
+    source,
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
+export function applyItemDraft(item: InventoryItem, draft: ItemDraft, now: string): InventoryItem {
+  return {
+    ...item,
+    ...draft,
+    normalizedName: normalizeName(draft.name),
+    initialQuantity: getInitialQuantity(item, draft),
+    updatedAt: now,
+  };
+}
+
+function getInitialQuantity(item: InventoryItem, draft: ItemDraft): number {
+  const convertedQuantity = convertAmount(
+    { quantity: item.initialQuantity, unit: item.unit },
+    draft.unit,
+  );
+  if (convertedQuantity !== null) return Math.max(convertedQuantity, draft.quantity);
+  // Mass, volume and count do not convert, so the share that is left carries over instead.
+  return draft.quantity * (item.initialQuantity / item.quantity);
 }

@@ -1,0 +1,63 @@
+import clsx from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { Pressable, View } from 'react-native';
+import { TONES, type Tone } from '../theme/tones';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const DEFAULT_ICONS: Record<Tone, LucideIcon> = {
+  neutral: Info,
+  primary: Info,
+  success: CircleCheck,
+  warning: CircleAlert,
+  danger: CircleAlert,
+};
+
+interface BannerProps {
+  message: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: { label: string; onPress: () => void };
+  className?: string;
+}
+
+export function Banner({ message, tone = 'neutral', icon, action, className }: BannerProps) {
+  const { backgroundClassName, color } = TONES[tone];
+  return (
+    <View
+      className={clsx(
+        'flex-row items-center gap-2.5 rounded-tile px-3.5',
+        backgroundClassName,
+        className,
+      )}
+    >
+      <Icon icon={icon ?? DEFAULT_ICONS[tone]} color={color} size={17} />
+      <Text
+        role={tone === 'danger' ? 'alert' : undefined}
+        aria-live="polite"
+        variant="caption"
+        font="semibold"
+        color={color}
+        className="flex-1 py-2.5"
+      >
+        {message}
+      </Text>
+      {action && (
+        <Pressable
+          role="button"
+          onPress={() => {
+            action.onPress();
+          }}
+          className="min-h-11 min-w-11 max-w-[40%] items-end justify-center active:opacity-60"
+        >
+          <Text variant="caption" font="bold" color={color} className="underline">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
+import type { ColorToken } from '../theme/colors';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface ListRowProps extends Pick<
+  PressableProps,
+  'role' | 'aria-label' | 'aria-checked' | 'accessibilityActions' | 'onAccessibilityAction'
+> {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorToken;
+  leading?: ReactNode;
+  /** Defaults to a chevron on a pressable row. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+const ROW_CLASS_NAME = 'min-h-[58px] flex-row items-center gap-3 bg-surface px-3.5 py-2.5';
+
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  trailing,
+  onPress,
+  ...accessibilityProps
+}: ListRowProps) {
+  const defaultTrailing = onPress && <Icon icon={ChevronRight} color="textMuted" size={18} />;
+  const content = (
+    <>
+      {leading}
+      {/* With large text the trailing part wraps below the title instead of squeezing it. */}
+      <View className="flex-1 flex-row flex-wrap content-center items-center gap-x-3 gap-y-1">
+        <View className="min-w-[40%] flex-1">
+          <Text variant="label" color={titleColor}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" color="textMuted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {trailing === undefined ? defaultTrailing : trailing}
+      </View>
+    </>
+  );
+  if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => {
+        onPress();
+      }}
+      className={`${ROW_CLASS_NAME} active:bg-surface-muted`}
+      {...accessibilityProps}
+    >
+      {content}
+    </Pressable>
+  );
+}

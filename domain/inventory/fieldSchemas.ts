@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { MAX_NAME_LENGTH, MAX_PRICE, MAX_QUANTITY, MIN_QUANTITY } from '../../shared/limits';
+import { parseNumber, type DecimalSeparator } from '../../shared/numbers';
+import { toMinorUnits } from '../money';
+
+export const QUANTITY_RANGE_MESSAGE = `Enter an amount from ${MIN_QUANTITY} to ${MAX_QUANTITY}`;
+
+export function isQuantityInRange(quantity: number): boolean {
+  return quantity >= MIN_QUANTITY && quantity <= MAX_QUANTITY;
+}
+
+export const foodNameSchema = z
+  .string()
+  .transform(text => text.replace(/\s+/g, ' ').trim())
+  .pipe(
+    z
+      .string()
+      .min(1, 'Enter a name')
+      .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer`),
+  );
+
+/** Parses a typed price, with or without a currency sign, to minor units. Blank gives null. */
+export function createPriceSchema(decimalSeparator: DecimalSeparator) {
+  return z.string().transform((text, context) => {
+    if (text.trim() === '') return null;
+    const price = parseNumber(text.replace(/[$£€¥₹]/g, ''), decimalSeparator);
+    if (price !== null && price <= MAX_PRICE) return toMinorUnits(price);
+    context.addIssue(
+      price === null
+        ? `Enter a price such as 2${decimalSeparator}49`
+        : `Enter a price up to ${MAX_PRICE}`,
+    );
+    return z.NEVER;
+  });
+}

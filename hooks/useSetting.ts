@@ -1,0 +1,36 @@
+import { useSuspenseQuery } from '@tanstack/react-query';
+import { useServices } from '../contexts/ServicesContext';
+import { displaySetting, preferencesSetting, type Setting } from '../database/settings';
+import { queryKeys } from '../services/queryKeys';
+import { useAction } from './useAction';
+
+/** Suspends until the first read ends, so that no screen acts on a default the user has changed. */
+export function useSetting<Value extends object>(setting: Setting<Value>): Value {
+  const { database } = useServices();
+  return useSuspenseQuery({
+    queryKey: queryKeys.setting(setting),
+    queryFn: () => setting.get(database),
+  }).data;
+}
+
+/** Returns an action that merges changes into the stored value of `setting`. */
+export function useUpdateSetting<Value extends object>(
+  setting: Setting<Value>,
+  onSuccess?: () => void,
+) {
+  return useAction(
+    ({ database }, changes: Partial<Value>) =>
+      database.transact(async transaction => {
+        setting.set(transaction, { ...(await setting.get(transaction)), ...changes });
+      }),
+    { onSuccess },
+  );
+}
+
+export function usePreferences() {
+  return useSetting(preferencesSetting);
+}
+
+export function useDisplaySettings() {
+  return useSetting(displaySetting);
+}

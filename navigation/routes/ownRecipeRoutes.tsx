@@ -1,0 +1,6 @@
+export type OwnRecipeParamList = {
+  RecipeImport: undefined;
+  RecipeEditor: { recipeId: string } | undefined;
+};
+
+export const ownRecipeRoutes = null;

@@ -1,0 +1,5 @@
+export type PlanParamList = {
+  Schedule: undefined;
+};
+
+export const planRoutes = null;

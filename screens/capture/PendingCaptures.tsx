@@ -1,0 +1,3 @@
+export function PendingCaptures() {
+  return null;
+}
