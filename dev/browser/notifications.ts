@@ -1,0 +1,44 @@
+import type {
+  LocalNotification,
+  NotificationChannel,
+  Notifications,
+} from '../../platform/notifications';
+
+/** `setTimeout` fires at once for a longer delay. */
+const MAX_TIMEOUT_MILLISECONDS = 2 ** 31 - 1;
+
+const schedules = new Map<
+  NotificationChannel,
+  { pending: LocalNotification[]; timeouts: number[] }
+>();
+const pressListeners = new Set<(channel: NotificationChannel) => void>();
+
+export function getScheduledNotifications(channel: NotificationChannel): LocalNotification[] {
+  return schedules.get(channel)?.pending ?? [];
+}
+
+export function pressNotification(channel: NotificationChannel): void {
+  for (const listener of pressListeners) listener(channel);
+}
+
+function scheduleNotification(channel: NotificationChannel, notification: LocalNotification) {
+  const delay = Math.min(notification.deliverAt.getTime() - Date.now(), MAX_TIMEOUT_MILLISECONDS);
+  return window.setTimeout(() => {
+    const banner = new Notification(notification.title, { body: notification.body });
+    banner.addEventListener('click', () => pressNotification(channel));
+  }, delay);
+}
+
+/** Delivers browser notifications for as long as the page stays open. */
+export const notifications: Notifications = {
+  replaceScheduled(channel, pending) {
+    schedules.get(channel)?.timeouts.forEach(timeout => clearTimeout(timeout));
+    const timeouts = pending.map(notification => scheduleNotification(channel, notification));
+    schedules.set(channel, { pending, timeouts });
+    return Promise.resolve();
+  },
+  subscribeToPresses(listener) {
+    pressListeners.add(listener);
+    return () => pressListeners.delete(listener);
+  },
+};
