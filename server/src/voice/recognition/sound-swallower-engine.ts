@@ -1,0 +1,81 @@
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import createModule, { type Config, type Decoder, type Segment } from 'soundswallower';
+import type { Transition } from './grammar/transitions.js';
+import { Pronouncer } from './pronunciation/pronouncer.js';
+import { SAMPLE_RATE, type RecognizedPhrase, type SpeechEngine } from './speech-engine.js';
+import { formatDictionary, formatGrammar, toPhrase } from './sphinx-files.js';
+
+const MODEL_DIRECTORY = path.join(
+  path.dirname(createRequire(import.meta.url).resolve('soundswallower')),
+  'model/en-us',
+);
+
+export const SEARCH_SETTINGS: Config = {
+  lw: 9,
+  beam: 1e-80,
+  pbeam: 1e-80,
+  wbeam: 1e-52,
+  maxhmmpf: 3000,
+  bestpath: false,
+};
+
+/** The decoder prints probabilities with three decimals. */
+const MIN_PROBABILITY = 0.0005;
+
+export async function loadPronouncer(): Promise<Pronouncer> {
+  return new Pronouncer(await readFile(path.join(MODEL_DIRECTORY, 'dict.txt'), 'utf8'));
+}
+
+/** Weighted grammars load only from a file: the decoder ignores `lw` for one given as a string. */
+async function createDecoder(grammar: readonly Transition[]): Promise<Decoder> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'stillgood-grammar-'));
+  try {
+    const fsg = path.join(directory, 'list.fsg');
+    const dict = path.join(directory, 'list.dict');
+    await writeFile(fsg, formatGrammar(grammar));
+    await writeFile(dict, formatDictionary(grammar, await loadPronouncer()));
+
+    const soundSwallower = await createModule();
+    const decoder = new soundSwallower.Decoder({
+      hmm: MODEL_DIRECTORY,
+      fsg,
+      dict,
+      samprate: SAMPLE_RATE,
+      loglevel: 'FATAL',
+      ...SEARCH_SETTINGS,
+    });
+    await decoder.initialize();
+    return decoder;
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
+
+function toRecognizedPhrase({ t: word, b: start, d: duration, p }: Segment): RecognizedPhrase {
+  return {
+    text: toPhrase(word),
+    startSeconds: start,
+    endSeconds: start + duration,
+    acousticScore: Math.log(Math.max(p, MIN_PROBABILITY)) / duration,
+  };
+}
+
+/** Loads CMU Sphinx's English model, limited to the sentences of `grammar`. */
+export async function loadSoundSwallowerEngine(
+  grammar: readonly Transition[],
+): Promise<SpeechEngine> {
+  const decoder = await createDecoder(grammar);
+  return {
+    recognize(samples) {
+      decoder.start();
+      // As a full utterance, the audio is normalized by its own cepstral mean.
+      decoder.process_audio(samples, false, true);
+      decoder.stop();
+      const segments = decoder.get_alignment().w ?? [];
+      return segments.filter(segment => /^[a-z]/.test(segment.t)).map(toRecognizedPhrase);
+    },
+  };
+}
