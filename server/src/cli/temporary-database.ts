@@ -23,7 +23,7 @@ function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function runMaintenanceStatement(statement: string): Promise<void> {
+export async function runMaintenanceStatement(statement: string): Promise<void> {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   await client.connect();
   try {

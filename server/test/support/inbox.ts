@@ -1,0 +1,25 @@
+import assert from 'node:assert';
+import getPort from 'get-port';
+import { MailDev } from 'maildev';
+
+export type Inbox = Awaited<ReturnType<typeof startInbox>>;
+
+/** Starts a real SMTP server on loopback. */
+export async function startInbox() {
+  const port = await getPort({ host: '127.0.0.1' });
+  const maildev = new MailDev({ smtp: port, ip: '127.0.0.1', disableWeb: true, silent: true });
+  const { storage } = await maildev.start();
+
+  async function findEmails(address: string) {
+    const emails = await storage.getAll();
+    return emails.filter(email => email.to.some(recipient => recipient.address === address));
+  }
+
+  async function getLatestCode(address: string): Promise<string> {
+    const code = (await findEmails(address)).at(-1)?.text?.match(/\d{6}/)?.[0];
+    assert(code, `The inbox has no code for ${address}`);
+    return code;
+  }
+
+  return { url: `smtp://127.0.0.1:${port}`, findEmails, getLatestCode, stop: () => maildev.stop() };
+}
