@@ -61,16 +61,20 @@ function createFood(names: string, properties: FoodProperties, covers: string | 
   };
 }
 
-/** Flattens `entries` and their varieties. `covers` names the food that the entries cover. */
-export function defineFoods(
+function flattenEntries(
   defaults: FoodProperties,
   entries: readonly FoodEntry[],
-  covers: string | null = null,
+  covers: string | null,
 ): Food[] {
   return entries.flatMap(entry => {
     if (typeof entry === 'string') return createFood(entry, defaults, covers);
     const properties = { ...defaults, ...entry };
     const food = createFood(entry.names, properties, covers);
-    return [food, ...defineFoods(properties, entry.varieties ?? [], food.name)];
+    return [food, ...flattenEntries(properties, entry.varieties ?? [], food.name)];
   });
+}
+
+/** Returns a food for each of `entries` and for each of their varieties. */
+export function defineFoods(defaults: FoodProperties, entries: readonly FoodEntry[]): Food[] {
+  return flattenEntries(defaults, entries, null);
 }

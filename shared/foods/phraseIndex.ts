@@ -1,11 +1,11 @@
-import { foldName, toPlural, toSingular } from './words.ts';
+import { splitWords, toPlural, toSingular } from './words.ts';
 
 /** Returns the value of a phrase, given as the result of `splitWords`. */
 export type PhraseLookup<Value> = (words: readonly string[]) => Value | undefined;
 
 /** Spaces are ignored, so that "corn starch" and "cornstarch" are one phrase. */
 export function toPhraseKey(phrase: string): string {
-  return foldName(phrase).replace(/ /g, '');
+  return splitWords(phrase).join('');
 }
 
 /**

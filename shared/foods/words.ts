@@ -20,7 +20,7 @@ export function foldName(text: string): string {
     .trim();
 }
 
-/** Variants that can occur inside any name. The lexicon uses the spelling on the right. */
+/** Variants that can occur inside any name, and the spelling that they are compared in. */
 const STANDARD_SPELLINGS = new Map(
   Object.entries({
     chilli: 'chili',

@@ -6,7 +6,222 @@ interface TermGroup {
   terms: readonly string[];
 }
 
-/** Words that reveal an allergen or a trait in an unknown name, and are not foods of the lexicon. */
+/**
+ * Words that reveal an allergen or a trait in an unknown name. The lexicon's own names and aliases
+ * are scanned too, so they are not repeated here.
+ */
 export const componentTerms: readonly TermGroup[] = [
-  { contains: ['milk'], terms: ['dairy, buttered, creamed, cheesy, whey, casein'] },
+  // Phrases that would otherwise be judged by a misleading word.
+  {
+    contains: [],
+    terms: [
+      'shea butter, pumpkin butter, fruit butter, butter leaf, milk thistle, tiger nuts, cream nuts',
+      'crab apples, sea buckthorn, oyster plant, lobster mushrooms, chicken of the woods, duck weed',
+      'hen of the woods, beefsteak mushrooms, mushroom steaks, lambs quarters, blood plums, honeyberry',
+      'corn nuts, kola nuts, egg replacer, chia eggs, aquafaba, bread and butter pickle chips',
+      'zucchini noodles, courgette noodles, kelp noodles, lettuce wraps, quinoa flour, amaranth flour',
+      'maize flour, lentil flour, pea flour, bean flour, banana flour, plantain flour, arrowroot flour',
+      'sunflower flour, flax milk, coconut whipped cream, coconut ice cream, celery cabbage, rice bran',
+      'rice wrappers, cherry stones, mince finely, pizza seasoning, pasta seasoning, fish seasoning',
+    ],
+  },
+  {
+    contains: ['milk'],
+    terms: [
+      'dairy, buttered, buttery, butterfat, creamed, creamy, cheesy, milky, milkfat, whey, casein',
+      'caseinate, lactose, lactalbumin, curds, crème, leche, lait, latte macchiato, beurre, burro',
+      'fromage, formaggio, formaggi, gratin, au gratin, dauphinoise, fondue, ganache, panna cotta',
+      'kulfi, khoa, khoya, malai, makhani, kheer, rabri, barfi, burfi, kaymak, smetana, kashk, labne',
+      'reblochon, époisses, beaufort, cantal, morbier, mimolette, tomme, vacherin, chaource, brillat',
+      'appenzeller, tilsit, limburger, leerdammer, maasdam, babybel, port salut, saint agur, cambozola',
+      'caerphilly, leicester, gloucester, cheshire, scamorza, caciocavallo, stracchino, stracciatella',
+      'robiola, montasio, piave, grana, reggiano, kasseri, kefalotyri, graviera, mizithra, manouri',
+      'akkawi, panela cheese, asadero, idiazabal, mahón, cabrales, gjetost, brunost, parmigiana',
+      'caprese, stroganoff, affogato, sundae, posset, syllabub, dairy milk chocolate, rarebit',
+    ],
+  },
+  {
+    contains: ['egg'],
+    terms: [
+      'eggy, albumen, albumin, ovalbumin, lysozyme, huevos, oeufs, omelet, omelette, shakshuka',
+      'macaroons, royal icing, zabaglione, sabayon, advocaat, tamago, tamagoyaki, avgolemono, deviled',
+    ],
+  },
+  {
+    contains: ['egg', 'milk'],
+    terms: [
+      'frittata, soufflé, flan, crème brûlée, crème caramel, crème pâtissière, pastry cream, semifreddo',
+      'lime curd, orange curd, fruit curd, passion fruit curd, bavarois, parfait, eton mess',
+    ],
+  },
+  {
+    contains: ['gluten'],
+    terms: [
+      'gluten, wheat, wholewheat, wheaten, rye, durum, emmer, einkorn, kamut, khorasan, triticale',
+      'malt, malted, graham, maida, sooji, suji, rava, breaded, crumbed, crumbs, floured, rusks, dough',
+      "crust, brewer's yeast, crostini, bruschetta, panini, toastie, melba toast, matzah, matzoh",
+      'bialy, boule, batard, ficelle, fougasse, bolillo, damper, bannock, barm, cob loaf, khubz, pain',
+      'puri, poori, bhatura, kulcha, bao, mantou, yufka, warka, kataifi, fattoush, panzanella, kibbeh',
+      'anelli, bigoli, campanelle, cavatelli, cellentani, conchigliette, conchiglioni, ditali, fideos',
+      'acini di pepe, lumache, mafalda, mafaldine, mostaccioli, paccheri, pici, radiatori, rotelle',
+      'stelline, strozzapreti, tortiglioni, trofie, tubetti, maccheroni, elbows, ptitim, maftoul',
+      'moghrabieh, churros, biscoff, speculoos, shandy, hefeweizen, saison',
+    ],
+  },
+  {
+    contains: ['gluten', 'egg'],
+    terms: [
+      'tempura, spaetzle, spätzle, tagliolini, taglierini, garganelli, lokshen, matzo balls, katsu',
+      'fritters, latkes, sponge, génoise, fortune cookies, milanese, empanadas',
+    ],
+  },
+  {
+    contains: ['gluten', 'milk'],
+    terms: [
+      'roux, mornay, velouté, pie, crumble topping, streusel, cobbler, strudel, turnovers, palmiers',
+      'vol-au-vents, quesadillas, calzone, stromboli, börek, chowder, gulab jamun, shortcrust',
+    ],
+  },
+  {
+    contains: ['gluten', 'milk', 'egg'],
+    terms: [
+      'batter, battered, tarts, tartlets, torte, gâteau, galette, choux, gougères, madeleines, babka',
+      'danish, beignets, blinis, blintzes, cannoli, clafoutis, shortcake, stollen, kugel, popovers',
+      'french toast, bread pudding, croquettes, arancini, spanakopita, agnolotti, cappelletti',
+      'mezzelune, blondies, snickerdoodles, stroopwafels, pastitsio, moussaka, pandoro',
+    ],
+  },
+  {
+    contains: ['gluten', 'milk', 'egg', 'pork'],
+    terms: ['carbonara, cordon bleu, croque monsieur'],
+  },
+  {
+    contains: ['tree_nut'],
+    terms: [
+      'gianduja, orgeat, nocino, amandine, almondine, noisette, candlenuts, hickory nuts, pili nuts',
+      'beechnuts, ginkgo nuts, pinoli, piñon, marrons, turrón, torrone, kaju, badam, pistache',
+    ],
+  },
+  { contains: ['tree_nut', 'milk'], terms: ['korma, pasanda, florentines, rocher, toblerone'] },
+  { contains: ['tree_nut', 'gluten'], terms: ['muhammara, panforte, ajo blanco'] },
+  { contains: ['tree_nut', 'gluten', 'milk'], terms: ['baklava, maamoul, kunafa, knafeh'] },
+  {
+    contains: ['tree_nut', 'gluten', 'milk', 'egg'],
+    terms: ['frangipane, bakewell, financiers, friands, linzer, battenberg'],
+  },
+  { contains: ['tree_nut', 'egg', 'celery'], terms: ['waldorf'] },
+  {
+    contains: ['peanut'],
+    terms: ['arachis, goobers, beer nuts, bamba, cacahuetes, pb, peanut flour'],
+  },
+  { contains: ['peanut', 'milk', 'soy', 'egg'], terms: ["snickers, reese's"] },
+  { contains: ['peanut', 'soy', 'gluten'], terms: ['satay, saté, kung pao, gado gado, dan dan'] },
+  { contains: ['peanut', 'fish', 'egg'], terms: ['pad thai'] },
+  {
+    contains: ['soy'],
+    terms: [
+      'soy, natto, yuba, okara, kinako, aburaage, inari, douchi, lecithin, tofurky, soy nuts',
+    ],
+  },
+  {
+    contains: ['soy', 'gluten'],
+    terms: [
+      'ssamjang, chunjang, yellow bean sauce, sweet bean sauce, tianmianjiang, maggi, yakitori',
+      'yakisoba, sukiyaki, bulgogi, char siu, chow mein, lo mein, eel sauce, unagi sauce, kecap',
+    ],
+  },
+  { contains: ['soy', 'gluten', 'fish'], terms: ['mentsuyu, tsuyu'] },
+  {
+    contains: ['sesame'],
+    terms: ['benne, gingelly, til, gomasio, gomashio, goma, tarator, halwa, simit, tehina'],
+  },
+  {
+    contains: ['fish'],
+    terms: [
+      'albacore, ahi, amberjack, barracuda, bluefish, bonito, brill, carp, char, cobia, dory, dogfish',
+      'eel, unagi, garfish, gurnard, hamachi, yellowtail, kingfish, ling, lingcod, marlin, milkfish',
+      'mullet, orange roughy, perch, pike, pomfret, pompano, porgy, redfish, rockfish, sablefish',
+      'shad, shark, skate, smelt, sprats, sturgeon, tilefish, trevally, wahoo, walleye, whitebait',
+      'zander, dorade, sockeye, coho, chinook, skipjack, bottarga, ikura, masago, mentaiko, baccalà',
+      'boquerones, colatura, garum, niboshi, ikan bilis, kamaboko, gefilte, sashimi, ceviche, nuoc cham',
+      "puttanesca, bagna cauda, niçoise, kedgeree, brandade, isinglass, gentleman's relish, patis",
+    ],
+  },
+  { contains: ['fish', 'egg', 'milk'], terms: ['caesar, green goddess, tonnato'] },
+  {
+    contains: ['crustacean'],
+    terms: [
+      'krill, crawdads, langostinos, gambas, camarones, crevettes, ebi, marron, moreton bay bugs',
+      'dungeness, terasi, bagoong, kapi, saeujeot, bisque, crustaceans, laksa, tom yum, étouffée',
+    ],
+  },
+  {
+    contains: ['mollusc'],
+    terms: [
+      'abalone, paua, conch, whelks, winkles, periwinkles, limpets, snails, escargots, geoduck',
+      'quahogs, moules, calamares, pulpo, seppia, takoyaki, conpoy, molluscs, mollusks',
+    ],
+  },
+  {
+    contains: ['fish', 'crustacean', 'mollusc'],
+    terms: ['bouillabaisse, cioppino, paella, frutti di mare, fruits de mer, mariscos'],
+  },
+  {
+    contains: ['celery', 'allium'],
+    terms: ['mirepoix, soffritto, holy trinity, consommé, giardiniera, gumbo, jambalaya'],
+  },
+  { contains: ['celery', 'nightshade', 'fish'], terms: ['bloody mary'] },
+  {
+    contains: ['mustard'],
+    terms: ['moutarde, mostarda, kasundi, sarson, panch phoron, karashi, dijonnaise'],
+  },
+  { contains: ['lupin'], terms: ['lupin, lupine, lupini, tarwi'] },
+  {
+    contains: ['sulphite'],
+    terms: [
+      'sulphites, metabisulphite, metabisulfite, sulphur dioxide, sulfur dioxide, verjuice, verjus',
+      'vin, vino, sangria, moscato, muscat, sauternes, chablis, bordeaux, burgundy, beaujolais, syrah',
+      'tempranillo, sangiovese, grenache, viognier, chenin blanc, gewürztraminer, sémillon, lambrusco',
+      'amontillado, oloroso, fino, lillet, perry, dried pears, dried peaches',
+    ],
+  },
+  {
+    contains: ['pork'],
+    terms: [
+      'pig, piglet, hog, boar, porchetta, carnitas, coppa, capicola, capocollo, lardo, fatback, wurst',
+      'knackwurst, linguiça, lap cheong, morcilla, boudin, saveloy, scrapple, trotters, rillettes',
+      'cracklings, tasso, ibérico, pigs in blankets, amatriciana, al pastor',
+    ],
+  },
+  {
+    contains: ['meat'],
+    terms: [
+      'meat, meaty, meatloaf, poultry, hen, capon, fowl, partridge, pigeon, squab, grouse, ostrich',
+      'elk, moose, deer, hare, ox, calf, wagyu, angus, chuck, loin, tenderloin, shank, oxtails, tongue',
+      'sweetbreads, gizzards, foie gras, carne, pollo, kebabs, kofta, doner, shawarma, gyros, keema',
+      'bolognese, barbacoa, birria, demi-glace, aspic, collagen, rennet, bovril, sujuk, frog legs',
+    ],
+  },
+  {
+    contains: ['animal_product'],
+    terms: [
+      'honeycomb, honeyed, beeswax, bee pollen, royal jelly, mead, carmine, cochineal, shellac',
+    ],
+  },
+  {
+    contains: ['allium'],
+    terms: ['garlicky, oniony, aglio, ajo, toum, gremolata, persillade, negi'],
+  },
+  {
+    contains: ['nightshade'],
+    terms: [
+      'ancho, guajillo, pasilla, espelette, aji, pomodoro, tamarillos, physalis, rösti, aloo, spicy',
+    ],
+  },
+  {
+    contains: ['nightshade', 'allium'],
+    terms: [
+      'ratatouille, gazpacho, caponata, arrabbiata, masala, vindaloo, madras, jalfrezi, tikka, cajun',
+    ],
+  },
 ];

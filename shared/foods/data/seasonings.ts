@@ -1,0 +1,221 @@
+import { defineFoods } from '../defineFoods.ts';
+
+const FRESH = {
+  category: 'produce',
+  location: 'fridge',
+  days: [2, 10, 45],
+  pack: '30 g',
+  art: 'herb',
+} as const;
+const SPICE = { category: 'spice', location: 'pantry', pack: '45 g', art: 'spice-jar' } as const;
+
+const freshHerbs = defineFoods({ ...FRESH, days: [2, 7, 45] }, [
+  {
+    names: 'fresh herbs, herbs, soft herbs',
+    varieties: [
+      'parsley, flat-leaf parsley, curly parsley, parsley leaves, continental parsley, flat parsley, flat-leaf parsley leaves, leaf parsley',
+      'cilantro, coriander, fresh coriander, coriander leaves, cilantro leaves',
+      {
+        names: 'basil, basil leaves, sweet basil',
+        days: [5, 7, 45],
+        varieties: ['thai basil, thai basil leaves, holy basil'],
+      },
+      'mint, mint leaves, spearmint, peppermint',
+      'dill, dill weed, dill fronds',
+      { names: 'chives, garlic chives', contains: ['allium'] },
+      'tarragon, tarragon leaves',
+      'chervil',
+    ],
+  },
+  { names: 'lemongrass', days: [3, 10, 180], pack: '2 pcs' },
+  'lime leaves, makrut lime leaves, kaffir lime leaves',
+  'curry leaves',
+  'shiso, shiso leaves, perilla leaves',
+  'pandan leaves',
+]);
+
+/** A woody herb is dried unless its name says fresh. The fresh herb stands in for the dried one. */
+const driedHerbs = defineFoods({ ...SPICE, days: [540, null, null], pack: '15 g' }, [
+  {
+    names: 'oregano, dried oregano, oregano leaves',
+    varieties: [{ names: 'fresh oregano, fresh oregano leaves', ...FRESH }],
+  },
+  {
+    names: 'thyme, dried thyme, thyme leaves',
+    varieties: [
+      {
+        names: 'fresh thyme, fresh thyme leaves, thyme sprigs, sprigs thyme, lemon thyme',
+        ...FRESH,
+      },
+    ],
+  },
+  {
+    names: 'rosemary, dried rosemary, rosemary leaves',
+    varieties: [
+      {
+        names: 'fresh rosemary, fresh rosemary leaves, rosemary sprigs, sprigs rosemary',
+        ...FRESH,
+      },
+    ],
+  },
+  {
+    names: 'sage, dried sage, rubbed sage',
+    varieties: [{ names: 'fresh sage, sage leaves', ...FRESH }],
+  },
+  {
+    names: 'mixed herbs, dried herbs, dried mixed herbs',
+    varieties: [
+      'italian seasoning, italian herbs, italian herb seasoning, italian seasoning blend',
+      'herbes de provence, herbs de provence',
+    ],
+  },
+  'bay leaves, bay',
+  'marjoram, marjoram leaves',
+  'dried basil, dried basil leaves',
+  'dried parsley, parsley flakes',
+  'dried dill, dried dill weed',
+  'dried mint',
+  'dried tarragon',
+  'dried cilantro',
+  'savory, summer savory',
+  'lavender, lavender flowers, lavender buds',
+  'bouquet garni',
+  'dried fenugreek leaves, kasuri methi, fenugreek leaves',
+  { names: 'dried chives', contains: ['allium'] },
+]);
+
+const spices = defineFoods({ ...SPICE, days: [900, null, null] }, [
+  { names: 'cumin, ground cumin, cumin powder', varieties: ['cumin seeds, jeera'] },
+  { names: 'ground coriander, coriander powder, dried coriander', varieties: ['coriander seeds'] },
+  'cinnamon, ground cinnamon, cinnamon powder',
+  'cinnamon sticks, cinnamon quills, cassia bark, stick cinnamon',
+  'turmeric, turmeric powder, haldi',
+  'ground ginger, ginger powder, dried ginger, powdered ginger',
+  'nutmeg',
+  'mace',
+  'cloves, clove powder',
+  'allspice, allspice berries',
+  'cardamom, cardamom pods, green cardamom, green cardamom pods, cardamom seeds, cardamom powder, black cardamom',
+  'star anise, star anise pods',
+  'aniseed, anise, anise seeds',
+  'fennel seeds, ground fennel',
+  'caraway seeds, caraway',
+  'fenugreek, fenugreek seeds',
+  'nigella seeds, kalonji',
+  'dill seeds',
+  'ajwain, carom seeds',
+  'juniper berries',
+  'sumac',
+  'amchur, amchoor, mango powder',
+  'annatto, achiote',
+  'sichuan peppercorns, sichuan pepper, szechuan peppercorns, szechuan pepper',
+  'pink peppercorns',
+  'green peppercorns',
+  { names: 'saffron, saffron threads, saffron strands', pack: '1 g' },
+  { names: 'asafoetida, hing, asafetida', contains: ['gluten'] },
+  {
+    names: 'mustard seeds, black mustard seeds, yellow mustard seeds, brown mustard seeds',
+    contains: ['mustard'],
+  },
+  { names: 'mustard powder, dry mustard, ground mustard, dried mustard', contains: ['mustard'] },
+  { names: 'celery seeds', contains: ['celery'] },
+  { names: 'celery salt', contains: ['celery'] },
+  {
+    names:
+      'garlic powder, granulated garlic, garlic granules, dried garlic, ground garlic, powdered garlic',
+    contains: ['allium'],
+    varieties: ['garlic salt'],
+  },
+  {
+    names: 'onion powder, onion granules, dried onion, onion flakes, granulated onion',
+    contains: ['allium'],
+    varieties: ['onion salt'],
+  },
+  'msg, monosodium glutamate',
+  'smoked salt',
+  'black salt, kala namak',
+  'liquid smoke',
+]);
+
+const chiliSpices = defineFoods({ ...SPICE, days: [730, null, null], contains: ['nightshade'] }, [
+  {
+    names: 'paprika, sweet paprika, hot paprika, hungarian paprika, paprika powder',
+    varieties: ['smoked paprika, pimentón, sweet smoked paprika, smoked sweet paprika'],
+  },
+  {
+    names: 'chili powder, red chili powder, hot chili powder, ground chili',
+    varieties: [
+      'cayenne pepper, cayenne, ground red pepper, cayenne powder',
+      'chipotle powder, chipotle chili powder, ground chipotle',
+      'ancho chili powder, ancho powder',
+      'kashmiri chili powder',
+    ],
+  },
+  {
+    names:
+      'chili flakes, red pepper flakes, crushed red pepper, crushed chilies, red chili flakes, pepper flakes, hot pepper flakes, hot red pepper flakes, chili pepper flakes',
+    varieties: ['gochugaru, korean chili flakes', 'aleppo pepper, pul biber'],
+  },
+  'dried chilies, dried red chilies, ancho chilies, guajillo chilies, chiles de árbol, pasilla chilies, dried chili peppers',
+]);
+
+const blends = defineFoods({ ...SPICE, days: [540, null, null] }, [
+  {
+    names: 'curry powder, curry, madras curry powder, yellow curry powder',
+    contains: ['mustard', 'nightshade'],
+  },
+  'garam masala',
+  'chaat masala',
+  'five-spice, five-spice powder, 5-spice, 5-spice powder',
+  'mixed spice, pumpkin pie spice, pumpkin spice, apple pie spice',
+  'ras el hanout',
+  'baharat, seven spice',
+  'lemon pepper, lemon pepper seasoning',
+  'poultry seasoning',
+  'pickling spice',
+  { names: "za'atar, zatar", contains: ['sesame'] },
+  { names: 'dukkah', contains: ['sesame', 'tree_nut'] },
+  { names: 'everything bagel seasoning', contains: ['sesame', 'allium'] },
+  { names: 'furikake', contains: ['sesame', 'fish', 'soy'] },
+  { names: 'shichimi togarashi, togarashi', contains: ['sesame', 'nightshade'] },
+  {
+    names: 'old bay seasoning, old bay, seafood seasoning',
+    contains: ['celery', 'mustard', 'nightshade'],
+  },
+  {
+    names: 'ranch seasoning, ranch dressing mix, ranch seasoning mix',
+    contains: ['milk', 'allium'],
+  },
+  {
+    names: 'seasoning, all-purpose seasoning, seasoning blend, seasoning mix, spice mix, spice rub',
+    contains: ['allium', 'nightshade'],
+    varieties: [
+      'taco seasoning, taco seasoning mix, fajita seasoning',
+      'cajun seasoning, creole seasoning, cajun spice',
+      'jerk seasoning',
+      'seasoned salt, seasoning salt, chicken salt',
+      'steak seasoning, barbecue rub, barbecue seasoning',
+      'adobo seasoning, sazón',
+      'tandoori masala, tandoori spice',
+      'berbere',
+      'tajín',
+    ],
+  },
+  { names: 'nutritional yeast, nutritional yeast flakes', pack: '125 g' },
+  {
+    names: 'seaweed, kombu, wakame, kelp',
+    category: 'other',
+    pack: '25 g',
+    art: 'leafy-green',
+    varieties: ['nori, nori sheets, seaweed sheets'],
+  },
+  { names: 'bonito flakes, katsuobushi', contains: ['fish'] },
+  { names: 'dried shrimp', contains: ['crustacean'] },
+  {
+    names: 'crispy onions, fried onions, fried shallots, crispy shallots, crispy fried onions',
+    pack: '100 g',
+    contains: ['allium', 'gluten'],
+  },
+]);
+
+export const seasonings = [...freshHerbs, ...driedHerbs, ...spices, ...chiliSpices, ...blends];
