@@ -157,4 +157,53 @@ export const dessert: RecipeDefinition[] = [
       'Pour into the glasses and drink at once.',
     ],
   },
+  {
+    id: 'one-ingredient-banana-ice-cream',
+    title: 'One-ingredient banana ice cream',
+    minutes: 190,
+    servings: 2,
+    artwork: 'ice-cream',
+    seasons: ['summer'],
+    required: [['bananas', 3, 'pcs', 'very ripe'], ['salt']],
+    optional: [['cocoa powder', 10, 'g']],
+    steps: [
+      'Peel and slice the bananas and freeze on a lined tray for 3 hours, until hard.',
+      'Process for 3 minutes, scraping down often. They turn to gravel first, then suddenly to cream.',
+      'Blend in any cocoa powder and a pinch of salt, and eat at once.',
+    ],
+  },
+  {
+    id: 'chocolate-dipped-bananas',
+    title: 'Chocolate-dipped bananas',
+    minutes: 25,
+    servings: 3,
+    artwork: 'banana',
+    required: [
+      ['bananas', 2, 'pcs', 'cold, in thick chunks'],
+      ['chocolate', 90, 'g'],
+      ['oil', 1, 'tsp'],
+    ],
+    optional: [['nuts', 20, 'g', 'finely chopped']],
+    steps: [
+      'Melt the chocolate with the oil in a bowl over barely simmering water.',
+      'Dip the bananas with a fork, let the excess drip off and stand them on baking paper. Sprinkle with any nuts.',
+      'Freeze for 15 minutes, until the shell cracks when bitten.',
+    ],
+  },
+  {
+    id: 'orange-cream-float',
+    title: 'Orange cream float',
+    minutes: 5,
+    servings: 2,
+    artwork: 'tropical-drink',
+    seasons: ['summer'],
+    required: [
+      ['orange juice', 300, 'ml', 'very cold'],
+      ['ice cream', 250, 'ml', 'vanilla'],
+    ],
+    steps: [
+      'Blend the orange juice with half the ice cream for 15 seconds, until pale and foamy.',
+      'Pour into tall glasses and float the remaining ice cream on top in scoops.',
+    ],
+  },
 ];

@@ -144,4 +144,41 @@ export const snack: RecipeDefinition[] = [
       'Bake for 15 minutes, until set and golden underneath. They stay soft and chewy.',
     ],
   },
+  {
+    id: 'cafe-mocha',
+    title: 'Café mocha',
+    minutes: 10,
+    servings: 2,
+    artwork: 'hot-beverage',
+    required: [
+      ['coffee', 18, 'g', 'ground, or a third as much instant'],
+      ['milk', 300, 'ml'],
+      ['chocolate', 40, 'g', 'chopped'],
+      ['water', 160, 'ml'],
+    ],
+    steps: [
+      'Brew the coffee with the water, just off the boil, for 4 minutes.',
+      'Strain it over the chocolate in mugs and stir until melted.',
+      'Heat the milk over medium heat until steaming, whisking it to a froth, and pour it in.',
+    ],
+  },
+  {
+    id: 'cottage-cheese-and-cucumber-crackers',
+    title: 'Cottage cheese and cucumber crackers',
+    minutes: 5,
+    servings: 2,
+    artwork: 'crackers',
+    required: [
+      ['crackers', 60, 'g'],
+      ['cottage cheese', 150, 'g'],
+      ['cucumber', 0.5, 'pcs', 'thinly sliced'],
+      ['salt'],
+      ['black pepper'],
+    ],
+    optional: [['fresh herbs', 3, 'g', 'chopped']],
+    steps: [
+      'Drain any liquid from the cottage cheese and season it with salt, lots of pepper and any herbs.',
+      'Lay the cucumber on the crackers first, to keep them crisp, then spoon the topping on.',
+    ],
+  },
 ];

@@ -1,0 +1,6 @@
+import { breakfast } from './breakfast.ts';
+import { dinner } from './dinner.ts';
+import { lunch } from './lunch.ts';
+import { snack } from './snack.ts';
+
+export const korean = { breakfast, lunch, dinner, snack };

@@ -1,0 +1,80 @@
+import type { RecipeDefinition } from '../../definition.ts';
+
+export const lunch: RecipeDefinition[] = [
+  {
+    id: 'chicken-and-cabbage-salad',
+    title: 'Chicken and cabbage salad',
+    minutes: 30,
+    servings: 3,
+    artwork: 'green-salad',
+    seasons: ['spring', 'summer'],
+    required: [
+      ['chicken breast', 350, 'g'],
+      ['cabbage', 350, 'g', 'finely shredded'],
+      ['carrots', 1, 'pcs', 'shredded'],
+      ['limes', 2, 'pcs'],
+      ['fish sauce', 2, 'tbsp'],
+      ['sugar', 20, 'g'],
+    ],
+    optional: [
+      ['fresh herbs', 20, 'g', 'mint or coriander'],
+      ['peanuts', 35, 'g', 'crushed'],
+    ],
+    steps: [
+      'Halve the chicken through its thickness. Poach in barely simmering water for 12 minutes, until 74°C (165°F). Cool and shred.',
+      'Stir the sugar into the lime juice and fish sauce until dissolved.',
+      'Toss with the cabbage, carrot and chicken and leave for 5 minutes. Add any herbs and peanuts to serve.',
+    ],
+  },
+  {
+    id: 'summer-rolls-with-peanut-dip',
+    title: 'Summer rolls with peanut dip',
+    minutes: 30,
+    servings: 2,
+    artwork: 'burrito',
+    seasons: ['spring', 'summer'],
+    required: [
+      ['rice paper', 70, 'g', '8 sheets'],
+      ['salad greens', 80, 'g'],
+      ['carrots', 1, 'pcs', 'in matchsticks'],
+      ['cucumber', 0.5, 'pcs', 'in matchsticks'],
+      ['fresh herbs', 20, 'g', 'mint or basil'],
+      ['peanut butter', 50, 'g'],
+      ['soy sauce', 1, 'tbsp'],
+    ],
+    optional: [['limes', 0.5, 'pcs']],
+    steps: [
+      'Whisk the peanut butter, soy sauce and any lime juice with a splash of hot water, until thin enough for dipping.',
+      'Wet a sheet of rice paper for 5 seconds and lay it on a damp board. It softens as you work.',
+      'Pile salad greens, carrot, cucumber and herbs near one edge. Fold in the sides and roll tightly.',
+      'Repeat, keeping the rolls apart so that they do not stick. Serve with the dip.',
+    ],
+  },
+  {
+    id: 'cabbage-and-mince-soup',
+    title: 'Cabbage and mince soup',
+    minutes: 20,
+    servings: 3,
+    artwork: 'soup-bowl',
+    seasons: ['autumn', 'winter'],
+    required: [
+      ['cabbage', 350, 'g', 'in ribbons'],
+      ['mince', 180, 'g', 'pork if possible'],
+      ['onions', 0.5, 'pcs', 'finely chopped'],
+      ['oil', 2, 'tsp'],
+      ['water', 1000, 'ml'],
+      ['salt'],
+      ['black pepper'],
+    ],
+    optional: [
+      ['fish sauce', 1, 'tbsp'],
+      ['spring onions', 15, 'g', 'sliced'],
+    ],
+    steps: [
+      'Fry the onion and mince in the oil over medium heat for 4 minutes, leaving the meat in small clumps.',
+      'Add the water and a big pinch of salt. Bring to the boil and skim until clear.',
+      'Add the cabbage and simmer for 7 minutes, until sweet and tender and the meat is 74°C (165°F).',
+      'Season with pepper and any fish sauce, and top with any spring onions.',
+    ],
+  },
+];
