@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../../../../shared/dates.js';
 import type { ParsedReceipt } from '../../../../shared/parsedLine.js';
 import { decodeImage } from './decode/decode-image.js';
+import { getModels } from './models.js';
 import { parseRows } from './parse-rows.js';
 import { readRows } from './recognize/read-rows.js';
 
@@ -10,4 +11,9 @@ import { readRows } from './recognize/read-rows.js';
  */
 export async function parseReceipt(image: Uint8Array, today: CalendarDate): Promise<ParsedReceipt> {
   return parseRows(await readRows(await decodeImage(image)), today);
+}
+
+/** Loads the models, so that the first receipt is as fast as the rest. */
+export async function warmUpEngine(): Promise<void> {
+  await getModels();
 }

@@ -1,26 +1,27 @@
 import type { CalendarDate } from '../../../../shared/dates.js';
-import type { ParsedLine, ParsedReceipt } from '../../../../shared/parsedLine.js';
+import type { ParsedReceipt } from '../../../../shared/parsedLine.js';
+import { assembleItems } from './assemble/assemble-items.js';
+import { classifyRow } from './classify/classify-row.js';
+import { findPurchaseDate } from './classify/find-purchase-date.js';
 import type { RecognizedText } from './recognize/decode-characters.js';
+import { isProductName, resolveLine } from './resolve/resolve-line.js';
 
-export function parseRows(rows: readonly RecognizedText[], _today: CalendarDate): ParsedReceipt {
-  const lines: ParsedLine[] = [];
-  for (const { text, confidence } of rows) {
-    const [, rawText, price] = /^(.*[a-z].*?)\s+[$£€]?(\d+\.\d\d)\b/i.exec(text) ?? [];
-    if (!rawText) continue;
-    if (/total/i.test(rawText)) return { lines, subtotal: Number(price), purchasedAt: null };
-    lines.push({
-      rawText,
-      name: rawText.charAt(0) + rawText.slice(1, 60).toLowerCase(),
-      quantity: 1,
-      unit: 'pcs',
-      isPackCount: true,
-      price: Number(price),
-      discount: 0,
-      confidence,
-      isFood: !/\b(bag|fee)\b/i.test(rawText),
-      location: null,
-      useBy: null,
-    });
-  }
-  return { lines, subtotal: null, purchasedAt: null };
+/** Turns the recognized rows of a receipt, top to bottom, into its purchases. */
+export function parseRows(rows: readonly RecognizedText[], today: CalendarDate): ParsedReceipt {
+  const { items, subtotalCents } = assembleItems(rows.map(classifyRow), isProductName);
+
+  // A poster or a label can show a price too.
+  const isReceipt =
+    subtotalCents !== null ||
+    (items.length > 1 && items.some(item => isProductName(item.description)));
+  if (!isReceipt || items.length === 0) return { lines: [], subtotal: null, purchasedAt: null };
+
+  return {
+    lines: items.map(resolveLine),
+    subtotal: subtotalCents === null ? null : subtotalCents / 100,
+    purchasedAt: findPurchaseDate(
+      rows.map(row => row.text),
+      today,
+    ),
+  };
 }

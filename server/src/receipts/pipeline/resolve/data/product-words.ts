@@ -1,0 +1,56 @@
+/**
+ * Products that are named after their flavour or filling. One of these outranks any other food in
+ * its row: "STRAWBERRY YOGURT" and "YOGURT STRAWBERRY" are both yogurt.
+ */
+export const PRODUCT_FORMS = `
+  sauce, soup, stock, bouillon, gravy, dressing, vinaigrette, marinade, dip, spread, paste, puree, pesto, salsa, hummus,
+  chutney, relish, jam, jelly, preserves, marmalade, syrup, vinegar, oil, mayonnaise, ketchup, seasoning, extract, powder,
+  juice, drink, beverage, smoothie, shake, soda, cola, lemonade, cordial, water, seltzer, tonic, kombucha, tea, coffee,
+  latte, creamer, beer, ale, lager, cider, wine, vodka, gin, rum, liqueur, yogurt, kefir, ice cream, gelato, sorbet,
+  pudding, custard, mousse, dessert, trifle, cheesecake, cake, cupcakes, pie, tart, pastry, strudel, danish, donuts,
+  doughnuts, muffins, scones, brownies, cookies, biscuits, shortbread, wafers, crackers, chips, crisps, puffs, pretzels,
+  popcorn, bar, candy, sweets, gummies, gum, lollies, cereal, granola, muesli, oatmeal, porridge, waffles, pancakes,
+  bread, loaf, bagels, buns, rolls, baguette, croissants, tortillas, wraps, naan, flatbread, focaccia, pizza, sandwich,
+  burrito, quiche, lasagna, lasagne, ravioli, tortellini, tortelloni, noodles, ramen, risotto, dumplings, gyoza,
+  potstickers, samosas, sushi, curry, stew, casserole, ready meal, salad, slaw, sausages, burgers, patties, meatballs,
+  nuggets, kiev, jerky, pate, fries, stuffing, croutons, frosting, icing
+`;
+
+/** Foods that more often flavour another food in their row than name the product. */
+export const FLAVORINGS = `
+  garlic, lemon, lime, honey, maple, vanilla, caramel, chili, ginger, mint, basil, herb, barbecue, ranch, butter, cream,
+  sugar, olive, sesame, coconut, almond, wheat, rye, oat, seed, nut, fruit, vegetable, ice
+`;
+
+/** Words that change a food, so that its name keeps them. */
+export const QUALIFIERS = `
+  frozen, canned, dried, pickled, breaded, vegan, vegetarian, plant based, meat free, meatless, gluten free, dairy free,
+  lactose free
+`;
+
+/** Words that are printed beside foods. Knowing them keeps them from being read as abbreviations. */
+export const FILLER_WORDS = `
+  a, and, the, of, on, in, with, for, no, non, not, per, by, to, de, la, each, kg, lb, new, sale, special, bonus, offer,
+  organic, fresh, natural, pure, premium, finest, best, good, great, quality, fine, fancy, select, selected, choice, prime,
+  classic, original, traditional, regular, standard, basic, plain, simple, real, homestyle, home, house, country, rustic,
+  gourmet, deluxe, luxury, ultimate, ultra, super, perfect, perfectly, imperfect, wonky, value, essential, everyday, daily,
+  farm, farms, farmhouse, farmer, garden, harvest, valley, mountain, ranchers, market, store, brand, club, kitchen,
+  deli, bakery, dairy, produce, grocery, food, artisan, style, local, imported, conventional, bulk, seasonal, fairtrade,
+  wild, caught, farmed, free range, cage free, grass fed, pasture raised, barn, rspca, approved, angus, usda, grade, halal, kosher,
+  british, english, scottish, irish, welsh, french, italian, spanish, greek, mexican, american, canadian, australian,
+  california, florida, idaho, washington, atlantic, pacific, alaskan, asian, chinese, japanese, thai, indian, mediterranean,
+  large, small, medium, big, little, mini, baby, petite, jumbo, giant, extra, thick, thin, long, short, wide, round, king,
+  size, family, party, fun, snack, bite, whole, half, quarter, single, double, triple, twin, multi, variety, assorted, mixed, mix, blend,
+  red, green, yellow, white, black, brown, blue, pink, purple, gold, golden, dark, light, lite, tri, color, colour, rainbow,
+  sweet, sweet cream, sour, hot, spicy, mild, sharp, mature, aged, vintage, strong, tasty, rich, bold, zesty, tangy, savory,
+  soft, firm, hard, crisp, crispy, crunchy, creamy, smooth, chunky, chewy, juicy, tender, lean, ripe, ripen, young, heavy,
+  raw, cooked, roasted, roast, baked, fried, grilled, smoked, unsmoked, cured, uncured, toasted, steamed, glazed, seasoned, marinated, stuffed,
+  sliced, slices, diced, chopped, minced, shredded, grated, crushed, crumbled, ground, cut, peeled, pitted, trimmed, washed, shaved,
+  boneless, skinless, seedless, bone in, skin on, salted, unsalted, sweetened, unsweetened, flavor, flavored, hickory, applewood, oven,
+  low fat, reduced fat, fat free, full fat, nonfat, lowfat, fat, low sodium, no salt added, sugar free, no added sugar, zero, diet,
+  reduced, low, less, free, added, homogenized, pasteurized, filtered, vitamin d, protein, enriched, instant, quick, ready, easy, microwave,
+  whole wheat, whole grain, multigrain, wholemeal, seeded, virgin, extra virgin, vine, hothouse, greenhouse, field, cluster,
+  pack, package, packet, family pack, multipack, prepacked, loose, bunch, bunched, head, stalk, crown, heart, floret, leaf, root,
+  bagged, carton, jar, jug, tub, pot, pouch, punnet, clamshell, block, stick, piece, chunk, strip, wedge, halves, portion, fillet, links,
+  breakfast, lunch, dinner, cooking, baking, eating, table, chilled, cold, cool, pulp, kids, plus, more, count, weight, item
+`;

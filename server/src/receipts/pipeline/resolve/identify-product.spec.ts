@@ -1,0 +1,111 @@
+import { describe, expect, it } from 'vitest';
+import { findFood } from '../../../../../shared/foods/index.js';
+import { isIncludedByDefault } from '../../../../../shared/parsedLine.js';
+import { parseProduct, parseText } from '../../../../test/receipts/parse-text.js';
+
+function expectCheckedFood(description: string, foodName: string): void {
+  const line = parseProduct(description);
+  expect(findFood(line?.name ?? '')?.name).toBe(findFood(foodName)?.name ?? foodName);
+  expect(line && isIncludedByDefault(line)).toBe(true);
+}
+
+describe('food names', () => {
+  it.each([
+    ['BNLS SKNLS CHKN BRST', 'chicken breast'],
+    ['GRND BF 80/20', 'ground beef'],
+    ['HVY WHP CRM', 'heavy cream'],
+    ['JS S/SKIM MLK', 'semi skimmed milk'],
+    ['KS ORG EVOO', 'olive oil'],
+    ['SWT POT', 'sweet potatoes'],
+  ])('expands the abbreviations in "%s"', expectCheckedFood);
+
+  it.each([
+    ['CAULIFLO', 'cauliflower'],
+    ['UNSALTED BUTT', 'unsalted butter'],
+    ['TRMRC', 'turmeric'],
+    ['RDSHS', 'radishes'],
+  ])('completes the shortened word in "%s"', expectCheckedFood);
+
+  it.each([
+    ['BR0CC0LI', 'broccoli'],
+    ['SPINAGH', 'spinach'],
+    ['GREENONIONS', 'green onions'],
+    ['BAN ANAS', 'bananas'],
+  ])('repairs the misreading in "%s"', expectCheckedFood);
+
+  it.each([
+    ['GREAT VALUE SOUR CREAM', 'sour cream'],
+    ['BIRDS EYE FISH FINGERS', 'fish fingers'],
+    ['ZORVEX PEANUT BUTTER', 'peanut butter'],
+  ])('drops the brand from "%s"', expectCheckedFood);
+
+  it.each([
+    ['HONEY NUT CHEERIOS', 'cereal'],
+    ['DORITOS NACHO CHEESE', 'tortilla chips'],
+  ])('knows the product behind the brand in "%s"', expectCheckedFood);
+
+  it.each([
+    ['ONIONS RED', 'red onions'],
+    ['PEPPERS GREEN BELL', 'green bell peppers'],
+  ])('reads the reversed name "%s"', expectCheckedFood);
+
+  it.each([
+    ['CRACKERS ROSEMARY', 'crackers'],
+    ['GARLIC BUTTER SHRIMP', 'shrimp'],
+    ['SARDINES IN OLIVE OIL', 'sardines'],
+  ])('tells the product from its flavour in "%s"', expectCheckedFood);
+
+  it.each([
+    ['COCONUT MILK', 'coconut milk'],
+    ['FRZ PEAS', 'frozen peas'],
+    ['TINNED TOMATOES', 'canned tomatoes'],
+    ['CHOC MILK', 'chocolate milk'],
+    ['MILK CHOC', 'milk chocolate'],
+  ])('keeps the qualifier in "%s"', expectCheckedFood);
+
+  it.each([
+    ['HOT DOG BUNS', 'hot dog buns'],
+    ['TEA BAGS', 'tea'],
+    ['BAG SPINACH', 'spinach'],
+  ])('finds the food in "%s" despite a non-food word', expectCheckedFood);
+
+  it('writes the name in sentence case', () => {
+    expect(parseProduct('PEANUT BUTTER')?.name).toBe('Peanut butter');
+  });
+
+  it('keeps an unknown name, unchecked', () => {
+    expect(parseProduct('ZORVEX QUUX')).toMatchObject({ name: 'Zorvex quux', confidence: 0.2 });
+  });
+});
+
+describe('non-foods', () => {
+  it.each([
+    'BAG FEE',
+    'CARRIER BAG',
+    'BOTTLE DEPOSIT',
+    'CHICKEN DOG FOOD',
+    'LEMON CLEANER',
+    'SHEA BUTTER',
+    'COCONUT SHMP',
+    'PPR TWLS',
+    'FRISKIES SALMON',
+    'VANILLA CANDLE',
+  ])('recognizes "%s"', description => {
+    expect(parseProduct(description)?.isFood).toBe(false);
+  });
+
+  it('takes an unknown product in a household department for one', () => {
+    expect(parseText('HOUSEHOLD', 'ZORVEX  2.00', 'TOTAL  2.00').lines[0]?.isFood).toBe(false);
+  });
+});
+
+describe('location', () => {
+  it('is the freezer for a food printed as frozen', () => {
+    expect(parseProduct('FROZEN SALMON')?.location).toBe('freezer');
+  });
+
+  it('is the freezer in the frozen department only', () => {
+    const { lines } = parseText('FROZEN', 'PEAS  2.00', 'DAIRY', 'MILK  1.00');
+    expect(lines.map(line => line.location)).toEqual(['freezer', null]);
+  });
+});
