@@ -1,6 +1,8 @@
 import type { ArtworkName } from '../../shared/artwork';
 import type { Unit } from '../../shared/enums';
 import type { MinorUnits } from '../money';
+import type { StoredRecipe } from '../recipes/recipe';
+import type { StepTimer } from './timers';
 
 export const COOK_STATUSES = ['cooking', 'finished', 'abandoned'] as const;
 export type CookStatus = (typeof COOK_STATUSES)[number];
@@ -27,4 +29,15 @@ export interface CookEvent {
   status: CookStatus;
   deductions: Deduction[];
   estimatedSaving: MinorUnits;
+}
+
+/** The progress of the one cook event whose status is `cooking`. */
+export interface CookSession {
+  /** The id of the cook event. */
+  id: string;
+  /** A copy, so that a refresh or an edit cannot change the steps while they are being cooked. */
+  recipe: StoredRecipe;
+  servings: number;
+  stepIndex: number;
+  timers: StepTimer[];
 }

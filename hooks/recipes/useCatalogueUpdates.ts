@@ -1,1 +1,18 @@
-export function useCatalogueUpdates(): void {}
+import { useEffect } from 'react';
+import { catalogueSetting } from '../../database/recipes';
+import { installCatalogue, isCatalogueInstalled } from '../../services/catalogue/installCatalogue';
+import { useAction } from '../useAction';
+import { useSetting } from '../useSetting';
+
+/** Installs the bundled catalogue after the first render, and again after the data is replaced. */
+export function useCatalogueUpdates() {
+  const isInstalled = isCatalogueInstalled(useSetting(catalogueSetting));
+  // The Recipes tab shows the failure; elsewhere the user has not asked for anything.
+  const { run: install, error } = useAction(installCatalogue, { onError: () => undefined });
+
+  useEffect(() => {
+    if (!isInstalled) install();
+  }, [isInstalled, install]);
+
+  return { isInstalled, hasFailed: error !== null, retry: () => install() };
+}
