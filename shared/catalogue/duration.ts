@@ -27,13 +27,13 @@ const NUMBER_WORDS: Record<string, number> = {
   'quarter of an': 0.25,
 };
 
-const NUMERAL = String.raw`(?:\d{1,3} )?\d\/\d|\d{1,4}(?:[.,]\d{1,2})?`;
+const NUMERAL = String.raw`(?:\d{1,3}[ -])?\d\/\d|\d{1,4}(?:[.,]\d{1,2})?`;
 const NUMBER = `${NUMERAL}|(?:${Object.keys(NUMBER_WORDS).join('|')})\\b`;
 const HALF = '( and a half)?';
 const UPPER_BOUND = `(?: ?(?:[-–—]|to|or) ?(?:${NUMBER}))?`;
 const SEPARATOR = '(?: (?:more|further|extra|additional))?[ -]?';
-// "A second" is nearly always an ordinal in a recipe: "a second pan".
-const UNIT = String.raw`(hours?|hrs?|h|minutes?|mins?|(?:seconds|secs?))\b`;
+// "Second" and "h" are units only after a numeral: "a second pan" holds no duration.
+const UNIT = String.raw`(hours?|hrs?|minutes?|mins?|seconds|secs?|(?<=\d[ -]?)(?:second|h))(?![a-z])`;
 const TRAILING_MINUTES = String.raw`(?:,? (?:and )?(\d{1,2}) ?min)?`;
 const DURATION = new RegExp(
   `\\b(${NUMBER})${HALF}${UPPER_BOUND}${SEPARATOR}${UNIT}${HALF}${TRAILING_MINUTES}`,

@@ -1,4 +1,4 @@
-import { findExactFood } from '../foods/findFood.ts';
+import { findExactFood } from '../foods/findExactFood.ts';
 import { coversIngredient, findFood, foldName } from '../foods/index.ts';
 import { splitWords, toSingular } from '../foods/words.ts';
 import type { RecipeIngredient } from './types.ts';

@@ -11,7 +11,7 @@ export const dinner: RecipeDefinition[] = [
     isBatchFriendly: true,
     required: [
       ['chicken', 600, 'g', 'on the bone if possible'],
-      ['carrots', 3, 'pcs', 'sliced'],
+      ['carrots', 240, 'g', '3 medium, sliced'],
       ['onions', 1, 'pcs', 'chopped'],
       ['pasta', 150, 'g', 'small or broken'],
       ['water', 1800, 'ml'],
@@ -67,7 +67,7 @@ export const dinner: RecipeDefinition[] = [
     ],
     optional: [
       ['pickles', 30, 'g', 'sliced'],
-      ['ketchup', 2, 'tbsp'],
+      ['ketchup', 35, 'g', '2 tbsp'],
     ],
     steps: [
       'Toast the buns in a heavy pan and set aside. Wipe the pan with the oil and heat on high until smoking.',
@@ -137,11 +137,11 @@ export const dinner: RecipeDefinition[] = [
     isBatchFriendly: true,
     required: [
       ['mince', 900, 'g', 'beef or half pork'],
-      ['bread', 100, 'g', 'stale, crumbled'],
+      ['bread', 100, 'g', '3 slices, stale, crumbled'],
       ['milk', 120, 'ml'],
       ['eggs', 2, 'pcs'],
       ['onions', 1, 'pcs', 'grated'],
-      ['ketchup', 7, 'tbsp'],
+      ['ketchup', 120, 'g', '7 tbsp'],
       ['salt'],
       ['black pepper'],
     ],
@@ -164,7 +164,7 @@ export const dinner: RecipeDefinition[] = [
       ['burger buns', 4, 'pcs'],
       ['onions', 1, 'pcs', 'finely chopped'],
       ['bell peppers', 1, 'pcs', 'finely chopped'],
-      ['ketchup', 8, 'tbsp'],
+      ['ketchup', 135, 'g', '8 tbsp'],
       ['mustard', 1, 'tbsp'],
       ['oil', 1, 'tbsp'],
       ['water', 150, 'ml'],
@@ -211,7 +211,7 @@ export const dinner: RecipeDefinition[] = [
     isBatchFriendly: true,
     required: [
       ['chicken', 700, 'g', 'boneless'],
-      ['barbecue sauce', 200, 'ml'],
+      ['barbecue sauce', 220, 'g'],
       ['onions', 1, 'pcs', 'thinly sliced'],
       ['oil', 1, 'tbsp'],
       ['water', 120, 'ml'],

@@ -26,7 +26,7 @@ export const lunch: RecipeDefinition[] = [
     artwork: 'sandwich',
     required: [
       ['canned tuna', 140, 'g', 'drained'],
-      ['mayonnaise', 3, 'tbsp'],
+      ['mayonnaise', 40, 'g', '3 tbsp'],
       ['bread', 150, 'g', '4 slices'],
       ['cheese', 70, 'g', 'sliced'],
       ['black pepper'],
@@ -48,9 +48,9 @@ export const lunch: RecipeDefinition[] = [
     required: [
       ['bacon', 150, 'g'],
       ['bread', 150, 'g', '4 slices'],
-      ['tomatoes', 1, 'pcs', 'thickly sliced'],
+      ['tomatoes', 120, 'g', '1 medium, thickly sliced'],
       ['salad greens', 40, 'g', 'crisp lettuce if possible'],
-      ['mayonnaise', 2, 'tbsp'],
+      ['mayonnaise', 30, 'g', '2 tbsp'],
       ['salt'],
       ['black pepper'],
     ],
@@ -68,7 +68,7 @@ export const lunch: RecipeDefinition[] = [
     artwork: 'green-salad',
     required: [
       ['eggs', 4, 'pcs'],
-      ['mayonnaise', 3, 'tbsp'],
+      ['mayonnaise', 40, 'g', '3 tbsp'],
       ['salad greens', 80, 'g', 'large leaves if possible'],
       ['salt'],
       ['black pepper'],
@@ -119,7 +119,7 @@ export const lunch: RecipeDefinition[] = [
       ['chicken breast', 450, 'g'],
       ['grapes', 150, 'g', 'halved'],
       ['yogurt', 80, 'g'],
-      ['mayonnaise', 3, 'tbsp'],
+      ['mayonnaise', 40, 'g', '3 tbsp'],
       ['salt'],
       ['black pepper'],
     ],
@@ -150,7 +150,7 @@ export const lunch: RecipeDefinition[] = [
       ['salt'],
       ['black pepper'],
     ],
-    optional: [['tomatoes', 2, 'pcs', 'diced']],
+    optional: [['tomatoes', 240, 'g', '2 medium, diced']],
     steps: [
       'Boil the eggs for 9 minutes. Cool in cold water, peel and quarter.',
       'Meanwhile, fry the bacon over medium heat for 6 minutes, until crisp. Lift it out.',
@@ -168,7 +168,7 @@ export const lunch: RecipeDefinition[] = [
     required: [
       ['chicken', 300, 'g', 'boneless, in strips'],
       ['salad greens', 120, 'g'],
-      ['carrots', 1, 'pcs'],
+      ['carrots', 80, 'g', '1 medium'],
       ['salad dressing', 4, 'tbsp'],
       ['oil', 1, 'tbsp'],
       ['salt'],
@@ -302,7 +302,7 @@ export const lunch: RecipeDefinition[] = [
     artwork: 'green-salad',
     required: [
       ['salad greens', 160, 'g'],
-      ['bread', 100, 'g', 'stale, torn'],
+      ['bread', 100, 'g', '3 slices, stale, torn'],
       ['lemons', 0.5, 'pcs'],
       ['garlic', 5, 'g', '1 clove, crushed'],
       ['olive oil', 4, 'tbsp'],

@@ -46,9 +46,9 @@ export const snack: RecipeDefinition[] = [
     artwork: 'cabbage',
     isBatchFriendly: true,
     required: [
-      ['cabbage', 400, 'g', 'finely shredded'],
-      ['carrots', 2, 'pcs', 'grated'],
-      ['mayonnaise', 5, 'tbsp'],
+      ['cabbage', 400, 'g', 'half a small head, finely shredded'],
+      ['carrots', 160, 'g', '2 medium, grated'],
+      ['mayonnaise', 70, 'g', '5 tbsp'],
       ['salt'],
       ['black pepper'],
     ],
@@ -69,7 +69,7 @@ export const snack: RecipeDefinition[] = [
     servings: 3,
     artwork: 'egg',
     seasons: ['spring'],
-    required: [['eggs', 6, 'pcs'], ['mayonnaise', 3, 'tbsp'], ['salt'], ['black pepper']],
+    required: [['eggs', 6, 'pcs'], ['mayonnaise', 40, 'g', '3 tbsp'], ['salt'], ['black pepper']],
     optional: [
       ['mustard', 1, 'tsp'],
       ['paprika', 0.25, 'tsp'],

@@ -65,7 +65,7 @@ export const breakfast: RecipeDefinition[] = [
       ['sausages', 240, 'g'],
       ['bacon', 100, 'g'],
       ['eggs', 2, 'pcs'],
-      ['tomatoes', 2, 'pcs', 'halved'],
+      ['tomatoes', 240, 'g', '2 medium, halved'],
       ['mushrooms', 150, 'g'],
       ['oil', 1, 'tbsp'],
       ['salt'],
@@ -88,7 +88,7 @@ export const breakfast: RecipeDefinition[] = [
     seasons: ['autumn', 'winter'],
     required: [
       ['potatoes', 600, 'g', 'peeled, in small chunks'],
-      ['cabbage', 250, 'g', 'shredded'],
+      ['cabbage', 250, 'g', 'a quarter of a head, shredded'],
       ['oil', 3, 'tbsp'],
       ['salt'],
       ['black pepper'],

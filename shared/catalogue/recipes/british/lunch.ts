@@ -51,7 +51,7 @@ export const lunch: RecipeDefinition[] = [
     required: [
       ['potatoes', 550, 'g', '2 large'],
       ['canned tuna', 140, 'g', 'drained'],
-      ['mayonnaise', 3, 'tbsp'],
+      ['mayonnaise', 40, 'g', '3 tbsp'],
       ['oil', 2, 'tsp'],
       ['salt'],
       ['black pepper'],
@@ -95,7 +95,7 @@ export const lunch: RecipeDefinition[] = [
     seasons: ['autumn', 'winter'],
     isBatchFriendly: true,
     required: [
-      ['carrots', 8, 'pcs', 'in chunks'],
+      ['carrots', 640, 'g', '8 medium, in chunks'],
       ['onions', 2, 'pcs', 'in wedges'],
       ['olive oil', 3, 'tbsp'],
       ['water', 1100, 'ml', 'boiling'],

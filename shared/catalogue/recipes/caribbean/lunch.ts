@@ -8,8 +8,8 @@ export const lunch: RecipeDefinition[] = [
     servings: 2,
     artwork: 'cabbage',
     required: [
-      ['cabbage', 400, 'g', 'shredded'],
-      ['carrots', 1, 'pcs', 'in matchsticks'],
+      ['cabbage', 400, 'g', 'half a small head, shredded'],
+      ['carrots', 80, 'g', '1 medium, in matchsticks'],
       ['onions', 1, 'pcs', 'sliced'],
       ['oil', 2, 'tbsp'],
       ['salt'],

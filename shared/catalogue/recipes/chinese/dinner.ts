@@ -134,8 +134,8 @@ export const dinner: RecipeDefinition[] = [
     required: [
       ['pork', 500, 'g', 'boneless, in bite-sized pieces'],
       ['bell peppers', 2, 'pcs', 'in chunks'],
-      ['pineapple', 250, 'g', 'in chunks'],
-      ['ketchup', 4, 'tbsp'],
+      ['pineapple', 250, 'g', 'a quarter of a fruit, in chunks'],
+      ['ketchup', 70, 'g', '4 tbsp'],
       ['vinegar', 3, 'tbsp'],
       ['sugar', 30, 'g'],
       ['soy sauce', 1, 'tbsp'],
@@ -184,7 +184,7 @@ export const dinner: RecipeDefinition[] = [
     required: [
       ['pork mince', 300, 'g'],
       ['lettuce', 1, 'pcs', 'small, leaves separated'],
-      ['carrots', 1, 'pcs', 'finely diced'],
+      ['carrots', 80, 'g', '1 medium, finely diced'],
       ['soy sauce', 2, 'tbsp'],
       ['garlic', 10, 'g', '2 cloves, chopped'],
       ['oil', 1, 'tbsp'],

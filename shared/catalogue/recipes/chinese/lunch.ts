@@ -10,7 +10,7 @@ export const lunch: RecipeDefinition[] = [
     seasons: ['summer', 'autumn'],
     required: [
       ['eggs', 4, 'pcs'],
-      ['tomatoes', 3, 'pcs', 'cut into wedges'],
+      ['tomatoes', 360, 'g', '3 medium, cut into wedges'],
       ['oil', 2, 'tbsp'],
       ['salt'],
     ],
@@ -80,7 +80,7 @@ export const lunch: RecipeDefinition[] = [
     artwork: 'cabbage',
     seasons: ['autumn', 'winter'],
     required: [
-      ['cabbage', 450, 'g'],
+      ['cabbage', 450, 'g', 'half a small head'],
       ['garlic', 15, 'g', '3 cloves, sliced'],
       ['soy sauce', 1.5, 'tbsp'],
       ['vinegar', 1, 'tbsp'],

@@ -110,7 +110,7 @@ export const dinner: RecipeDefinition[] = [
     isBatchFriendly: true,
     required: [
       ['chicken', 800, 'g', 'any pieces'],
-      ['carrots', 5, 'pcs', 'thickly sliced'],
+      ['carrots', 400, 'g', '5 medium, thickly sliced'],
       ['onions', 2, 'pcs', 'sliced'],
       ['oil', 1, 'tbsp'],
       ['water', 300, 'ml'],
@@ -180,7 +180,7 @@ export const dinner: RecipeDefinition[] = [
     servings: 4,
     artwork: 'casserole-dish',
     required: [
-      ['bread', 280, 'g', 'stale, cubed'],
+      ['bread', 280, 'g', '7 slices, stale, cubed'],
       ['eggs', 4, 'pcs'],
       ['milk', 480, 'ml'],
       ['ham', 140, 'g', 'torn'],

@@ -8,7 +8,7 @@ export const snack: RecipeDefinition[] = [
     servings: 2,
     artwork: 'carrot',
     required: [
-      ['carrots', 3, 'pcs'],
+      ['carrots', 240, 'g', '3 medium'],
       ['lemons', 0.5, 'pcs'],
       ['olive oil', 2, 'tbsp'],
       ['salt'],

@@ -9,7 +9,7 @@ export const lunch: RecipeDefinition[] = [
     artwork: 'green-salad',
     seasons: ['summer'],
     required: [
-      ['tomatoes', 3, 'pcs', 'in wedges'],
+      ['tomatoes', 360, 'g', '3 medium, in wedges'],
       ['cucumber', 0.5, 'pcs', 'in thick half-moons'],
       ['feta', 120, 'g'],
       ['olives', 50, 'g'],
@@ -36,7 +36,7 @@ export const lunch: RecipeDefinition[] = [
     isBatchFriendly: true,
     required: [
       ['canned beans', 800, 'g', '2 cans, white if possible, drained'],
-      ['carrots', 3, 'pcs', 'sliced'],
+      ['carrots', 240, 'g', '3 medium, sliced'],
       ['onions', 1, 'pcs', 'chopped'],
       ['olive oil', 6, 'tbsp'],
       ['water', 900, 'ml'],

@@ -10,7 +10,7 @@ export const breakfast: RecipeDefinition[] = [
     required: [
       ['eggs', 4, 'pcs'],
       ['onions', 1, 'pcs', 'small, finely chopped'],
-      ['tomatoes', 1, 'pcs', 'chopped'],
+      ['tomatoes', 120, 'g', '1 medium, chopped'],
       ['oil', 1.5, 'tbsp'],
       ['salt'],
       ['black pepper'],
@@ -33,9 +33,9 @@ export const breakfast: RecipeDefinition[] = [
     servings: 2,
     artwork: 'stir-fry',
     required: [
-      ['bread', 180, 'g', 'stale, cubed'],
+      ['bread', 180, 'g', '5 slices, stale, cubed'],
       ['onions', 1, 'pcs', 'chopped'],
-      ['tomatoes', 2, 'pcs', 'chopped'],
+      ['tomatoes', 240, 'g', '2 medium, chopped'],
       ['curry powder', 1.5, 'tsp'],
       ['oil', 2, 'tbsp'],
       ['salt'],

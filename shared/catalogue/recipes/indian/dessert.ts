@@ -9,7 +9,7 @@ export const dessert: RecipeDefinition[] = [
     artwork: 'carrot',
     seasons: ['winter'],
     required: [
-      ['carrots', 5, 'pcs', 'finely grated'],
+      ['carrots', 400, 'g', '5 medium, finely grated'],
       ['milk', 600, 'ml'],
       ['sugar', 80, 'g'],
       ['butter', 40, 'g'],

@@ -165,7 +165,7 @@ export const dinner: RecipeDefinition[] = [
       ['mince', 500, 'g', 'lamb or beef'],
       ['peas', 200, 'g'],
       ['onions', 1, 'pcs', 'chopped'],
-      ['tomatoes', 2, 'pcs', 'chopped'],
+      ['tomatoes', 240, 'g', '2 medium, chopped'],
       ['curry powder', 1.5, 'tbsp'],
       ['oil', 1, 'tbsp'],
       ['water', 150, 'ml'],

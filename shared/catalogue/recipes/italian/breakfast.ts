@@ -16,7 +16,7 @@ export const breakfast: RecipeDefinition[] = [
     ],
     optional: [
       ['chilli flakes', 0.5, 'tsp'],
-      ['bread', 120, 'g', 'toasted'],
+      ['bread', 120, 'g', '3 slices, toasted'],
     ],
     steps: [
       'Bring the pasta sauce, olive oil and any chilli flakes to a simmer in a small frying pan. Thin it if it is very thick.',

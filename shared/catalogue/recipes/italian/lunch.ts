@@ -32,8 +32,8 @@ export const lunch: RecipeDefinition[] = [
     isBatchFriendly: true,
     required: [
       ['onions', 1, 'pcs', 'chopped'],
-      ['carrots', 2, 'pcs', 'diced'],
-      ['cabbage', 250, 'g', 'shredded'],
+      ['carrots', 160, 'g', '2 medium, diced'],
+      ['cabbage', 250, 'g', 'a quarter of a head, shredded'],
       ['canned tomatoes', 400, 'g'],
       ['canned beans', 400, 'g', '1 can, drained'],
       ['pasta', 120, 'g', 'small or broken'],
@@ -57,8 +57,8 @@ export const lunch: RecipeDefinition[] = [
     artwork: 'green-salad',
     seasons: ['summer'],
     required: [
-      ['bread', 150, 'g', 'stale, torn'],
-      ['tomatoes', 4, 'pcs', 'very ripe, in chunks'],
+      ['bread', 150, 'g', '4 slices, stale, torn'],
+      ['tomatoes', 480, 'g', '4 medium, very ripe, in chunks'],
       ['cucumber', 0.5, 'pcs', 'in chunks'],
       ['vinegar', 1.5, 'tbsp'],
       ['olive oil', 4, 'tbsp'],
@@ -84,7 +84,7 @@ export const lunch: RecipeDefinition[] = [
     artwork: 'tomato',
     seasons: ['summer'],
     required: [
-      ['tomatoes', 3, 'pcs', 'at room temperature'],
+      ['tomatoes', 360, 'g', '3 medium, at room temperature'],
       ['mozzarella', 125, 'g'],
       ['olive oil', 2, 'tbsp'],
       ['salt'],

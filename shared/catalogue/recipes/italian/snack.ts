@@ -10,7 +10,7 @@ export const snack: RecipeDefinition[] = [
     seasons: ['summer'],
     required: [
       ['bread', 160, 'g', '4 thick slices'],
-      ['tomatoes', 3, 'pcs', 'ripe, diced'],
+      ['tomatoes', 360, 'g', '3 medium, ripe, diced'],
       ['olive oil', 2, 'tbsp'],
       ['salt'],
     ],

@@ -100,16 +100,16 @@ export const dinner: RecipeDefinition[] = [
     servings: 2,
     artwork: 'fritters',
     required: [
-      ['cabbage', 300, 'g', 'finely shredded'],
+      ['cabbage', 300, 'g', 'a quarter of a head, finely shredded'],
       ['eggs', 3, 'pcs'],
       ['flour', 90, 'g'],
       ['water', 80, 'ml'],
       ['oil', 2, 'tbsp'],
-      ['mayonnaise', 2, 'tbsp'],
+      ['mayonnaise', 30, 'g', '2 tbsp'],
       ['salt'],
     ],
     optional: [
-      ['barbecue sauce', 2, 'tbsp'],
+      ['barbecue sauce', 35, 'g', '2 tbsp'],
       ['spring onions', 30, 'g', 'sliced'],
     ],
     steps: [
@@ -135,7 +135,7 @@ export const dinner: RecipeDefinition[] = [
     ],
     optional: [
       ['sugar', 8, 'g'],
-      ['cabbage', 120, 'g', 'finely shredded'],
+      ['cabbage', 120, 'g', 'a small wedge, finely shredded'],
     ],
     steps: [
       'Stir the ginger with the soy sauce, water and any sugar.',
@@ -153,7 +153,7 @@ export const dinner: RecipeDefinition[] = [
       ['rice', 130, 'g'],
       ['eggs', 4, 'pcs'],
       ['frozen vegetables', 130, 'g'],
-      ['ketchup', 4, 'tbsp'],
+      ['ketchup', 70, 'g', '4 tbsp'],
       ['oil', 2, 'tbsp'],
       ['salt'],
     ],

@@ -31,7 +31,7 @@ export const lunch: RecipeDefinition[] = [
     required: [
       ['rice', 180, 'g', 'short-grain, rinsed'],
       ['canned tuna', 100, 'g', 'drained'],
-      ['mayonnaise', 2, 'tbsp'],
+      ['mayonnaise', 30, 'g', '2 tbsp'],
       ['water', 250, 'ml'],
       ['salt'],
     ],
@@ -51,9 +51,9 @@ export const lunch: RecipeDefinition[] = [
     artwork: 'grain-bowl',
     required: [
       ['potatoes', 500, 'g', 'peeled, in chunks'],
-      ['carrots', 1, 'pcs', 'thinly sliced'],
+      ['carrots', 80, 'g', '1 medium, thinly sliced'],
       ['cucumber', 0.5, 'pcs', 'thinly sliced'],
-      ['mayonnaise', 5, 'tbsp'],
+      ['mayonnaise', 70, 'g', '5 tbsp'],
       ['salt'],
       ['black pepper'],
     ],

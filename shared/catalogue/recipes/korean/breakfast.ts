@@ -10,14 +10,14 @@ export const breakfast: RecipeDefinition[] = [
     required: [
       ['bread', 150, 'g', '4 slices'],
       ['eggs', 3, 'pcs'],
-      ['cabbage', 100, 'g', 'finely shredded'],
-      ['carrots', 0.5, 'pcs', 'grated'],
+      ['cabbage', 100, 'g', 'a small wedge, finely shredded'],
+      ['carrots', 40, 'g', '1 small, grated'],
       ['oil', 1.5, 'tbsp'],
       ['salt'],
       ['black pepper'],
     ],
     optional: [
-      ['ketchup', 2, 'tbsp'],
+      ['ketchup', 35, 'g', '2 tbsp'],
       ['cheese', 40, 'g', 'sliced'],
     ],
     steps: [

@@ -10,7 +10,7 @@ export const dinner: RecipeDefinition[] = [
     required: [
       ['rice', 160, 'g'],
       ['eggs', 2, 'pcs'],
-      ['carrots', 1, 'pcs', 'in matchsticks'],
+      ['carrots', 80, 'g', '1 medium, in matchsticks'],
       ['spinach', 150, 'g'],
       ['mushrooms', 150, 'g', 'sliced'],
       ['gochujang', 2, 'tbsp'],
@@ -105,7 +105,7 @@ export const dinner: RecipeDefinition[] = [
     seasons: ['autumn', 'winter'],
     required: [
       ['chicken', 450, 'g', 'boneless, in chunks'],
-      ['cabbage', 300, 'g', 'in squares'],
+      ['cabbage', 300, 'g', 'a quarter of a head, in squares'],
       ['sweet potatoes', 250, 'g', 'thinly sliced'],
       ['gochujang', 3, 'tbsp'],
       ['soy sauce', 1.5, 'tbsp'],

@@ -110,7 +110,7 @@ export const dinner: RecipeDefinition[] = [
     required: [
       ['white fish', 300, 'g'],
       ['tortillas', 4, 'pcs', 'small'],
-      ['cabbage', 150, 'g', 'finely shredded'],
+      ['cabbage', 150, 'g', 'a small wedge, finely shredded'],
       ['limes', 1, 'pcs'],
       ['yogurt', 60, 'g'],
       ['oil', 1, 'tbsp'],
@@ -203,7 +203,7 @@ export const dinner: RecipeDefinition[] = [
     required: [
       ['mince', 500, 'g', 'beef if possible'],
       ['potatoes', 400, 'g', 'in small dice'],
-      ['carrots', 2, 'pcs', 'in small dice'],
+      ['carrots', 160, 'g', '2 medium, in small dice'],
       ['onions', 1, 'pcs', 'chopped'],
       ['canned tomatoes', 400, 'g'],
       ['oil', 1, 'tbsp'],

@@ -31,7 +31,7 @@ export const snack: RecipeDefinition[] = [
     artwork: 'tomato',
     seasons: ['summer'],
     required: [
-      ['tomatoes', 4, 'pcs', 'ripe, finely diced'],
+      ['tomatoes', 480, 'g', '4 medium, ripe, finely diced'],
       ['onions', 0.5, 'pcs', 'finely diced'],
       ['limes', 1, 'pcs'],
       ['coriander', 15, 'g', 'chopped'],
@@ -77,7 +77,7 @@ export const snack: RecipeDefinition[] = [
     seasons: ['summer'],
     required: [
       ['sweetcorn', 300, 'g', 'drained'],
-      ['mayonnaise', 2, 'tbsp'],
+      ['mayonnaise', 30, 'g', '2 tbsp'],
       ['oil', 2, 'tsp'],
       ['salt'],
     ],

@@ -38,7 +38,7 @@ export const lunch: RecipeDefinition[] = [
     required: [
       ['parsley', 100, 'g'],
       ['bulgur', 60, 'g'],
-      ['tomatoes', 3, 'pcs', 'finely diced'],
+      ['tomatoes', 360, 'g', '3 medium, finely diced'],
       ['lemons', 1, 'pcs'],
       ['olive oil', 4, 'tbsp'],
       ['salt'],
@@ -64,7 +64,7 @@ export const lunch: RecipeDefinition[] = [
     required: [
       ['pitta bread', 2, 'pcs'],
       ['salad greens', 120, 'g', 'chopped'],
-      ['tomatoes', 2, 'pcs', 'in chunks'],
+      ['tomatoes', 240, 'g', '2 medium, in chunks'],
       ['cucumber', 0.5, 'pcs', 'in chunks'],
       ['lemons', 0.5, 'pcs'],
       ['olive oil', 4, 'tbsp'],
@@ -86,7 +86,7 @@ export const lunch: RecipeDefinition[] = [
     artwork: 'carrot',
     seasons: ['autumn', 'winter'],
     required: [
-      ['carrots', 5, 'pcs', 'halved lengthways'],
+      ['carrots', 400, 'g', '5 medium, halved lengthways'],
       ['yogurt', 200, 'g', 'thick'],
       ['olive oil', 2, 'tbsp'],
       ['salt'],
@@ -138,7 +138,7 @@ export const lunch: RecipeDefinition[] = [
     required: [
       ['tortillas', 2, 'pcs', 'large'],
       ['hummus', 120, 'g'],
-      ['carrots', 1, 'pcs', 'grated'],
+      ['carrots', 80, 'g', '1 medium, grated'],
       ['salad greens', 50, 'g'],
       ['salt'],
       ['black pepper'],

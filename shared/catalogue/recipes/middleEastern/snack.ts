@@ -32,7 +32,7 @@ export const snack: RecipeDefinition[] = [
     seasons: ['summer'],
     required: [
       ['cucumber', 1, 'pcs'],
-      ['tomatoes', 3, 'pcs'],
+      ['tomatoes', 360, 'g', '3 medium'],
       ['olive oil', 2, 'tbsp'],
       ['salt'],
       ['black pepper'],

@@ -10,7 +10,7 @@ export const breakfast: RecipeDefinition[] = [
     seasons: ['summer'],
     required: [
       ['bread', 160, 'g', '4 slices'],
-      ['tomatoes', 2, 'pcs', 'very ripe'],
+      ['tomatoes', 240, 'g', '2 medium, very ripe'],
       ['olive oil', 2, 'tbsp'],
       ['salt'],
     ],

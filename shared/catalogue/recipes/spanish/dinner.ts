@@ -31,7 +31,7 @@ export const dinner: RecipeDefinition[] = [
       ['rice', 320, 'g', 'short-grain if possible'],
       ['chicken', 500, 'g', 'boneless, in chunks'],
       ['bell peppers', 1, 'pcs', 'sliced'],
-      ['tomatoes', 2, 'pcs', 'grated'],
+      ['tomatoes', 240, 'g', '2 medium, grated'],
       ['stock', 900, 'ml'],
       ['smoked paprika', 2, 'tsp'],
       ['olive oil', 3, 'tbsp'],

@@ -27,7 +27,7 @@ export const lunch: RecipeDefinition[] = [
     artwork: 'soup-bowl',
     seasons: ['summer'],
     required: [
-      ['tomatoes', 8, 'pcs', 'very ripe'],
+      ['tomatoes', 960, 'g', '8 medium, very ripe'],
       ['cucumber', 0.5, 'pcs', 'peeled'],
       ['bell peppers', 1, 'pcs'],
       ['garlic', 5, 'g', '1 clove'],
@@ -49,7 +49,7 @@ export const lunch: RecipeDefinition[] = [
     artwork: 'soup-bowl',
     seasons: ['winter'],
     required: [
-      ['bread', 100, 'g', 'stale, thinly sliced'],
+      ['bread', 100, 'g', '3 slices, stale, thinly sliced'],
       ['garlic', 30, 'g', '6 cloves, sliced'],
       ['stock', 750, 'ml'],
       ['eggs', 2, 'pcs'],
@@ -75,7 +75,7 @@ export const lunch: RecipeDefinition[] = [
       ['potatoes', 600, 'g', 'peeled and diced'],
       ['frozen vegetables', 250, 'g', 'peas and carrots are ideal'],
       ['canned tuna', 140, 'g', 'drained'],
-      ['mayonnaise', 7, 'tbsp'],
+      ['mayonnaise', 100, 'g', '7 tbsp'],
       ['salt'],
     ],
     optional: [['olives', 50, 'g', 'sliced']],

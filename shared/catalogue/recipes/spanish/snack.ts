@@ -36,7 +36,7 @@ export const snack: RecipeDefinition[] = [
     ],
     optional: [
       ['chilli flakes', 0.5, 'tsp'],
-      ['bread', 100, 'g'],
+      ['bread', 100, 'g', '3 slices'],
     ],
     steps: [
       'Dry the prawns and sprinkle with salt.',

@@ -157,7 +157,7 @@ export const dinner: RecipeDefinition[] = [
     seasons: ['summer'],
     required: [
       ['rice', 240, 'g'],
-      ['pineapple', 250, 'g', 'diced'],
+      ['pineapple', 250, 'g', 'a quarter of a fruit, diced'],
       ['cashews', 60, 'g'],
       ['onions', 1, 'pcs', 'chopped'],
       ['curry powder', 2, 'tsp'],

@@ -52,7 +52,7 @@ export const lunch: RecipeDefinition[] = [
     servings: 2,
     artwork: 'carrot',
     required: [
-      ['carrots', 3, 'pcs', 'in long shreds'],
+      ['carrots', 240, 'g', '3 medium, in long shreds'],
       ['peanuts', 40, 'g'],
       ['limes', 1, 'pcs'],
       ['garlic', 5, 'g', '1 clove'],

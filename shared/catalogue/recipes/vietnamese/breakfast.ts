@@ -10,7 +10,7 @@ export const breakfast: RecipeDefinition[] = [
     required: [
       ['bread', 200, 'g', 'baguette or crusty rolls'],
       ['eggs', 4, 'pcs'],
-      ['carrots', 1, 'pcs', 'grated'],
+      ['carrots', 80, 'g', '1 medium, grated'],
       ['vinegar', 1.5, 'tbsp'],
       ['soy sauce', 2, 'tsp'],
       ['oil', 1, 'tbsp'],

@@ -11,7 +11,7 @@ export const dinner: RecipeDefinition[] = [
     required: [
       ['chicken', 400, 'g', 'boneless'],
       ['rice noodles', 220, 'g'],
-      ['stock', 1400, 'ml'],
+      ['stock', 1300, 'ml'],
       ['onions', 1, 'pcs', 'halved'],
       ['ginger', 40, 'g', 'sliced'],
       ['fish sauce', 2, 'tbsp'],
@@ -86,7 +86,7 @@ export const dinner: RecipeDefinition[] = [
     seasons: ['summer'],
     required: [
       ['tofu', 400, 'g', 'firm, cubed'],
-      ['tomatoes', 4, 'pcs', 'chopped'],
+      ['tomatoes', 480, 'g', '4 medium, chopped'],
       ['spring onions', 40, 'g', 'sliced'],
       ['soy sauce', 1.5, 'tbsp'],
       ['oil', 3, 'tbsp'],

@@ -10,8 +10,8 @@ export const lunch: RecipeDefinition[] = [
     seasons: ['spring', 'summer'],
     required: [
       ['chicken breast', 350, 'g'],
-      ['cabbage', 350, 'g', 'finely shredded'],
-      ['carrots', 1, 'pcs', 'shredded'],
+      ['cabbage', 350, 'g', 'half a small head, finely shredded'],
+      ['carrots', 80, 'g', '1 medium, shredded'],
       ['limes', 2, 'pcs'],
       ['fish sauce', 2, 'tbsp'],
       ['sugar', 20, 'g'],
@@ -36,7 +36,7 @@ export const lunch: RecipeDefinition[] = [
     required: [
       ['rice paper', 70, 'g', '8 sheets'],
       ['salad greens', 80, 'g'],
-      ['carrots', 1, 'pcs', 'in matchsticks'],
+      ['carrots', 80, 'g', '1 medium, in matchsticks'],
       ['cucumber', 0.5, 'pcs', 'in matchsticks'],
       ['fresh herbs', 20, 'g', 'mint or basil'],
       ['peanut butter', 50, 'g'],
@@ -58,7 +58,7 @@ export const lunch: RecipeDefinition[] = [
     artwork: 'soup-bowl',
     seasons: ['autumn', 'winter'],
     required: [
-      ['cabbage', 350, 'g', 'in ribbons'],
+      ['cabbage', 350, 'g', 'half a small head, in ribbons'],
       ['mince', 180, 'g', 'pork if possible'],
       ['onions', 0.5, 'pcs', 'finely chopped'],
       ['oil', 2, 'tsp'],
