@@ -1,18 +1,13 @@
-import { foods } from './data/index.ts';
 import { canDescribe, groupTerms, isDescriptor, isForm } from './descriptors.ts';
+import { findExactFood } from './findExactFood.ts';
 import { memoize } from './memoize.ts';
-import { createPhraseLookup } from './phraseIndex.ts';
+import { hasFoodPhrase } from './scanComponents.ts';
 import type { Food } from './types.ts';
 import { splitWords } from './words.ts';
 
-/** No name or alias holds more descriptors than this ("extra virgin", "frozen mixed"). */
+/** These bound the search: no name in the lexicon needs more to be told from another one. */
 const MAX_KEPT_DESCRIPTOR_COUNT = 3;
-const MAX_WORD_COUNT = 14;
-
-/** Looks up a name or an alias as it is written, apart from singular and plural. */
-export const findExactFood = createPhraseLookup<Food>(() =>
-  foods.flatMap(food => [food.name, ...food.aliases].map(name => [name, food] as const)),
-);
+const MAX_WORD_COUNT = 12;
 
 /** Lists the subsets of `descriptors` to keep: those with the most forms first, then the largest. */
 function listKeptDescriptors(descriptors: readonly string[]): string[][] {
@@ -25,17 +20,18 @@ function listKeptDescriptors(descriptors: readonly string[]): string[][] {
   return subsets.sort((a, b) => countForms(b) - countForms(a) || b.length - a.length);
 }
 
+function findFoodByTerms(terms: readonly string[]): Food | undefined {
+  return findExactFood(terms.join(' ').split(' '));
+}
+
 function findDescribedFood(words: readonly string[]): Food | undefined {
-  if (words.length > MAX_WORD_COUNT) return undefined;
   const terms = groupTerms(words);
   const descriptors = [...new Set(terms.filter(isDescriptor))];
   const nouns = terms.filter(term => !isDescriptor(term));
   for (const kept of listKeptDescriptors(descriptors)) {
     const keptTerms = terms.filter(term => nouns.includes(term) || kept.includes(term));
-    // The second order reads "butter, unsalted" as "unsalted butter".
-    const food =
-      findExactFood(keptTerms.join(' ').split(' ')) ??
-      findExactFood([...kept.join(' ').split(' '), ...nouns]);
+    // The second order reads "butter unsalted" as "unsalted butter".
+    const food = findFoodByTerms(keptTerms) ?? findFoodByTerms([...kept, ...nouns]);
     if (food && descriptors.every(term => kept.includes(term) || canDescribe(term, food))) {
       return food;
     }
@@ -43,17 +39,44 @@ function findDescribedFood(words: readonly string[]): Food | undefined {
   return undefined;
 }
 
-/** Reads "milk (oat)" and "beans, black" with the qualifier first. */
-function findInvertedFood(name: string): Food | undefined {
+function isVarietyOf(food: Food, generalFood: Food): boolean {
+  if (food === generalFood) return true;
+  const coveredFood = food.covers === null ? undefined : findExactFood(splitWords(food.covers));
+  return coveredFood !== undefined && isVarietyOf(coveredFood, generalFood);
+}
+
+/** Reads a variety followed by its own kind, such as "arborio risotto rice" or "cod fish". */
+function findVarietyWithKind(words: readonly string[]): Food | undefined {
+  for (let index = words.length - 1; index > 0; index -= 1) {
+    const kind = findExactFood(words.slice(index));
+    if (!kind) continue;
+    const variety = findDescribedFood(words.slice(0, index));
+    if (variety && isVarietyOf(variety, kind)) return variety;
+  }
+  return undefined;
+}
+
+/** Returns `name`, "oat milk" for "milk (oat)", and "bacon" for "Hill Farm® bacon". */
+function listReadings(name: string): string[] {
+  const readings = [name];
   const qualifierIndex = name.search(/[,(]/);
-  if (qualifierIndex === -1) return undefined;
-  return findDescribedFood(
-    splitWords(`${name.slice(qualifierIndex)} ${name.slice(0, qualifierIndex)}`),
-  );
+  if (qualifierIndex > 0) {
+    readings.push(`${name.slice(qualifierIndex)} ${name.slice(0, qualifierIndex)}`);
+  }
+  const brandLength = Math.max(name.lastIndexOf('®'), name.lastIndexOf('™'));
+  if (brandLength > 0 && !hasFoodPhrase(name.slice(0, brandLength))) {
+    readings.push(name.slice(brandLength));
+  }
+  return readings;
 }
 
 /** Resolves a name as typed. Only descriptors are ignored, so no food resolves to another one. */
 export const findFood = memoize((name: string): Food | null => {
-  const words = splitWords(name);
-  return findExactFood(words) ?? findDescribedFood(words) ?? findInvertedFood(name) ?? null;
+  for (const reading of listReadings(name)) {
+    const words = splitWords(reading);
+    if (words.length > MAX_WORD_COUNT) continue;
+    const food = findExactFood(words) ?? findDescribedFood(words) ?? findVarietyWithKind(words);
+    if (food) return food;
+  }
+  return null;
 });

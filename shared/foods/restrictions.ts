@@ -1,7 +1,8 @@
 import { DIETS, type Diet, type Intolerance } from '../enums.ts';
 import { getComponents } from './allergens.ts';
 import { COMPONENTS_BY_GROUP_NAME, type Component } from './components.ts';
-import { findExactFood, findFood } from './findFood.ts';
+import { findExactFood } from './findExactFood.ts';
+import { findFood } from './findFood.ts';
 import { memoize } from './memoize.ts';
 import { coversIngredient, getCoveredNames, normalizeName } from './names.ts';
 import type { Restrictions } from './types.ts';

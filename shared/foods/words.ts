@@ -52,6 +52,16 @@ const STANDARD_SPELLINGS = new Map(
     sulfite: 'sulphite',
     sulfites: 'sulphites',
     n: 'and',
+    tumeric: 'turmeric',
+    brocolli: 'broccoli',
+    brocoli: 'broccoli',
+    zuchini: 'zucchini',
+    mozarella: 'mozzarella',
+    tomatos: 'tomatoes',
+    potatos: 'potatoes',
+    avocadoes: 'avocados',
+    cardamon: 'cardamom',
+    expresso: 'espresso',
   }),
 );
 
@@ -59,7 +69,10 @@ const STANDARD_SPELLINGS = new Map(
 export function splitWords(name: string): string[] {
   const foldedName = foldName(name);
   if (foldedName === '') return [];
-  return foldedName.split(' ').map(word => STANDARD_SPELLINGS.get(word) ?? word);
+  return foldedName
+    .replace('whole wheat', 'wholewheat')
+    .split(' ')
+    .map(word => STANDARD_SPELLINGS.get(word) ?? word);
 }
 
 /** Singular and plural forms that pluralize gets wrong ("chily", "cooky", "quich"). */

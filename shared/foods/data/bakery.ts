@@ -14,10 +14,10 @@ const breads = defineFoods(
   [
     {
       names:
-        'bread, loaf, loaf of bread, bread loaf, loaf bread, sandwich bread, toast, toastie bread',
+        'bread, loaf, loaf of bread, bread loaf, loaf bread, sandwich bread, toast, toastie bread, country loaf, peasant bread, tin loaf, pullman loaf, texas toast',
       varieties: [
         'white bread, white loaf, white sandwich bread, bloomer',
-        'whole wheat bread, wholemeal bread, brown bread, wheat bread, wholemeal loaf, wholegrain bread, multigrain bread, granary bread, seeded bread, seeded loaf',
+        'whole wheat bread, wholemeal bread, brown bread, wheat bread, wholemeal loaf, wholegrain bread, multigrain bread, granary bread, seeded bread, seeded loaf, seven-grain bread, oat bread',
         'sourdough, sourdough bread, sourdough loaf',
         'rye bread, pumpernickel, pumpernickel bread',
         {
@@ -113,7 +113,8 @@ const breads = defineFoods(
     },
     { names: 'pizza bases, pizza crust', days: [30, 30, 90], pack: '2 pcs', art: 'pizza' },
     {
-      names: 'breadcrumbs, seasoned breadcrumbs, white breadcrumbs',
+      names:
+        'breadcrumbs, seasoned breadcrumbs, white breadcrumbs, cracker meal, brown breadcrumbs',
       days: [180, null, 360],
       pack: '225 g',
       varieties: ['panko, panko breadcrumbs, panko crumbs', 'matzo meal'],
@@ -172,6 +173,7 @@ const cakes = defineFoods(
     { names: 'scones, buttermilk biscuits', pack: '6 pcs' },
     { names: 'hot cross buns, teacakes', pack: '6 pcs', art: 'bread' },
     { names: 'pancakes, crêpes, pikelets', pack: '6 pcs', art: 'pancakes' },
+    { names: 'french toast, eggy bread', art: 'toast' },
     { names: 'waffles', pack: '8 pcs', art: 'waffle' },
     {
       names: 'fruit pie, apple pie, cherry pie, apple crumble, pumpkin pie',
@@ -204,8 +206,8 @@ const doughs = defineFoods(
     contains: ['gluten', 'milk'],
   },
   [
-    'puff pastry, puff pastry sheets, sheets puff pastry',
-    'shortcrust pastry, pie crust, pie dough, pie shell, pastry, pastry case, pastry shell, tart shell, unbaked pie crust, unbaked pie shell, refrigerated pie crust',
+    'puff pastry, puff pastry sheets, sheets puff pastry, all-butter puff pastry, butter puff pastry, rough puff pastry, puff pastry shells, puff pastry dough',
+    'shortcrust pastry, pie crust, pie dough, pie shell, pastry, pastry case, pastry shell, tart shell, unbaked pie crust, unbaked pie shell, refrigerated pie crust, sweet pastry, sweet shortcrust pastry, dessert pastry, pastry dough, tart dough, pâte brisée, pie pastry, deep-dish pie crust, all-butter shortcrust pastry',
     'graham cracker crust, graham cracker pie crust',
     {
       names:
@@ -221,7 +223,11 @@ const doughs = defineFoods(
     },
     'crescent rolls, crescent roll dough, biscuit dough, refrigerated biscuits, refrigerated crescent rolls',
     { names: 'cookie dough', art: 'cookie', contains: ENRICHED },
-    { names: 'sourdough starter', art: 'jar', contains: ['gluten'] },
+    {
+      names: 'sourdough starter, levain, starter, mother starter',
+      art: 'jar',
+      contains: ['gluten'],
+    },
   ],
 );
 

@@ -68,7 +68,7 @@ const sweeteners = defineFoods(
       names: 'sugar, cane sugar',
       pack: '1 kg',
       varieties: [
-        'white sugar, granulated sugar, white granulated sugar, granulated white sugar',
+        'white sugar, granulated sugar, white granulated sugar, granulated white sugar, jam sugar, preserving sugar, sugar cubes',
         'caster sugar, superfine sugar, castor sugar, golden caster sugar',
         {
           names: 'brown sugar, light brown sugar, golden brown sugar',
@@ -82,28 +82,30 @@ const sweeteners = defineFoods(
         },
       ],
     },
-    "powdered sugar, icing sugar, confectioners' sugar, confectioner sugar",
+    "powdered sugar, icing sugar, confectioners' sugar, confectioner sugar, confectioners powdered sugar",
     { names: 'vanilla sugar', pack: '50 g' },
     { names: 'cinnamon sugar', pack: '100 g' },
     {
       names:
-        'sweetener, sugar substitute, stevia, splenda, erythritol, xylitol, monk fruit sweetener, artificial sweetener',
+        'sweetener, sugar substitute, stevia, splenda, erythritol, xylitol, monk fruit sweetener, artificial sweetener, sucralose, saccharin, aspartame, sucralose sweetener, stevia powder, allulose',
       pack: '100 g',
     },
     {
-      names: 'honey, runny honey, clear honey, set honey, manuka honey, liquid honey',
+      names:
+        'honey, runny honey, clear honey, set honey, manuka honey, liquid honey, clover honey, wildflower honey, orange blossom honey, acacia honey, heather honey, blossom honey, lavender honey, buckwheat honey',
       pack: '340 g',
       art: 'honey-pot',
       contains: ['animal_product'],
     },
     { names: 'maple syrup', pack: '250 ml', art: 'honey-pot' },
     {
-      names: 'syrup, pancake syrup, sugar syrup, simple syrup',
+      names:
+        'syrup, pancake syrup, sugar syrup, simple syrup, cane syrup, sorghum syrup, maple-flavored syrup, stock syrup, ginger syrup, vanilla syrup',
       pack: '450 g',
       art: 'honey-pot',
       varieties: [
         'golden syrup',
-        'corn syrup, dark corn syrup, glucose syrup, liquid glucose',
+        'corn syrup, dark corn syrup, glucose syrup, liquid glucose, glucose, white corn syrup',
         'agave syrup, agave, agave nectar',
         'rice syrup, brown rice syrup, rice malt syrup',
         'date syrup',
@@ -123,7 +125,7 @@ const sweeteners = defineFoods(
     },
     {
       names:
-        'caramel sauce, caramel, dulce de leche, toffee sauce, salted caramel, caramel topping',
+        'caramel sauce, caramel, dulce de leche, toffee sauce, salted caramel, caramel topping, caramel syrup, butterscotch sauce, caramel ice cream topping',
       days: [365, 21, null],
       art: 'jar',
       contains: ['milk'],
@@ -145,13 +147,13 @@ const chocolates = defineFoods(
       varieties: [
         {
           names:
-            'dark chocolate, plain chocolate, bittersweet chocolate, semisweet chocolate, baking chocolate, unsweetened chocolate',
+            'dark chocolate, plain chocolate, bittersweet chocolate, semisweet chocolate, baking chocolate, unsweetened chocolate, semisweet baking chocolate, bitter chocolate, couverture, couverture chocolate, bittersweet baking chocolate',
           days: [540, null, null],
         },
         'milk chocolate',
         {
           names:
-            'chocolate chips, chocolate chunks, semisweet chocolate chips, dark chocolate chips, milk chocolate chips, bittersweet chocolate chips, chocolate buttons, chocolate morsels, chocolate shavings',
+            'chocolate chips, chocolate chunks, semisweet chocolate chips, dark chocolate chips, milk chocolate chips, bittersweet chocolate chips, chocolate buttons, chocolate morsels, chocolate shavings, milk chocolate buttons, plain chocolate chips, semisweet chocolate morsels',
           pack: '250 g',
         },
         {
@@ -161,11 +163,11 @@ const chocolates = defineFoods(
         },
       ],
     },
-    'white chocolate, white chocolate chips, candy melts',
+    'white chocolate, white chocolate chips, candy melts, white baking chocolate, white chocolate buttons, white chocolate bar',
     'butterscotch chips, toffee bits',
     {
       names:
-        'cocoa powder, cocoa, cacao powder, cacao, dutch-process cocoa, dutch-process cocoa powder, baking cocoa, dark cocoa powder',
+        'cocoa powder, cocoa, cacao powder, cacao, dutch-process cocoa, dutch-process cocoa powder, baking cocoa, dark cocoa powder, dutch-processed cocoa, dutch-processed cocoa powder',
       days: [730, null, null],
       pack: '250 g',
       contains: [],
@@ -185,7 +187,7 @@ const bakingAids = defineFoods(
     },
     {
       names:
-        "yeast, active dry yeast, active yeast, fast-action yeast, rapid-rise yeast, baker's yeast, bread machine yeast, easy bake yeast",
+        "yeast, active dry yeast, active yeast, fast-action yeast, rapid-rise yeast, baker's yeast, bread machine yeast, easy bake yeast, rapid-rising yeast, quick-rise yeast, easy-blend yeast, quick-rising yeast, dried active yeast",
       pack: '56 g',
     },
     'cream of tartar',
@@ -199,14 +201,22 @@ const bakingAids = defineFoods(
       pack: '30 g',
       contains: ['pork'],
     },
-    { names: 'jello, jelly crystals, jelly cubes, gelatin dessert', contains: ['pork'] },
+    {
+      names:
+        'jello, jelly crystals, jelly cubes, gelatin dessert, strawberry gelatin, flavored gelatin, gelatin mix, strawberry jello',
+      contains: ['pork'],
+    },
     {
       names: 'vanilla extract, vanilla, vanilla essence, vanilla flavoring',
       pack: '60 ml',
       art: 'dark-sauce-bottle',
       varieties: [
         'vanilla bean paste, vanilla paste',
-        { names: 'vanilla beans, vanilla pods', pack: '2 pcs' },
+        {
+          names:
+            'vanilla beans, vanilla pods, vanilla seeds, vanilla bean seeds, vanilla bean pods',
+          pack: '2 pcs',
+        },
       ],
     },
     { names: 'almond extract, almond essence', pack: '60 ml', contains: ['tree_nut'] },
@@ -216,6 +226,9 @@ const bakingAids = defineFoods(
       varieties: [
         'peppermint extract, mint extract',
         'lemon extract',
+        'coffee extract',
+        'anise extract',
+        'banana extract',
         'orange extract',
         'coconut extract',
         'maple extract',
@@ -226,18 +239,22 @@ const bakingAids = defineFoods(
     },
     {
       names:
-        'food coloring, food color, red food coloring, green food coloring, yellow food coloring, blue food coloring, gel food coloring',
+        'food coloring, food color, red food coloring, green food coloring, yellow food coloring, blue food coloring, gel food coloring, black food coloring, pink food coloring, orange food coloring, food coloring paste, food dye',
       pack: '30 ml',
     },
-    'sprinkles, hundreds and thousands, rainbow sprinkles, sanding sugar',
+    'sprinkles, hundreds and thousands, rainbow sprinkles, sanding sugar, decorating sugar, colored sugar, pearl sugar, sparkling sugar, candy sprinkles, nonpareils',
     {
-      names: 'frosting, icing, buttercream, vanilla frosting, chocolate frosting',
+      names:
+        'frosting, icing, buttercream, vanilla frosting, chocolate frosting, cream cheese frosting, white frosting, buttercream icing, buttercream frosting, decorating icing',
       days: [330, 21, null],
       pack: '400 g',
       art: 'cupcake',
       contains: ['milk', 'soy'],
     },
     { names: 'fondant, fondant icing, sugar paste', pack: '500 g' },
+    { names: 'royal icing', pack: '500 g', contains: ['egg'] },
+    { names: 'meringue powder, egg white powder', contains: ['egg'] },
+    'gold leaf, edible glitter',
     {
       names: 'marzipan, almond paste',
       days: [365, null, null],
@@ -245,19 +262,20 @@ const bakingAids = defineFoods(
       art: 'almonds',
       contains: ['tree_nut'],
     },
-    { names: 'mincemeat, fruit mince', pack: '410 g', art: 'jar', contains: ['sulphite'] },
+    { names: 'mincemeat, fruit mince', pack: '410 g', art: 'jar', contains: ['sulphite', 'meat'] },
     { names: 'custard powder', pack: '300 g' },
-    'pudding mix, vanilla pudding mix, chocolate pudding mix',
+    'pudding mix, vanilla pudding mix, chocolate pudding mix, lemon pudding mix, butterscotch pudding mix, banana pudding mix',
     {
       names:
-        'cake mix, brownie mix, muffin mix, yellow cake mix, white cake mix, chocolate cake mix, cornbread mix',
+        "cake mix, brownie mix, muffin mix, yellow cake mix, white cake mix, chocolate cake mix, cornbread mix, devil's food cake mix, lemon cake mix, spice cake mix, corn muffin mix",
       days: [450, null, null],
       pack: '430 g',
       art: 'flour-bag',
       contains: ['gluten', 'milk'],
     },
     {
-      names: 'pancake mix, baking mix, bisquick, biscuit mix, waffle mix',
+      names:
+        'pancake mix, baking mix, bisquick, biscuit mix, waffle mix, biscuit baking mix, all-purpose baking mix, buttermilk baking mix',
       days: [270, null, null],
       pack: '500 g',
       art: 'flour-bag',
@@ -289,10 +307,19 @@ const fats = defineFoods({ ...PANTRY, days: [365, 540, null], pack: '250 ml', ar
   { names: 'garlic oil', contains: ['allium'] },
   { names: 'coconut oil', days: [730, null, null], pack: '400 ml', art: 'coconut' },
   'avocado oil',
+  'lemon oil, lemon-infused olive oil, lemon olive oil',
+  'basil oil, herb oil',
+  'pumpkin seed oil',
+  'hemp oil',
   'truffle oil, white truffle oil',
   'flaxseed oil, linseed oil',
   'palm oil',
-  { names: 'shortening, vegetable shortening, crisco, copha', pack: '450 g', art: 'butter' },
+  {
+    names:
+      'shortening, vegetable shortening, crisco, copha, vegetable fat, white vegetable fat, butter-flavored shortening, solid vegetable shortening',
+    pack: '450 g',
+    art: 'butter',
+  },
   {
     names: 'lard, bacon fat, bacon grease, bacon drippings, pork fat',
     location: 'fridge',

@@ -69,7 +69,7 @@ const pulses = defineFoods({ ...CANNED, days: [1095, 4, 60], art: 'beans' }, [
 const tomatoes = defineFoods({ ...CANNED, days: [450, 5, 60], contains: ['nightshade'] }, [
   {
     names:
-      'canned tomatoes, tinned tomatoes, chopped tomatoes, diced tomatoes, crushed tomatoes, peeled tomatoes, stewed tomatoes, canned plum tomatoes, peeled plum tomatoes, san marzano tomatoes, petite diced tomatoes, fire-roasted tomatoes',
+      'canned tomatoes, tinned tomatoes, chopped tomatoes, diced tomatoes, crushed tomatoes, peeled tomatoes, stewed tomatoes, canned plum tomatoes, peeled plum tomatoes, san marzano tomatoes, petite diced tomatoes, fire-roasted tomatoes, diced tomatoes with green chilies, diced tomatoes and green chilies, rotel, canned cherry tomatoes',
     varieties: [
       {
         names: 'passata, tomato passata, strained tomatoes, sieved tomatoes',
@@ -78,7 +78,12 @@ const tomatoes = defineFoods({ ...CANNED, days: [450, 5, 60], contains: ['nights
       },
     ],
   },
-  { names: 'tomato paste, tomato purée, tomato concentrate', days: [730, 7, 75], pack: '150 g' },
+  {
+    names:
+      'tomato paste, tomato purée, tomato concentrate, sun-dried tomato paste, sun-dried tomato purée',
+    days: [730, 7, 75],
+    pack: '150 g',
+  },
   {
     names:
       'pasta sauce, tomato sauce, marinara sauce, marinara, spaghetti sauce, tomato pasta sauce, tomato and basil sauce, arrabbiata sauce, napoletana sauce',
@@ -108,33 +113,36 @@ const stocksAndSoups = defineFoods(
   { ...CANNED, days: [365, 4, 75], art: 'soup-bowl', contains: ['celery', 'allium'] },
   [
     {
-      names: 'stock, broth',
+      names: 'stock, broth, hot stock',
       pack: '1 l',
       varieties: [
         {
-          names: 'vegetable stock, vegetable broth, veg stock, veggie stock, mushroom stock',
+          names:
+            'vegetable stock, vegetable broth, veg stock, veggie stock, mushroom stock, hot vegetable stock',
           varieties: [
             {
               names:
-                'vegetable stock cubes, vegetable bouillon, vegetable bouillon cubes, vegetable stock powder',
+                'vegetable stock cubes, vegetable bouillon, vegetable bouillon cubes, vegetable stock powder, vegetable bouillon base, vegetable base, vegetable bouillon powder',
               pack: '10 pcs',
             },
           ],
         },
         {
-          names: 'chicken stock, chicken broth, turkey stock',
+          names:
+            'chicken stock, chicken broth, turkey stock, hot chicken stock, chicken bone broth, brown chicken stock',
           contains: ['meat', 'celery', 'allium'],
           varieties: [
             {
               names:
-                'chicken stock cubes, chicken bouillon, chicken bouillon cubes, chicken bouillon granules, chicken stock powder, chicken base',
+                'chicken stock cubes, chicken bouillon, chicken bouillon cubes, chicken bouillon granules, chicken stock powder, chicken base, chicken bouillon powder, chicken soup base',
               pack: '10 pcs',
               contains: ['meat', 'celery', 'allium', 'gluten'],
             },
           ],
         },
         {
-          names: 'beef stock, beef broth, bone broth, veal stock, lamb stock, beef consommé',
+          names:
+            'beef stock, beef broth, bone broth, veal stock, lamb stock, beef consommé, hot beef stock, brown stock, meat stock, game stock',
           contains: ['meat', 'celery', 'allium'],
           varieties: [
             {
@@ -167,6 +175,8 @@ const stocksAndSoups = defineFoods(
           names: 'tomato soup, cream of tomato soup, condensed tomato soup',
           contains: ['nightshade', 'allium', 'milk', 'gluten'],
         },
+        { names: 'french onion soup, onion soup', contains: ['allium', 'meat', 'gluten', 'milk'] },
+        { names: 'miso soup', contains: ['soy', 'fish', 'allium'] },
         { names: 'vegetable soup, lentil soup', contains: ['celery', 'allium', 'nightshade'] },
         {
           names: 'minestrone, minestrone soup',
@@ -201,7 +211,8 @@ const stocksAndSoups = defineFoods(
       contains: ['allium', 'gluten', 'soy'],
     },
     {
-      names: 'gravy, gravy granules, gravy mix, gravy powder, brown gravy',
+      names:
+        'gravy, gravy granules, gravy mix, gravy powder, brown gravy, chicken gravy, beef gravy, turkey gravy, brown gravy mix, chicken gravy mix, au jus',
       pack: '190 g',
       contains: ['gluten', 'soy', 'meat', 'allium'],
     },
@@ -221,7 +232,8 @@ const otherCannedFoods = defineFoods(CANNED, [
   'hearts of palm',
   'jackfruit',
   {
-    names: 'artichoke hearts, canned artichokes, marinated artichokes, marinated artichoke hearts',
+    names:
+      'artichoke hearts, canned artichokes, marinated artichokes, marinated artichoke hearts, artichoke bottoms',
     art: 'jar',
   },
   { names: 'water chestnuts', pack: '225 g' },

@@ -12,10 +12,10 @@ const gratingCheeses = defineFoods({ ...CHEESE, days: [null, 60, 180], art: 'che
     names: 'cheese, hard cheese, melting cheese',
     pack: '350 g',
     varieties: [
-      'cheddar, cheddar cheese, tasty cheese, white cheddar, white cheddar cheese',
+      'cheddar, cheddar cheese, tasty cheese, white cheddar, white cheddar cheese, yellow cheddar, yellow cheddar cheese',
       {
         names:
-          'shredded cheese, grated cheese, cheese blend, mexican cheese, mexican blend cheese, pizza cheese',
+          'shredded cheese, grated cheese, cheese blend, mexican cheese, mexican blend cheese, pizza cheese, mexican cheese blend, italian cheese blend, cheddar jack cheese, colby-monterey jack cheese, four cheese blend',
         days: [null, 30, 105],
         pack: '225 g',
       },
@@ -81,7 +81,12 @@ const softCheeses = defineFoods({ ...CHEESE, days: [null, 14, null], art: 'white
   'cream cheese, soft cheese, philadelphia, philadelphia cream cheese, neufchâtel, neufchâtel cheese, cream cheese spread',
   { names: 'garlic and herb cheese, boursin', contains: ['milk', 'allium'] },
   'cheese spread, cheese triangles',
-  { names: 'cottage cheese', pack: '300 g', art: 'yogurt-pot' },
+  {
+    names:
+      "cottage cheese, farmer's cheese, farmer cheese, curd cheese, pot cheese, small curd cottage cheese",
+    pack: '300 g',
+    art: 'yogurt-pot',
+  },
   {
     names: 'ricotta, ricotta cheese, whole milk ricotta, whole milk ricotta cheese',
     pack: '250 g',
@@ -92,7 +97,7 @@ const softCheeses = defineFoods({ ...CHEESE, days: [null, 14, null], art: 'white
     days: [null, 30, 90],
     varieties: ['queso fresco, queso blanco', 'cotija, cotija cheese', 'ricotta salata'],
   },
-  "goat cheese, goat's cheese, chèvre",
+  "goat cheese, goat's cheese, chèvre, goat's curd, goat's milk cheese, goat cheese log, chèvre cheese",
   { names: 'halloumi, haloumi, halloumi cheese', days: [null, 60, 180] },
   { names: 'paneer, paneer cheese', days: [null, 14, 90] },
   { names: 'burrata, burrata cheese', days: [null, 5, null] },

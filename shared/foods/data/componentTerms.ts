@@ -15,21 +15,21 @@ export const componentTerms: readonly TermGroup[] = [
   {
     contains: [],
     terms: [
-      'shea butter, pumpkin butter, fruit butter, butter leaf, milk thistle, tiger nuts, cream nuts',
+      'shea butter, pumpkin butter, fruit butter, butter leaf, milk thistle, tiger nuts',
       'crab apples, sea buckthorn, oyster plant, lobster mushrooms, chicken of the woods, duck weed',
       'hen of the woods, beefsteak mushrooms, mushroom steaks, lambs quarters, blood plums, honeyberry',
       'corn nuts, kola nuts, egg replacer, chia eggs, aquafaba, bread and butter pickle chips',
       'zucchini noodles, courgette noodles, kelp noodles, lettuce wraps, quinoa flour, amaranth flour',
       'maize flour, lentil flour, pea flour, bean flour, banana flour, plantain flour, arrowroot flour',
       'sunflower flour, flax milk, coconut whipped cream, coconut ice cream, celery cabbage, rice bran',
-      'rice wrappers, cherry stones, mince finely, pizza seasoning, pasta seasoning, fish seasoning',
+      'rice wrappers, romano beans, rice paper rolls, pizza seasoning, pasta seasoning, fish seasoning',
     ],
   },
   {
     contains: ['milk'],
     terms: [
       'dairy, buttered, buttery, butterfat, creamed, creamy, cheesy, milky, milkfat, whey, casein',
-      'caseinate, lactose, lactalbumin, curds, crème, leche, lait, latte macchiato, beurre, burro',
+      'caseinate, lactose, lactalbumin, curds, crème, leche, lait, macchiato, beurre, burro',
       'fromage, formaggio, formaggi, gratin, au gratin, dauphinoise, fondue, ganache, panna cotta',
       'kulfi, khoa, khoya, malai, makhani, kheer, rabri, barfi, burfi, kaymak, smetana, kashk, labne',
       'reblochon, époisses, beaufort, cantal, morbier, mimolette, tomme, vacherin, chaource, brillat',
@@ -37,14 +37,14 @@ export const componentTerms: readonly TermGroup[] = [
       'caerphilly, leicester, gloucester, cheshire, scamorza, caciocavallo, stracchino, stracciatella',
       'robiola, montasio, piave, grana, reggiano, kasseri, kefalotyri, graviera, mizithra, manouri',
       'akkawi, panela cheese, asadero, idiazabal, mahón, cabrales, gjetost, brunost, parmigiana',
-      'caprese, stroganoff, affogato, sundae, posset, syllabub, dairy milk chocolate, rarebit',
+      'caprese, stroganoff, affogato, sundae, posset, syllabub, rarebit',
     ],
   },
   {
     contains: ['egg'],
     terms: [
       'eggy, albumen, albumin, ovalbumin, lysozyme, huevos, oeufs, omelet, omelette, shakshuka',
-      'macaroons, royal icing, zabaglione, sabayon, advocaat, tamago, tamagoyaki, avgolemono, deviled',
+      'macaroons, zabaglione, sabayon, advocaat, tamago, tamagoyaki, avgolemono, deviled',
     ],
   },
   {
@@ -87,7 +87,7 @@ export const componentTerms: readonly TermGroup[] = [
     terms: [
       'batter, battered, tarts, tartlets, torte, gâteau, galette, choux, gougères, madeleines, babka',
       'danish, beignets, blinis, blintzes, cannoli, clafoutis, shortcake, stollen, kugel, popovers',
-      'french toast, bread pudding, croquettes, arancini, spanakopita, agnolotti, cappelletti',
+      'bread pudding, croquettes, arancini, spanakopita, agnolotti, cappelletti',
       'mezzelune, blondies, snickerdoodles, stroopwafels, pastitsio, moussaka, pandoro',
     ],
   },
@@ -138,10 +138,10 @@ export const componentTerms: readonly TermGroup[] = [
   {
     contains: ['fish'],
     terms: [
-      'albacore, ahi, amberjack, barracuda, bluefish, bonito, brill, carp, char, cobia, dory, dogfish',
-      'eel, unagi, garfish, gurnard, hamachi, yellowtail, kingfish, ling, lingcod, marlin, milkfish',
-      'mullet, orange roughy, perch, pike, pomfret, pompano, porgy, redfish, rockfish, sablefish',
-      'shad, shark, skate, smelt, sprats, sturgeon, tilefish, trevally, wahoo, walleye, whitebait',
+      'albacore, ahi, amberjack, barracuda, bonito, char, cobia, dory, dogfish',
+      'unagi, garfish, hamachi, lingcod, marlin, milkfish',
+      'pomfret, pompano, porgy, redfish, sablefish',
+      'shark, smelt, sprats, sturgeon, tilefish, trevally, wahoo',
       'zander, dorade, sockeye, coho, chinook, skipjack, bottarga, ikura, masago, mentaiko, baccalà',
       'boquerones, colatura, garum, niboshi, ikan bilis, kamaboko, gefilte, sashimi, ceviche, nuoc cham',
       "puttanesca, bagna cauda, niçoise, kedgeree, brandade, isinglass, gentleman's relish, patis",
@@ -189,15 +189,15 @@ export const componentTerms: readonly TermGroup[] = [
     contains: ['pork'],
     terms: [
       'pig, piglet, hog, boar, porchetta, carnitas, coppa, capicola, capocollo, lardo, fatback, wurst',
-      'knackwurst, linguiça, lap cheong, morcilla, boudin, saveloy, scrapple, trotters, rillettes',
+      'knackwurst, linguiça, morcilla, boudin, saveloy, scrapple, trotters, rillettes',
       'cracklings, tasso, ibérico, pigs in blankets, amatriciana, al pastor',
     ],
   },
   {
     contains: ['meat'],
     terms: [
-      'meat, meaty, meatloaf, poultry, hen, capon, fowl, partridge, pigeon, squab, grouse, ostrich',
-      'elk, moose, deer, hare, ox, calf, wagyu, angus, chuck, loin, tenderloin, shank, oxtails, tongue',
+      'meat, meaty, poultry, hen, fowl, ostrich',
+      'elk, moose, deer, hare, ox, calf, wagyu, angus, chuck, loin, tenderloin, shank, tongue',
       'sweetbreads, gizzards, foie gras, carne, pollo, kebabs, kofta, doner, shawarma, gyros, keema',
       'bolognese, barbacoa, birria, demi-glace, aspic, collagen, rennet, bovril, sujuk, frog legs',
     ],

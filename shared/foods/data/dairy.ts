@@ -7,7 +7,7 @@ const milksAndCreams = defineFoods(
   { ...DAIRY, days: [null, 7, 90], pack: '1 l', art: 'milk-carton' },
   [
     {
-      names: "milk, cow's milk, dairy milk",
+      names: "milk, cow's milk, dairy milk, hot milk, sheep's milk",
       varieties: [
         'whole milk, full cream milk, full fat milk, vitamin d milk',
         'semi-skimmed milk, 2% milk, 1% milk, low-fat milk, reduced-fat milk, semi-skim milk, lite milk',
@@ -24,7 +24,7 @@ const milksAndCreams = defineFoods(
     { names: 'eggnog', days: [null, 4, 180], contains: ['milk', 'egg'] },
     { names: 'coffee creamer, creamer', days: [null, 21, null], pack: '500 ml' },
     {
-      names: 'cream, pouring cream, cooking cream',
+      names: 'cream, pouring cream, cooking cream, sweet cream',
       days: [null, 10, 105],
       pack: '300 ml',
       art: 'cream-jug',
@@ -79,7 +79,8 @@ const yogurtsAndFats = defineFoods(
   { ...DAIRY, days: [null, 11, 45], pack: '500 g', art: 'yogurt-pot' },
   [
     {
-      names: 'yogurt, yoghurt, plain yogurt, natural yogurt, whole milk yogurt, dahi',
+      names:
+        "yogurt, yoghurt, plain yogurt, natural yogurt, whole milk yogurt, dahi, goat's yogurt, goat's milk yogurt, sheep's yogurt, sheep's milk yogurt, live yogurt",
       varieties: [
         'greek yogurt, greek-style yogurt, strained yogurt',
         'skyr',
@@ -114,7 +115,8 @@ const yogurtsAndFats = defineFoods(
       contains: ['milk', 'egg', 'soy'],
     },
     {
-      names: 'butter, sticks butter, sticks of butter, sweet cream butter',
+      names:
+        "butter, sticks butter, sticks of butter, sweet cream butter, cultured butter, stick butter, stick of butter, brown butter, goat's butter",
       days: [2, 45, 225],
       pack: '250 g',
       art: 'butter',

@@ -7,7 +7,7 @@ const hotDrinks = defineFoods(
   [
     {
       names:
-        'coffee, ground coffee, brewed coffee, black coffee, espresso, filter coffee, brewed espresso',
+        'coffee, ground coffee, brewed coffee, black coffee, espresso, filter coffee, brewed espresso, hot coffee, hot espresso',
       days: [180, null, 540],
       pack: '250 g',
       art: 'hot-beverage',
@@ -53,7 +53,7 @@ const juices = defineFoods(
     {
       names: 'juice, fruit juice, juice boxes',
       varieties: [
-        'orange juice, oj',
+        'orange juice, oj, orange juice concentrate, blood orange juice, tangerine juice, clementine juice',
         'apple juice, apple cider',
         'cranberry juice, cranberry juice cocktail',
         'pineapple juice',
@@ -92,7 +92,7 @@ const softDrinks = defineFoods(
   [
     {
       names:
-        'sparkling water, soda water, club soda, seltzer, seltzer water, carbonated water, sparkling mineral water, fizzy water',
+        'sparkling water, soda water, club soda, seltzer, seltzer water, carbonated water, sparkling mineral water, fizzy water, carbonated mineral water',
       art: 'water-bottle',
     },
     {
@@ -107,7 +107,7 @@ const softDrinks = defineFoods(
         'cream soda',
       ],
     },
-    'lemonade, pink lemonade, limeade',
+    'lemonade, pink lemonade, limeade, lemonade concentrate, limeade concentrate',
     'tonic water, tonic',
     'iced tea, ice tea, sweet tea',
     'flavored water',
@@ -132,23 +132,26 @@ const alcohol = defineFoods(
       art: 'wine-glass',
       contains: ['sulphite'],
       varieties: [
-        'red wine, merlot, cabernet sauvignon, cabernet, pinot noir, shiraz, malbec, rioja, chianti, zinfandel, burgundy wine',
-        'white wine, chardonnay, sauvignon blanc, pinot grigio, pinot gris, riesling',
+        'red wine, merlot, cabernet sauvignon, cabernet, pinot noir, shiraz, malbec, rioja, chianti, zinfandel, burgundy wine, red cooking wine, full-bodied red wine, red burgundy',
+        'white wine, chardonnay, sauvignon blanc, pinot grigio, pinot gris, riesling, white cooking wine, sweet white wine',
         'rosé wine, rosé',
-        { names: 'sparkling wine, champagne, prosecco, cava', art: 'bottle-with-popping-cork' },
+        {
+          names: 'sparkling wine, champagne, prosecco, cava, brut champagne, sparkling white wine',
+          art: 'bottle-with-popping-cork',
+        },
       ],
     },
     {
-      names: 'fortified wine, dessert wine',
+      names: 'fortified wine, dessert wine, sweet wine, vin santo, muscat wine, ginger wine',
       pack: '750 ml',
       art: 'wine-glass',
       contains: ['sulphite'],
       varieties: [
-        'sherry, cooking sherry, sherry wine, cream sherry',
+        'sherry, cooking sherry, sherry wine, cream sherry, fino sherry, amontillado sherry, oloroso sherry, sweet sherry, pedro ximénez',
         'port, port wine, ruby port, tawny port',
         'marsala, marsala wine',
         'madeira, madeira wine',
-        'vermouth, sweet vermouth, white vermouth',
+        'vermouth, sweet vermouth, white vermouth, red vermouth, lillet blanc',
       ],
     },
     {
@@ -174,9 +177,9 @@ const alcohol = defineFoods(
     'sake',
     'vodka',
     'gin, london dry gin',
-    'rum, dark rum, white rum, spiced rum, gold rum',
+    'rum, dark rum, white rum, spiced rum, gold rum, golden rum, coconut rum, cachaça, amber rum, overproof rum',
     'whiskey, whisky, bourbon, scotch, bourbon whiskey, rye whiskey, scotch whisky',
-    'brandy, cognac, calvados, apple brandy, armagnac',
+    'brandy, cognac, calvados, apple brandy, armagnac, eau de vie, grappa, pisco, pear brandy, apricot brandy, cherry brandy, applejack',
     'tequila, mezcal, silver tequila, blanco tequila',
     {
       names: 'liqueur',
@@ -185,6 +188,19 @@ const alcohol = defineFoods(
         'coffee liqueur, kahlúa',
         'kirsch',
         'limoncello',
+        'chartreuse',
+        'bénédictine',
+        'absinthe',
+        'maraschino liqueur',
+        'elderflower liqueur, st-germain',
+        'raspberry liqueur, framboise, chambord',
+        'cherry liqueur',
+        'schnapps, peach schnapps, peppermint schnapps',
+        'amaro, fernet, cynar',
+        'sloe gin',
+        "pimm's",
+        'drambuie',
+        'melon liqueur, midori',
         'campari, aperol',
         'pernod, pastis, ouzo, sambuca',
         'crème de cassis',
@@ -201,7 +217,11 @@ const alcohol = defineFoods(
         },
       ],
     },
-    { names: 'bitters, angostura bitters, orange bitters', pack: '200 ml' },
+    {
+      names:
+        "bitters, angostura bitters, orange bitters, aromatic bitters, peychaud's bitters, cocktail bitters",
+      pack: '200 ml',
+    },
   ],
 );
 

@@ -27,16 +27,36 @@ const freshFruit = defineFoods(
     { names: 'plantains, green plantains', days: [7, 5, 300], art: 'banana' },
     { names: 'avocados, hass avocados, avocado pears', art: 'avocado' },
     {
-      names: 'lemons, lemon zest, lemon rind, lemon peel, meyer lemons',
-      location: 'fridge',
-      days: [10, 21, 90],
+      names: 'lemon juice, juice of lemon, juice of a lemon',
+      category: 'other',
+      days: [450, 60, 360],
+      pack: '250 ml',
       art: 'lemon',
+      varieties: [
+        {
+          names: 'lemons, lemon zest, lemon rind, lemon peel',
+          category: 'produce',
+          location: 'fridge',
+          pack: '1 pcs',
+          days: [10, 21, 90],
+        },
+      ],
     },
     {
-      names: 'limes, lime zest, lime rind, lime peel, key limes',
-      location: 'fridge',
-      days: [10, 21, 90],
+      names: 'lime juice, juice of lime, juice of a lime, key lime juice',
+      category: 'other',
+      days: [450, 60, 360],
+      pack: '250 ml',
       art: 'lime',
+      varieties: [
+        {
+          names: 'limes, lime zest, lime rind, lime peel, key limes',
+          category: 'produce',
+          location: 'fridge',
+          pack: '1 pcs',
+          days: [10, 21, 90],
+        },
+      ],
     },
     {
       names:
@@ -46,17 +66,21 @@ const freshFruit = defineFoods(
       varieties: [
         'blood oranges',
         {
-          names: 'mandarins, mandarin oranges, clementines, satsumas, tangerines, easy peelers',
+          names:
+            'mandarins, mandarin oranges, clementines, satsumas, tangerines, easy peelers, tangelos, mandarin zest, clementine zest, tangerine zest',
           varieties: [{ names: 'canned mandarins, canned mandarin oranges', ...CANNED }],
         },
       ],
     },
     {
-      names: 'grapefruit, pink grapefruit, red grapefruit, ruby grapefruit',
+      names:
+        'grapefruit, pink grapefruit, red grapefruit, ruby grapefruit, grapefruit zest, grapefruit peel',
       days: [10, 21, null],
       art: 'tangerine',
     },
     { names: 'pomelo', days: [10, 21, null], art: 'tangerine' },
+    { names: 'yuzu', art: 'lemon' },
+    { names: 'bergamot', art: 'lemon' },
     { names: 'kumquats', days: [4, 21, null], pack: '200 g', art: 'tangerine' },
     {
       names: 'peaches, white peaches, yellow peaches, flat peaches',
@@ -89,7 +113,7 @@ const freshFruit = defineFoods(
       art: 'melon',
       varieties: [
         'cantaloupe, cantaloupe melon, rockmelon',
-        'honeydew melon, honeydew, galia melon',
+        'honeydew melon, honeydew, galia melon, crenshaw melon, casaba melon, canary melon',
         { names: 'watermelon', art: 'watermelon' },
       ],
     },
@@ -157,6 +181,13 @@ const softFruit = defineFoods(
     'redcurrants',
     'blackcurrants',
     'gooseberries',
+    'elderberries',
+    'huckleberries',
+    'lingonberries',
+    'loganberries',
+    'loquats',
+    'rambutans',
+    { names: 'açaí, açaí purée', ...FROZEN },
     'lychees',
     {
       names: 'cherries, sweet cherries, sour cherries, black cherries, tart cherries',
@@ -212,13 +243,13 @@ const driedFruit = defineFoods(
         'barberries',
       ],
     },
-    'candied peel, mixed peel, candied orange peel, candied fruit',
+    'candied peel, mixed peel, candied orange peel, candied fruit, candied lemon peel, candied citrus peel, candied citron',
     'glacé cherries, candied cherries, maraschino cherries, cocktail cherries',
     'crystallized ginger, crystallised ginger, candied ginger, stem ginger',
     { names: 'banana chips', contains: [] },
     {
       names:
-        'desiccated coconut, shredded coconut, coconut flakes, flaked coconut, dried coconut, sweetened coconut, sweetened shredded coconut, sweetened flaked coconut, sweetened coconut flakes',
+        'desiccated coconut, shredded coconut, coconut flakes, flaked coconut, dried coconut, sweetened coconut, sweetened shredded coconut, sweetened flaked coconut, sweetened coconut flakes, coconut chips, coconut shavings',
       days: [365, 365, 365],
       art: 'coconut',
       contains: [],

@@ -64,7 +64,11 @@ const wholeGrains = defineFoods({ ...GRAIN, days: [365, null, null], art: 'sheaf
     days: [180, null, 360],
     contains: ['gluten'],
   },
-  { names: 'farro, spelt, wheat berries, freekeh', days: [180, null, 360], contains: ['gluten'] },
+  {
+    names: 'farro, spelt, wheat berries, freekeh, rye berries, spelt berries, farro perlato',
+    days: [180, null, 360],
+    contains: ['gluten'],
+  },
   { names: 'wheat bran, bran, wheat germ, oat bran', days: [180, null, 360], contains: ['gluten'] },
   'buckwheat, buckwheat groats, kasha',
   'millet',
@@ -77,7 +81,7 @@ const wholeGrains = defineFoods({ ...GRAIN, days: [365, null, null], art: 'sheaf
     art: 'ear-of-corn',
   },
   {
-    names: 'oats, rolled oats, porridge oats, oatmeal, porridge, oat flakes',
+    names: 'oats, rolled oats, porridge oats, oatmeal, porridge, oat flakes, oat groats',
     pack: '1 kg',
     art: 'porridge-bowl',
     contains: ['gluten'],
@@ -99,8 +103,9 @@ const cereals = defineFoods(
         'cornflakes, frosted flakes, frosties, cornflakes cereal',
         'bran flakes, all-bran, raisin bran, bran cereal, special k',
         'wheat biscuits, weetabix, weet-bix, shredded wheat, shreddies',
-        'puffed rice cereal, rice krispies, rice bubbles, crispy rice cereal, rice cereal, coco pops',
-        'oat cereal, cheerios',
+        'puffed rice cereal, rice krispies, rice bubbles, crispy rice cereal, rice cereal, coco pops, puffed rice',
+        'oat cereal, cheerios, toasted oat cereal',
+        'chex, chex cereal, rice chex, corn chex',
       ],
     },
     {

@@ -5,7 +5,7 @@ const COOKED = { days: [null, 4, 120] } as const;
 
 const poultry = defineFoods({ ...MEAT, days: [null, 2, 270], pack: '600 g', art: 'poultry-leg' }, [
   {
-    names: 'chicken, chicken meat, chicken parts',
+    names: 'chicken, chicken meat, chicken parts, dark meat chicken, white meat chicken',
     varieties: [
       {
         names: 'chicken breasts, chicken fillets, chicken cutlets, chicken breast meat',
@@ -30,7 +30,7 @@ const poultry = defineFoods({ ...MEAT, days: [null, 2, 270], pack: '600 g', art:
       },
       {
         names:
-          'cooked chicken, rotisserie chicken, roast chicken, roasted chicken, leftover chicken, cooked chicken breast',
+          'cooked chicken, rotisserie chicken, roast chicken, roasted chicken, leftover chicken, cooked chicken breast, cooked chicken meat, rotisserie chicken meat',
         ...COOKED,
       },
       { names: 'canned chicken', ...CANNED, pack: '280 g' },
@@ -53,6 +53,11 @@ const poultry = defineFoods({ ...MEAT, days: [null, 2, 270], pack: '600 g', art:
   'goose',
   'quail',
   'pheasant',
+  'guinea fowl',
+  'partridge',
+  'pigeon, squab, wood pigeon',
+  'grouse',
+  'capon',
   'cornish hens, poussin, cornish game hens',
   'rabbit',
 ]);
@@ -130,7 +135,7 @@ const groundMeats = defineFoods(
     {
       names: 'ground meat, mince, minced meat',
       varieties: [
-        'ground beef, beef mince, minced beef, ground chuck, ground sirloin, ground round, steak mince, hamburger meat, hamburger',
+        'ground beef, beef mince, minced beef, ground chuck, ground sirloin, ground round, steak mince, hamburger meat, hamburger, ground beef chuck, ground steak',
         { names: 'ground pork, pork mince, minced pork', contains: ['pork'] },
         { names: 'beef and pork mince, pork and beef mince, meatloaf mix', contains: ['pork'] },
         'ground lamb, lamb mince, minced lamb',
@@ -245,6 +250,12 @@ const curedMeats = defineFoods(
     },
     { names: "'nduja", days: [null, 30, 90], contains: ['pork', 'nightshade'] },
     { names: 'mortadella', contains: ['pork', 'tree_nut'] },
+    {
+      names: 'chinese sausage, lap cheong',
+      days: [null, 90, 180],
+      art: 'sausages',
+      contains: ['pork', 'soy', 'gluten'],
+    },
     'deli meat, lunch meat, cold cuts, bologna, baloney, devon, charcuterie',
     { names: 'deli turkey, sliced turkey, smoked turkey, turkey slices', contains: ['meat'] },
     { names: 'roast beef', days: [null, 4, 45], contains: ['meat'] },

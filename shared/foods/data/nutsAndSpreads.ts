@@ -6,11 +6,11 @@ const nutsAndSeeds = defineFoods(
   { ...PANTRY, days: [180, 300, 540], pack: '200 g', art: 'almonds' },
   [
     {
-      names: 'nuts, mixed nuts',
+      names: 'nuts, mixed nuts, ground nuts',
       contains: ['tree_nut', 'peanut'],
       varieties: [
         {
-          names: 'peanuts, groundnuts, monkey nuts',
+          names: 'peanuts, monkey nuts',
           art: 'peanuts',
           contains: ['peanut'],
           varieties: [{ names: 'honey roasted peanuts', contains: ['peanut', 'animal_product'] }],

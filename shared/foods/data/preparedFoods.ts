@@ -39,6 +39,9 @@ const chilledMeals = defineFoods(
       art: 'pot-of-food',
       contains: [...SAVORY, 'meat', 'gluten', 'celery'],
     },
+    { names: 'meatloaf', contains: [...PASTRY, ...SAVORY, 'meat'] },
+    { names: 'spanish rice, mexican rice', art: 'cooked-rice', contains: SAVORY },
+    { names: 'pilau rice, rice pilaf, pilaf', art: 'cooked-rice', contains: ['allium'] },
     {
       names: 'chicken curry, chicken tikka masala, butter chicken',
       art: 'curry-rice',

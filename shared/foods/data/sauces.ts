@@ -13,7 +13,7 @@ const vinegars = defineFoods(
         'white vinegar, distilled vinegar, distilled white vinegar, white distilled vinegar, spirit vinegar',
         { names: 'apple cider vinegar, cider vinegar, apple vinegar', contains: ['sulphite'] },
         {
-          names: 'wine vinegar',
+          names: 'wine vinegar, fruit vinegar, raspberry vinegar',
           contains: ['sulphite'],
           varieties: [
             'red wine vinegar',
@@ -36,8 +36,6 @@ const vinegars = defineFoods(
       art: 'dark-sauce-bottle',
       contains: ['sulphite'],
     },
-    { names: 'lemon juice', days: [450, 60, 360], pack: '250 ml', art: 'lemon' },
-    { names: 'lime juice, key lime juice', days: [450, 60, 360], pack: '250 ml', art: 'lime' },
     { names: 'pomegranate molasses', pack: '250 ml', art: 'dark-sauce-bottle' },
   ],
 );
@@ -93,7 +91,7 @@ const tableSauces = defineFoods(
     },
     {
       names:
-        'hot sauce, chili sauce, hot pepper sauce, pepper sauce, hot chili sauce, red pepper sauce',
+        'hot sauce, chili sauce, hot pepper sauce, pepper sauce, hot chili sauce, red pepper sauce, louisiana hot sauce, red hot sauce, tabasco pepper sauce, habanero sauce',
       pack: '150 ml',
       contains: SPICY,
       varieties: [
@@ -152,7 +150,7 @@ const tableSauces = defineFoods(
       varieties: [
         {
           names:
-            'vinaigrette, french dressing, italian dressing, italian salad dressing, balsamic vinaigrette, balsamic dressing, vinaigrette dressing',
+            'vinaigrette, french dressing, italian dressing, italian salad dressing, balsamic vinaigrette, balsamic dressing, vinaigrette dressing, oil and vinegar dressing, red wine vinaigrette, greek dressing, lemon vinaigrette',
           contains: ['mustard', 'allium', 'sulphite'],
         },
         {
@@ -177,7 +175,7 @@ const asianSauces = defineFoods(
   { ...PANTRY, days: [630, 180, null], pack: '250 ml', art: 'dark-sauce-bottle' },
   [
     {
-      names: 'soy sauce, soya sauce, shoyu, light soy sauce',
+      names: 'soy sauce, soya sauce, shoyu, light soy sauce, nama shoyu, all-purpose soy sauce',
       days: [1095, 365, null],
       contains: SOY_SAUCE,
       varieties: [
@@ -272,6 +270,7 @@ const cookingSauces = defineFoods(
     'harissa, harissa paste, rose harissa',
     'jerk paste, jerk marinade',
     'chimichurri',
+    { names: 'marinade', contains: [...SOY_SAUCE, ...SPICY] },
     'ajvar, red pepper paste',
     'sofrito',
     { names: 'enchilada sauce, red enchilada sauce, green enchilada sauce', pack: '400 g' },

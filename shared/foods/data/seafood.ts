@@ -7,7 +7,7 @@ const fish = defineFoods(
   { ...SEAFOOD, days: [null, 2, 75], art: 'fish-fillet', contains: ['fish'] },
   [
     {
-      names: 'fish, fish steaks, fish pie mix',
+      names: 'fish, fish steaks, fish pie mix, oily fish, white-fleshed fish',
       varieties: [
         {
           names: 'white fish',
@@ -37,17 +37,36 @@ const fish = defineFoods(
             'mahi mahi',
             'grouper',
             'turbot',
+            'john dory',
+            'red mullet, mullet',
+            'skate, skate wings',
+            'perch',
+            'pike',
+            'rockfish',
+            'gurnard',
+            'brill',
+            'ling',
+            'orange roughy',
+            'walleye',
             { names: 'frozen white fish, frozen fish', ...THAWS_QUICKLY },
           ],
         },
         {
-          names: 'salmon, salmon steaks, sockeye salmon, side of salmon',
+          names: 'salmon, salmon steaks, sockeye salmon, side of salmon, king salmon, coho salmon',
           varieties: [{ names: 'frozen salmon', ...THAWS_QUICKLY }],
         },
         { names: 'trout, rainbow trout, sea trout, ocean trout, arctic char', art: 'fish' },
         { names: 'mackerel', art: 'fish' },
         'tuna steaks, fresh tuna, ahi tuna, yellowfin tuna',
         'swordfish, swordfish steaks',
+        'fresh sardines',
+        'fresh anchovies',
+        'bluefish',
+        'kingfish, yellowtail',
+        'eel',
+        'whitebait',
+        'carp',
+        'shad',
       ],
     },
     {
@@ -59,7 +78,8 @@ const fish = defineFoods(
     { names: 'herring, pickled herring, rollmops', days: [null, 14, null], art: 'fish' },
     { names: 'salt cod, saltfish, bacalao', days: [null, 180, 360] },
     {
-      names: 'fish roe, caviar, roe, salmon roe, tobiko',
+      names:
+        'fish roe, caviar, roe, salmon roe, tobiko, beluga caviar, trout roe, lumpfish roe, cod roe',
       days: [null, 14, null],
       pack: '50 g',
       art: 'jar',
@@ -94,7 +114,8 @@ const shellfish = defineFoods(
   { ...SEAFOOD, days: [null, 2, 180], art: 'shrimp', contains: ['crustacean'] },
   [
     {
-      names: 'shrimp, prawns, shrimps, king prawns, tiger prawns, tiger shrimp',
+      names:
+        'shrimp, prawns, shrimps, king prawns, tiger prawns, tiger shrimp, brown shrimp, rock shrimp, gulf shrimp, white shrimp, salad shrimp',
       varieties: [
         { names: 'frozen shrimp, frozen prawns, frozen king prawns', ...THAWS_QUICKLY },
         'langoustines',
@@ -108,7 +129,8 @@ const shellfish = defineFoods(
       contains: ['crustacean', 'gluten'],
     },
     {
-      names: 'crab, crab meat, lump crab meat, crab legs, crab claws, king crab, snow crab',
+      names:
+        'crab, crab meat, lump crab meat, crab legs, crab claws, king crab, snow crab, brown crab meat, white crab meat, dressed crab, blue crab, dungeness crab, soft-shell crabs, alaska king crab, backfin crab meat',
       days: [null, 2, 90],
       art: 'crab',
       varieties: [{ names: 'canned crab, canned crab meat', ...CANNED, pack: '170 g' }],
@@ -126,7 +148,8 @@ const molluscs = defineFoods(
   [
     { names: 'mussels', pack: '1 kg' },
     {
-      names: 'clams, littleneck clams, cockles, pipis, vongole',
+      names:
+        'clams, littleneck clams, cockles, pipis, vongole, manila clams, razor clams, cherrystone clams, steamer clams, clam meat',
       pack: '500 g',
       varieties: [{ names: 'canned clams', ...CANNED, pack: '185 g' }],
     },

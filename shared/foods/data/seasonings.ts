@@ -11,10 +11,10 @@ const SPICE = { category: 'spice', location: 'pantry', pack: '45 g', art: 'spice
 
 const freshHerbs = defineFoods({ ...FRESH, days: [2, 7, 45] }, [
   {
-    names: 'fresh herbs, herbs, soft herbs',
+    names: 'fresh herbs, herbs, soft herbs, fines herbes',
     varieties: [
       'parsley, flat-leaf parsley, curly parsley, parsley leaves, continental parsley, flat parsley, flat-leaf parsley leaves, leaf parsley',
-      'cilantro, coriander, fresh coriander, coriander leaves, cilantro leaves',
+      'cilantro, coriander, fresh coriander, coriander leaves, cilantro leaves, coriander root, coriander stems, coriander stalks, coriander sprigs, chinese parsley, fresh coriander leaves',
       {
         names: 'basil, basil leaves, sweet basil',
         days: [5, 7, 45],
@@ -30,6 +30,11 @@ const freshHerbs = defineFoods({ ...FRESH, days: [2, 7, 45] }, [
   { names: 'lemongrass', days: [3, 10, 180], pack: '2 pcs' },
   'lime leaves, makrut lime leaves, kaffir lime leaves',
   'curry leaves',
+  'lovage',
+  'lemon balm',
+  'lemon verbena',
+  'epazote',
+  'angelica',
   'shiso, shiso leaves, perilla leaves',
   'pandan leaves',
 ]);
@@ -80,6 +85,11 @@ const driedHerbs = defineFoods({ ...SPICE, days: [540, null, null], pack: '15 g'
   'savory, summer savory',
   'lavender, lavender flowers, lavender buds',
   'bouquet garni',
+  'rose petals, rose buds',
+  'hibiscus, hibiscus flowers',
+  'chamomile, chamomile flowers',
+  'corn husks',
+  'filé powder, gumbo filé',
   'dried fenugreek leaves, kasuri methi, fenugreek leaves',
   { names: 'dried chives', contains: ['allium'] },
 ]);
@@ -106,18 +116,31 @@ const spices = defineFoods({ ...SPICE, days: [900, null, null] }, [
   'ajwain, carom seeds',
   'juniper berries',
   'sumac',
+  'grains of paradise',
+  'dried limes, black limes',
+  'mahlab',
+  'licorice root',
+  'fennel pollen',
+  'curing salt, pink curing salt',
+  'meat tenderizer',
   'amchur, amchoor, mango powder',
   'annatto, achiote',
   'sichuan peppercorns, sichuan pepper, szechuan peppercorns, szechuan pepper',
   'pink peppercorns',
   'green peppercorns',
-  { names: 'saffron, saffron threads, saffron strands', pack: '1 g' },
+  {
+    names: 'saffron, saffron threads, saffron strands, saffron powder, saffron filaments',
+    pack: '1 g',
+  },
   { names: 'asafoetida, hing, asafetida', contains: ['gluten'] },
   {
     names: 'mustard seeds, black mustard seeds, yellow mustard seeds, brown mustard seeds',
     contains: ['mustard'],
   },
-  { names: 'mustard powder, dry mustard, ground mustard, dried mustard', contains: ['mustard'] },
+  {
+    names: 'mustard powder, dry mustard, ground mustard, dried mustard, mustard flour',
+    contains: ['mustard'],
+  },
   { names: 'celery seeds', contains: ['celery'] },
   { names: 'celery salt', contains: ['celery'] },
   {
@@ -143,7 +166,8 @@ const chiliSpices = defineFoods({ ...SPICE, days: [730, null, null], contains: [
     varieties: ['smoked paprika, pimentón, sweet smoked paprika, smoked sweet paprika'],
   },
   {
-    names: 'chili powder, red chili powder, hot chili powder, ground chili',
+    names:
+      'chili powder, red chili powder, hot chili powder, ground chili, chili seasoning, chili seasoning mix, new mexico chili powder',
     varieties: [
       'cayenne pepper, cayenne, ground red pepper, cayenne powder',
       'chipotle powder, chipotle chili powder, ground chipotle',
@@ -153,10 +177,13 @@ const chiliSpices = defineFoods({ ...SPICE, days: [730, null, null], contains: [
   },
   {
     names:
-      'chili flakes, red pepper flakes, crushed red pepper, crushed chilies, red chili flakes, pepper flakes, hot pepper flakes, hot red pepper flakes, chili pepper flakes',
-    varieties: ['gochugaru, korean chili flakes', 'aleppo pepper, pul biber'],
+      'chili flakes, red pepper flakes, crushed red pepper, crushed chilies, red chili flakes, pepper flakes, hot pepper flakes, hot red pepper flakes, chili pepper flakes, red chili pepper flakes, crushed chili flakes',
+    varieties: [
+      'gochugaru, korean chili flakes',
+      "aleppo pepper, pul biber, urfa pepper, urfa biber, espelette pepper, piment d'espelette",
+    ],
   },
-  'dried chilies, dried red chilies, ancho chilies, guajillo chilies, chiles de árbol, pasilla chilies, dried chili peppers',
+  'dried chilies, dried red chilies, ancho chilies, guajillo chilies, chiles de árbol, pasilla chilies, dried chili peppers, new mexico chilies, árbol chilies, kashmiri chilies, morita chilies',
 ]);
 
 const blends = defineFoods({ ...SPICE, days: [540, null, null] }, [
@@ -187,7 +214,8 @@ const blends = defineFoods({ ...SPICE, days: [540, null, null] }, [
     contains: ['milk', 'allium'],
   },
   {
-    names: 'seasoning, all-purpose seasoning, seasoning blend, seasoning mix, spice mix, spice rub',
+    names:
+      'seasoning, all-purpose seasoning, seasoning blend, seasoning mix, spice mix, spice rub, grill seasoning, montreal steak seasoning, greek seasoning, chicken seasoning, dry rub, blackening seasoning',
     contains: ['allium', 'nightshade'],
     varieties: [
       'taco seasoning, taco seasoning mix, fajita seasoning',

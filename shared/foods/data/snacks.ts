@@ -96,7 +96,7 @@ const sweetSnacks = defineFoods(
         },
         {
           names:
-            'sandwich cookies, oreos, oreo cookies, chocolate sandwich cookies, custard creams, bourbon biscuits',
+            'sandwich cookies, oreos, oreo cookies, chocolate sandwich cookies, custard creams, bourbon biscuits, creme-filled cookies',
           contains: ['gluten', 'milk', 'soy'],
         },
         {
@@ -115,7 +115,10 @@ const sweetSnacks = defineFoods(
         { names: 'amaretti, amaretti cookies, macarons', contains: ['egg', 'tree_nut'] },
       ],
     },
-    { names: 'ladyfingers, sponge fingers, savoiardi', contains: ['gluten', 'egg'] },
+    {
+      names: 'ladyfingers, sponge fingers, savoiardi, boudoir biscuits, trifle sponges',
+      contains: ['gluten', 'egg'],
+    },
     {
       names: 'granola bars, cereal bars, muesli bars, snack bars, flapjacks, breakfast bars',
       days: [270, null, null],
@@ -148,7 +151,7 @@ const sweetSnacks = defineFoods(
 const confectionery = defineFoods(
   { ...PANTRY, days: [270, null, null], pack: '150 g', art: 'candy' },
   [
-    'candy, sweets, lollies, lollipops, hard candy, jelly beans, candy canes, peppermint candies',
+    'candy, sweets, lollies, lollipops, hard candy, jelly beans, candy canes, peppermint candies, candy corn, gumdrops, sweeties',
     'mints, breath mints',
     'chewing gum, gum',
     'fruit snacks, fruit leather',
@@ -168,7 +171,8 @@ const confectionery = defineFoods(
       contains: ['milk', 'soy', 'tree_nut'],
     },
     {
-      names: "chocolate candy, m&m's, smarties, mini eggs, easter eggs, chocolate eggs",
+      names:
+        "chocolate candy, m&m's, smarties, mini eggs, easter eggs, chocolate eggs, milk chocolate candies, chocolate kisses, candy-coated chocolate",
       art: 'chocolate-bar',
       contains: ['milk', 'soy'],
     },

@@ -6,9 +6,9 @@ export const staples = defineFoods(
   [
     {
       names:
-        'salt, table salt, cooking salt, iodized salt, kosher salt, salt and pepper, salt and black pepper, salt and ground black pepper, salt and freshly ground pepper, sea salt and pepper, sea salt and black pepper',
+        'salt, table salt, cooking salt, iodized salt, kosher salt, salt and pepper, salt and black pepper, salt and ground black pepper, salt and freshly ground pepper, sea salt and pepper, sea salt and black pepper, pickling salt, canning salt',
       varieties: [
-        'sea salt, flaky salt, flaky sea salt, sea salt flakes, salt flakes, rock salt, fleur de sel, maldon salt, himalayan salt, pink salt, pink himalayan salt, himalayan pink salt',
+        'sea salt, flaky salt, flaky sea salt, sea salt flakes, salt flakes, rock salt, fleur de sel, maldon salt, himalayan salt, pink salt, pink himalayan salt, himalayan pink salt, finishing salt, gray salt, celtic salt, maldon sea salt, maldon',
       ],
     },
     {
@@ -17,13 +17,13 @@ export const staples = defineFoods(
       pack: '50 g',
       art: 'spice-jar',
       varieties: [
-        'black pepper, peppercorns, black peppercorns',
+        'black pepper, peppercorns, black peppercorns, black pepper powder, tellicherry peppercorns',
         'white pepper, white peppercorns',
       ],
     },
     {
       names:
-        'water, tap water, hot water, ice water, iced water, cool water, still water, spring water, mineral water, drinking water, distilled water',
+        'water, tap water, hot water, ice water, iced water, cool water, still water, spring water, mineral water, drinking water, distilled water, tepid water, pasta water, pasta cooking water, cooking water, simmering water',
       category: 'other',
       days: [730, 730, null],
       pack: '1.5 l',
@@ -38,7 +38,7 @@ export const staples = defineFoods(
       art: 'oil-bottle',
       varieties: [
         {
-          names: 'vegetable oil, veg oil',
+          names: 'vegetable oil, veg oil, deep-frying oil, oil for deep-frying',
           varieties: [
             'canola oil, rapeseed oil',
             'sunflower oil, sunflower seed oil',

@@ -21,14 +21,14 @@ const alliums = defineFoods(
     },
     {
       names:
-        'spring onions, scallions, green onions, salad onions, green shallots, scallion greens, green onion tops',
+        'spring onions, scallions, green onions, salad onions, green shallots, scallion greens, green onion tops, spring onion tops, bunching onions',
       days: [2, 7, 300],
       pack: '100 g',
       art: 'spring-onion',
     },
     {
       names:
-        'garlic, garlic cloves, cloves garlic, cloves of garlic, garlic bulbs, bulb of garlic, bulb garlic',
+        'garlic, garlic cloves, cloves garlic, cloves of garlic, garlic bulbs, bulb of garlic, bulb garlic, roasted garlic, elephant garlic',
       location: 'pantry',
       days: [30, 14, 30],
       art: 'garlic',
@@ -108,6 +108,9 @@ const roots = defineFoods(
     { names: 'cassava, yuca, manioc', location: 'pantry', days: [7, 3, 45] },
     { names: 'taro, taro root, eddoes', location: 'pantry', days: [7, 3, null] },
     'lotus root',
+    'salsify',
+    'burdock root',
+    'parsley root',
     {
       names: 'ginger, ginger root, root ginger, fresh ginger',
       days: [5, 21, 180],
@@ -123,7 +126,7 @@ const roots = defineFoods(
 const greens = defineFoods({ ...PRODUCE, days: [1, 5, null], pack: '200 g', art: 'leafy-green' }, [
   {
     names:
-      'salad greens, salad, salad leaves, mixed greens, mixed leaves, mixed salad, green salad, salad mix, spring mix, mesclun, baby greens, leaf salad, baby leaf salad, bagged salad, garden salad, field greens',
+      'salad greens, salad, salad leaves, mixed greens, mixed leaves, mixed salad, green salad, salad mix, spring mix, mesclun, baby greens, leaf salad, baby leaf salad, bagged salad, garden salad, field greens, greens, leafy greens, lettuce mix, salad blend, lettuce blend, herb salad, rocket salad',
     art: 'green-salad',
     varieties: [
       {
@@ -171,6 +174,25 @@ const greens = defineFoods({ ...PRODUCE, days: [1, 5, null], pack: '200 g', art:
   'dandelion greens',
   'escarole',
   'sorrel',
+  'nettles',
+  'purslane',
+  'mizuna',
+  'tatsoi',
+  'amaranth greens, callaloo',
+  {
+    names:
+      'edible flowers, nasturtiums, nasturtium flowers, violets, pansies, elderflowers, borage',
+    pack: '20 g',
+    art: 'herb',
+  },
+  {
+    names: 'squash blossoms, zucchini flowers, courgette flowers, zucchini blossoms',
+    pack: '50 g',
+  },
+  { names: 'soybean sprouts', contains: ['soy'] },
+  'banana leaves',
+  'nopales, cactus paddles',
+  'fiddleheads, fiddlehead ferns',
   'water spinach, morning glory',
   { names: 'bok choy, pak choi, bok choi, pak choy, buk choy, choy sum', days: [1, 4, 300] },
   { names: 'endive, chicory, belgian endive, witlof', days: [1, 7, null], pack: '1 pcs' },
@@ -186,7 +208,11 @@ const greens = defineFoods({ ...PRODUCE, days: [1, 5, null], pack: '200 g', art:
       'savoy cabbage',
       'napa cabbage, chinese cabbage, chinese leaf, wombok',
       'pointed cabbage, sweetheart cabbage, hispi cabbage',
-      { names: 'coleslaw mix, slaw mix', days: [null, 4, null], pack: '400 g' },
+      {
+        names: 'coleslaw mix, slaw mix, coleslaw blend, broccoli slaw, cabbage slaw',
+        days: [null, 4, null],
+        pack: '400 g',
+      },
     ],
   },
   {
@@ -196,9 +222,14 @@ const greens = defineFoods({ ...PRODUCE, days: [1, 5, null], pack: '200 g', art:
     art: 'cabbage',
     varieties: [{ names: 'frozen brussels sprouts', ...FROZEN }],
   },
-  { names: 'bean sprouts, mung bean sprouts, bean shoots', pack: '300 g', art: 'seedling' },
   {
-    names: 'microgreens, cress, salad cress, alfalfa sprouts, alfalfa, pea shoots',
+    names: 'bean sprouts, mung bean sprouts, bean shoots, sprouted beans, sprouted seeds',
+    pack: '300 g',
+    art: 'seedling',
+  },
+  {
+    names:
+      'microgreens, cress, salad cress, alfalfa sprouts, alfalfa, pea shoots, micro herbs, broccoli sprouts, radish sprouts, sunflower sprouts, pea tendrils, micro cress',
     pack: '50 g',
     art: 'seedling',
   },
@@ -223,7 +254,7 @@ const nightshades = defineFoods(
         'beefsteak tomatoes, beef tomatoes',
       ],
     },
-    { names: 'tomatillos', pack: '500 g', art: 'tomato' },
+    { names: 'tomatillos, tomate verde, husk tomatoes', pack: '500 g', art: 'tomato' },
     {
       names:
         'bell peppers, peppers, capsicums, sweet peppers, sweet bell peppers, large pepper, medium pepper, small pepper, sliced pepper, diced pepper, chopped pepper',
@@ -289,7 +320,7 @@ const mushrooms = defineFoods(
   { ...PRODUCE, days: [1, 5, 300], pack: '250 g', art: 'brown-mushroom' },
   [
     {
-      names: 'mushrooms, mushroom caps',
+      names: 'mushrooms, mushroom caps, forest mushrooms, exotic mushrooms',
       varieties: [
         'button mushrooms, white mushrooms, white button mushrooms, closed cup mushrooms, cup mushrooms',
         'chestnut mushrooms, cremini mushrooms, crimini mushrooms, cremini, baby bella mushrooms, brown mushrooms, swiss brown mushrooms',
@@ -306,12 +337,13 @@ const mushrooms = defineFoods(
     },
     {
       names:
-        'dried mushrooms, dried shiitake mushrooms, porcini, porcini mushrooms, wood ear mushrooms',
+        'dried mushrooms, dried shiitake mushrooms, porcini, porcini mushrooms, wood ear mushrooms, ceps, cep mushrooms, black mushrooms',
       category: 'other',
       location: 'pantry',
       days: [540, null, null],
       pack: '30 g',
     },
+    { names: 'truffles, black truffles, white truffles', days: [null, 7, 180], pack: '20 g' },
   ],
 );
 
@@ -404,9 +436,10 @@ const otherVegetables = defineFoods(
     },
     { names: 'baby corn, baby sweetcorn', art: 'ear-of-corn' },
     { names: 'okra, bhindi', days: [1, 3, 300] },
-    { names: 'samphire, sea beans', pack: '100 g', art: 'asparagus' },
+    { names: 'samphire, sea beans, marsh samphire', pack: '100 g', art: 'asparagus' },
     {
-      names: 'mixed vegetables, vegetables, veggies, veg, vegetable medley',
+      names:
+        'mixed vegetables, vegetables, veggies, veg, vegetable medley, root vegetables, green vegetables, soup vegetables, crudités',
       pack: '500 g',
       art: 'broccoli',
       varieties: [
