@@ -7,7 +7,7 @@ export default defineConfig({
     env: {
       ORT_DISABLE_TELEMETRY: '1',
       // Lets worker processes, which Vitest does not transform, load TypeScript.
-      NODE_OPTIONS: '--import tsx',
+      NODE_OPTIONS: '--import tsx/esm',
     },
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -1,4 +1,6 @@
-/** Returns '' for a value that is not a string: rate limits read the body before validation. */
+/** Returns '' for a value that is not text: rate limits read the body before validation. */
 export function normalizeEmail(value: unknown): string {
-  return typeof value === 'string' ? value.trim().toLowerCase().normalize('NFC') : '';
+  // An unpaired surrogate would make class-validator's IsEmail throw.
+  if (typeof value !== 'string' || !value.isWellFormed()) return '';
+  return value.trim().toLowerCase().normalize('NFC');
 }

@@ -1,7 +1,7 @@
-// Socket errors, then SQLSTATE class 08 (connection), 53300 (too many connections) and class 57
-// (shutdown, start-up and statement timeout).
-const CONNECTION_ERROR_CODE =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|08...|53300|57...)$/;
+const SOCKET_ERROR_CODE = /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH)$/;
+
+// Connection exception, too many connections, not accepting connections, operator intervention.
+const CONNECTION_SQLSTATE = /^(08...|53300|55000|57...)$/;
 
 // node-postgres and TypeORM report these without a code.
 const CONNECTION_ERROR_MESSAGE =
@@ -9,8 +9,10 @@ const CONNECTION_ERROR_MESSAGE =
 
 export function isConnectionError(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
+  const code = 'code' in error ? String(error.code) : '';
   return (
-    ('code' in error && CONNECTION_ERROR_CODE.test(String(error.code))) ||
+    SOCKET_ERROR_CODE.test(code) ||
+    CONNECTION_SQLSTATE.test(code) ||
     CONNECTION_ERROR_MESSAGE.test(error.message)
   );
 }

@@ -10,7 +10,7 @@ import type { Tinypool } from 'tinypool';
 import { ApiError } from '../common/errors/api-error.js';
 import { Settings } from '../config/settings.js';
 import type { ParseJob, ParseOutcome } from './parse-job.js';
-import { createWorkerPool } from './worker-pool.js';
+import { createWorkerPool, waitUntilReady } from './worker-pool.js';
 
 export const PARSER_POOL_OPTIONS = Symbol('PARSER_POOL_OPTIONS');
 
@@ -42,9 +42,7 @@ export class ParserPool<Result> implements OnModuleInit, OnApplicationShutdown {
   }
 
   async onModuleInit(): Promise<void> {
-    await Promise.all(
-      this.workers.threads.map(() => this.workers.run(null, { name: 'confirmReady' })),
-    );
+    await waitUntilReady(this.workers);
   }
 
   // Nest calls this hook after the HTTP server has answered its last request.

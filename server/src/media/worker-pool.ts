@@ -1,3 +1,4 @@
+import { tmpdir } from 'node:os';
 import { Logger } from '@nestjs/common';
 import { Tinypool } from 'tinypool';
 
@@ -15,6 +16,7 @@ export function createWorkerPool(workerUrl: URL, workerCount: number): Tinypool 
     // Workers decode untrusted files, so they inherit none of the server's secrets.
     env: {
       NODE_OPTIONS: process.env.NODE_OPTIONS ?? '',
+      TMPDIR: tmpdir(),
       // onnxruntime-node sends telemetry unless this is set when it loads.
       ORT_DISABLE_TELEMETRY: '1',
       // Limits heap fragmentation under glibc, as sharp's documentation advises.
@@ -25,4 +27,14 @@ export function createWorkerPool(workerUrl: URL, workerCount: number): Tinypool 
   const logger = new Logger('WorkerPool');
   pool.on('error', (error: unknown) => logger.error({ err: error }, 'Idle worker failed'));
   return pool;
+}
+
+/** Resolves when the workers have loaded their engine, and rejects if one cannot load it. */
+export function waitUntilReady(pool: Tinypool): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    // Tinypool leaves a task queued indefinitely when the worker spawned for it fails to load.
+    pool.once('error', reject);
+    const confirmations = pool.threads.map(() => pool.run(null, { name: 'confirmReady' }));
+    Promise.all(confirmations).then(resolve, reject);
+  });
 }

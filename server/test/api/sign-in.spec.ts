@@ -31,7 +31,7 @@ describe('POST /auth/code', () => {
   it.each([
     undefined,
     42,
-    ['cook@example.com'],
+    { address: 'cook@example.com' },
     'cook',
     'one@example.com, two@example.com',
     '"one@example.com, two"@example.com',

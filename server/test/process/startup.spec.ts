@@ -1,8 +1,8 @@
 import { writeFileSync } from 'node:fs';
-import getPort from 'get-port';
 import { generate } from 'selfsigned';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { ApiClient, createEmailAddress } from '../support/api-client.js';
+import { findFreePort } from '../support/free-port.js';
 import { type Infrastructure, startInfrastructure } from '../support/infrastructure.js';
 import { spawnServer } from '../support/server-process.js';
 import { createTemporaryDirectory } from '../support/temporary-directory.js';
@@ -64,7 +64,7 @@ describe('a failed start', () => {
   });
 
   it('reports an unreachable database', async () => {
-    const DATABASE_URL = `postgres://postgres@127.0.0.1:${await getPort()}/stillgood`;
+    const DATABASE_URL = `postgres://postgres@127.0.0.1:${await findFreePort()}/stillgood`;
     const server = spawnServer({ ...infrastructure.environment, DATABASE_URL });
 
     expect(await server.exitCode).toBe(1);

@@ -50,7 +50,7 @@ export class ApiClient {
   uploadReceipt(token: string, image: Buffer | string) {
     return this.sendRequest('post', '/receipts', token).attach(
       'image',
-      Buffer.from(image),
+      toBuffer(image),
       'receipt.jpg',
     );
   }
@@ -58,8 +58,13 @@ export class ApiClient {
   uploadRecording(token: string, audio: Buffer | string) {
     return this.sendRequest('post', '/voice', token).attach(
       'audio',
-      Buffer.from(audio),
+      toBuffer(audio),
       'recording.m4a',
     );
   }
+}
+
+// Supertest would read a string as a file path.
+function toBuffer(content: Buffer | string): Buffer {
+  return typeof content === 'string' ? Buffer.from(content) : content;
 }

@@ -1,12 +1,12 @@
 import assert from 'node:assert';
-import getPort from 'get-port';
 import { MailDev } from 'maildev';
+import { findFreePort } from './free-port.js';
 
 export type Inbox = Awaited<ReturnType<typeof startInbox>>;
 
 /** Starts a real SMTP server on loopback. */
 export async function startInbox() {
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await findFreePort();
   const maildev = new MailDev({ smtp: port, ip: '127.0.0.1', disableWeb: true, silent: true });
   const { storage } = await maildev.start();
 
