@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -37,6 +37,18 @@ export function Field({
           {hint}
         </Text>
       )}
+    </View>
+  );
+}
+
+/** Two fields side by side, or one above the other where the text is large. */
+export function FieldPair({ children: [first, second] }: { children: [ReactNode, ReactNode] }) {
+  const { fontScale } = useWindowDimensions();
+  const isStacked = fontScale > 1.3;
+  return (
+    <View className={isStacked ? 'gap-4' : 'flex-row gap-3'}>
+      <View className={clsx(!isStacked && 'flex-1')}>{first}</View>
+      <View className={clsx(!isStacked && 'flex-1')}>{second}</View>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { FONTS, type Font } from '../theme/fonts';
 import { useColors } from '../theme/ThemeScope';
 
 // Large type has a lower scale limit, as in the systems' own text styles.
-const VARIANTS = {
+export const TEXT_VARIANTS = {
   display: { font: 'serif', fontSize: 44, lineHeight: 52, maxScale: 1.2 },
   title: { font: 'serif', fontSize: 32, lineHeight: 39, maxScale: 1.3 },
   step: { font: 'serifSemibold', fontSize: 28, lineHeight: 38, maxScale: 1.5 },
@@ -19,7 +19,7 @@ const VARIANTS = {
 } as const;
 
 export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof VARIANTS;
+  variant?: keyof typeof TEXT_VARIANTS;
   color?: ColorToken;
   font?: Font;
 }
@@ -27,7 +27,7 @@ export interface TextProps extends NativeTextProps {
 /** A nested `Text` inherits nothing: give it the same `variant` as its parent. */
 export function Text({ variant = 'body', color = 'text', font, style, ...props }: TextProps) {
   const colors = useColors();
-  const { font: variantFont, fontSize, lineHeight, maxScale } = VARIANTS[variant];
+  const { font: variantFont, fontSize, lineHeight, maxScale } = TEXT_VARIANTS[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}

@@ -23,7 +23,7 @@ export function useAction<Result, Input = void>(
   const showToast = useShowToast();
   const isRunningRef = useRef(false);
 
-  const { mutate, isPending, error, reset } = useMutation({
+  const { mutate, isPending, isSuccess, error, reset } = useMutation({
     mutationFn: (input: Input) => action(services, input),
     onSuccess: (result, input) => onSuccess?.(result, input),
     onError: actionError => {
@@ -44,5 +44,5 @@ export function useAction<Result, Input = void>(
     [isExclusive, mutate],
   );
 
-  return { run, isPending, error, reset };
+  return { run, isPending, isSuccess, error, reset };
 }

@@ -1,4 +1,4 @@
-import type { Unit } from './enums.ts';
+import { UNITS, type Unit } from './enums.ts';
 
 export interface Amount {
   quantity: number;
@@ -60,6 +60,11 @@ export const CUSTOMARY_UNITS = {
 
 export type CustomaryUnit = keyof typeof CUSTOMARY_UNITS;
 export type InputUnit = Unit | CustomaryUnit;
+
+export const INPUT_UNITS: readonly InputUnit[] = [
+  ...UNITS,
+  ...(Object.keys(CUSTOMARY_UNITS) as CustomaryUnit[]),
+];
 
 function isCustomaryUnit(unit: InputUnit): unit is CustomaryUnit {
   return unit in CUSTOMARY_UNITS;

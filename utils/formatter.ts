@@ -42,6 +42,12 @@ export function createFormatter(locale: DeviceLocale, unitSystem: UnitSystem, to
   const formatInteger = createNumberFormat({ maximumFractionDigits: 0 });
   const formatThreeDigits = createNumberFormat({ maximumSignificantDigits: 3 });
   const formatCurrency = createNumberFormat({ style: 'currency', currency: locale.currency });
+  const formatWholeCurrency = createNumberFormat({
+    style: 'currency',
+    currency: locale.currency,
+    minimumFractionDigits: 0,
+    maximumFractionDigits: 0,
+  });
   const formatDayAndMonth = createDateFormat({ day: 'numeric', month: 'short' });
   const formatFullDate = createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
   const formatWeekday = createDateFormat({ weekday: 'long' });
@@ -74,6 +80,7 @@ export function createFormatter(locale: DeviceLocale, unitSystem: UnitSystem, to
     formatIngredientAmount: (amount: Amount) =>
       amount.unit === 'pcs' ? formatQuantity(amount.quantity, 'pcs') : formatAmount(amount),
     formatMoney: (value: MinorUnits) => formatCurrency(toMajorUnits(value)),
+    formatRoundedMoney: (value: MinorUnits) => formatWholeCurrency(toMajorUnits(value)),
     /** A number as the user would type it: no grouping, and the locale's decimal separator. */
     formatNumberInput: (value: number, fractionDigitCount?: number) =>
       (fractionDigitCount === undefined

@@ -1,7 +1,7 @@
 import type { DeviceServices } from '../../platform';
 import { Session } from './session';
 
-const HAS_LAUNCHED_FLAG = 'hasLaunched';
+export const HAS_LAUNCHED_FLAG = 'hasLaunched';
 
 export async function restoreSession({
   flags,

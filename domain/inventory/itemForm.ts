@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import type { CalendarDate } from '../../shared/dates';
+import { CATEGORIES, LOCATIONS } from '../../shared/enums';
+import { normalizeName } from '../../shared/foods';
+import type { DecimalSeparator } from '../../shared/numbers';
+import type { InputUnit } from '../../shared/units';
+import {
+  createPriceSchema,
+  foodNameSchema,
+  isQuantityInRange,
+  QUANTITY_RANGE_MESSAGE,
+} from './fieldSchemas';
+import type { ItemDraft } from './item';
+import { isFreezerMove, proposeUseBy, proposeUseByAfterMove } from './proposals';
+import { parseTypedAmount } from './typedAmount';
+
+export const PROPOSED_USE_BY = 'proposed';
+
+export interface ItemFormValues extends Pick<
+  ItemDraft,
+  'name' | 'category' | 'location' | 'purchasedAt'
+> {
+  quantity: string;
+  unit: InputUnit;
+  /** An entered date, null once cleared, or `PROPOSED_USE_BY`, which follows the other fields. */
+  useBy: string | null;
+  price: string;
+}
+
+export interface ItemFormContext {
+  today: CalendarDate;
+  decimalSeparator: DecimalSeparator;
+  /** The item being edited, if it is already in the inventory. */
+  storedItem: ItemDraft | null;
+}
+
+type DatedValues = Pick<ItemFormValues, 'name' | 'category' | 'location' | 'purchasedAt'>;
+
+/** Returns the estimated use-by date that fits the form's other fields. */
+export function proposeFormUseBy(
+  values: DatedValues,
+  { storedItem, today }: ItemFormContext,
+): CalendarDate | null {
+  if (!storedItem) return proposeUseBy(values, values.purchasedAt);
+  if (isFreezerMove(storedItem.location, values.location))
+    return proposeUseByAfterMove(values, today);
+
+  const isUnchanged =
+    normalizeName(values.name) === normalizeName(storedItem.name) &&
+    values.location === storedItem.location &&
+    values.purchasedAt === storedItem.purchasedAt;
+  return isUnchanged ? storedItem.useBy : proposeUseBy(values, values.purchasedAt);
+}
+
+export function createItemFormSchema(
+  context: ItemFormContext,
+): z.ZodType<ItemDraft, ItemFormValues> {
+  const { decimalSeparator } = context;
+  const amountSchema = z
+    .object({ quantity: z.string(), unit: z.custom<InputUnit>() })
+    .transform(({ quantity, unit }, refinement) => {
+      const amount = parseTypedAmount(quantity, unit, decimalSeparator);
+      if (amount && isQuantityInRange(amount.quantity)) return { amount };
+      const message = amount
+        ? QUANTITY_RANGE_MESSAGE
+        : `Enter an amount such as 2, 1${decimalSeparator}5 or 1/2`;
+      refinement.addIssue({ code: 'custom', path: ['quantity'], message });
+      return z.NEVER;
+    });
+
+  // As an intersection, the amount is checked even while another field is invalid.
+  return z
+    .object({
+      name: foodNameSchema,
+      category: z.enum(CATEGORIES),
+      location: z.enum(LOCATIONS),
+      purchasedAt: z.string(),
+      useBy: z.string().nullable(),
+      price: createPriceSchema(decimalSeparator),
+    })
+    .and(amountSchema)
+    .transform(({ amount, useBy, price, ...fields }) => {
+      const proposedUseBy = useBy === PROPOSED_USE_BY ? proposeFormUseBy(fields, context) : null;
+      return {
+        ...fields,
+        ...amount,
+        useBy: useBy === PROPOSED_USE_BY ? proposedUseBy : useBy,
+        isUseByEstimated: proposedUseBy !== null,
+        pricePaid: price,
+      };
+    });
+}

@@ -1,0 +1,82 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { memo, useRef } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { ArtworkTile } from '../../components/Artwork';
+import { Badge } from '../../components/Badge';
+import { CardSegment } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { useFormatter } from '../../contexts/FormatterContext';
+import { useToday } from '../../contexts/TodayContext';
+import type { InventoryItem } from '../../domain/inventory/item';
+import { getUrgency } from '../../domain/inventory/urgency';
+import { getFoodArtwork } from '../../utils/foodArtwork';
+import { formatUrgency } from '../../utils/urgencyLabel';
+
+const URGENCY_TONES = { expired: 'danger', soon: 'warning', fresh: 'neutral' } as const;
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+const DELETE_THRESHOLD = 96;
+
+interface InventoryRowProps {
+  item: InventoryItem;
+  isFirst: boolean;
+  isLast: boolean;
+  onOpen: (itemId: string) => void;
+  onDelete: (itemId: string) => void;
+}
+
+export const InventoryRow = memo(function InventoryRow({
+  item,
+  isFirst,
+  isLast,
+  onOpen,
+  onDelete,
+}: InventoryRowProps) {
+  const { formatAmount, formatDate } = useFormatter();
+  const urgency = getUrgency(item, useToday());
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const amountText = formatAmount(item);
+  const urgencyText = formatUrgency(urgency, formatDate);
+
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <Swipeable
+        ref={swipeableRef}
+        rightThreshold={DELETE_THRESHOLD}
+        renderRightActions={renderDeleteAction}
+        onSwipeableOpen={() => {
+          onDelete(item.id);
+          // The row is still there if the delete fails.
+          swipeableRef.current?.close();
+        }}
+      >
+        <ListRow
+          title={item.name}
+          subtitle={amountText}
+          aria-label={`${item.name}, ${amountText}, ${urgencyText}`}
+          leading={<ArtworkTile name={getFoodArtwork(item.name, item.category)} />}
+          trailing={<Badge label={urgencyText} tone={URGENCY_TONES[urgency.level]} />}
+          onPress={() => onOpen(item.id)}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={() => onDelete(item.id)}
+        />
+      </Swipeable>
+    </CardSegment>
+  );
+});
+
+function renderDeleteAction() {
+  return (
+    <View
+      aria-hidden
+      className="flex-1 flex-row items-center justify-end gap-2 bg-danger-subtle pr-5"
+    >
+      <Icon icon={Trash} color="danger" />
+      <Text font="semibold" color="danger">
+        Delete
+      </Text>
+    </View>
+  );
+}
