@@ -34,7 +34,9 @@ export function waitUntilReady(pool: Tinypool): Promise<unknown> {
   return new Promise((resolve, reject) => {
     // Tinypool leaves a task queued indefinitely when the worker spawned for it fails to load.
     pool.once('error', reject);
-    const confirmations = pool.threads.map(() => pool.run(null, { name: 'confirmReady' }));
+    const confirmations = Array.from({ length: pool.options.maxThreads }, () =>
+      pool.run(null, { name: 'confirmReady' }),
+    );
     Promise.all(confirmations).then(resolve, reject);
   });
 }
