@@ -25,8 +25,10 @@ function readUnit(tokens: readonly Token[], index: number): Match<UnitWord> | nu
 
 /** True when a unit or container word names the food instead: "six rolls", "a pound cake". */
 function isFoodName(tokens: readonly Token[], index: number): boolean {
+  // The lexicon ignores spaces, so it would read the abbreviation in "g oats" as part of "goats".
+  const isAbbreviation = getWord(tokens, index).length <= 2;
   const food = readFood(tokens, index);
-  if (!food) return false;
+  if (!food || isAbbreviation || getWord(tokens, index + 1) === 'of') return false;
   if (food.next > index + 1) return food.value !== readFood(tokens, index + 1)?.value;
   const following = getWord(tokens, food.next);
   return following === '' || following === 'and' || isPunctuation(following);

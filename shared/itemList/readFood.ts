@@ -1,7 +1,7 @@
-import { findExactFood } from '../foods/findFood.ts';
+import { findExactFood } from '../foods/findExactFood.ts';
 import type { Food } from '../foods/index.ts';
 import { splitWords } from '../foods/words.ts';
-import { isPunctuation, type Match, type Token } from './tokens.ts';
+import { getWord, isPunctuation, type Match, type Token } from './tokens.ts';
 
 const MAX_FOOD_TOKENS = 6;
 
@@ -9,6 +9,11 @@ const MAX_FOOD_TOKENS = 6;
 function isListOfFoods(words: readonly string[], food: Food): boolean {
   const andIndex = words.indexOf('and');
   return andIndex > 0 && findExactFood(words.slice(0, andIndex)) === food;
+}
+
+/** True for "2 milk", which the lexicon folds to the same words as "2% milk". */
+function isCountOfFood(firstToken: string, words: readonly string[]): boolean {
+  return /^\d$/.test(firstToken) && findExactFood(words.slice(1)) !== undefined;
 }
 
 /**
@@ -23,7 +28,9 @@ export function readFood(tokens: readonly Token[], index: number): Match<Food> |
     if (tokenWords.length === 0) break;
     words.push(...tokenWords);
     const food = findExactFood(words);
-    if (food && !isListOfFoods(words, food)) match = { value: food, next: index + offset + 1 };
+    if (food && !isListOfFoods(words, food) && !isCountOfFood(getWord(tokens, index), words)) {
+      match = { value: food, next: index + offset + 1 };
+    }
   }
   return match;
 }

@@ -69,7 +69,7 @@ function readDigits(
   decimalSeparator: DecimalSeparator,
 ): Match<number> | null {
   const word = getWord(tokens, index);
-  if (!/^[.,]?\d/.test(word)) return null;
+  if (!/^\.?\d/.test(word)) return null;
   const following = getWord(tokens, index + 1);
   // "1 1/2" and "1 000" are one number; "2 400" is a count and a size.
   const wordCount = /^\d+$/.test(word) && /^(\d\/\d|0\d\d)$/.test(following) ? 2 : 1;

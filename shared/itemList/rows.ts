@@ -1,4 +1,5 @@
 import { expandFractions } from '../numbers.ts';
+import { UNIT_WORDS } from './unitWords.ts';
 
 export interface Row {
   text: string;
@@ -12,11 +13,19 @@ const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
 const BULLET = /^(?:[-*+>•◦‣▪●○·–—☐☑☒✓✔✅□]\s*|\[[ x]?\]\s*|o\s+)/i;
 const NUMBERING = /^(?:\(?\d{1,3}\)|\d{1,3}\.(?!\d)|[a-z][.)](?=\s))\s*/i;
 const HEADING = /^#{1,6}\s|:$/;
+/** The delimiter between a quantity column and a unit column, in rows from a spreadsheet. */
+const DELIMITER_BEFORE_UNIT = /(\d)"? ?[\t,;|] ?"?([a-z]+)(?="? ?(?:[\t,;|]|$))/gi;
+
+function joinUnitColumn(text: string): string {
+  return text.replace(DELIMITER_BEFORE_UNIT, (columns, digit: string, word: string) =>
+    UNIT_WORDS.has(word.toLowerCase()) ? `${digit} ${word}` : columns,
+  );
+}
 
 function readRow(text: string, nextText: string | undefined): Row {
   const content = text.replace(BULLET, '').replace(NUMBERING, '').replace(BULLET, '');
   return {
-    text: content,
+    text: joinUnitColumn(content),
     hasMarker: content !== text,
     isHeading: HEADING.test(content),
     isBeforeBlankRow: nextText === '',
@@ -33,11 +42,11 @@ export function splitRows(text: string): Row[] {
     .map(rowText => rowText.trim());
   return rowTexts
     .map((rowText, index) => readRow(rowText, rowTexts[index + 1]))
-    .filter(row => row.text !== '');
+    .filter(row => row.text !== '' && !row.text.startsWith('```'));
 }
 
 const TITLE_WORD =
-  /\b(list|shop|shopping|grocery|groceries|haul|inventory|items?|products?|to buy|exported|total|qty|quantity)\b/i;
+  /\b(list|shop|shopping|grocery|groceries|haul|inventory|items?|products?|to buy|week|weekly|weekend|(?:mon|tues|wednes|thurs|fri|satur|sun)day|total|qty|quantity)\b/i;
 const SECTION_NAME =
   /^(produce|dairy|bakery|frozen|drinks|snacks|other|misc|(fruits? (and|&) )?veg(etables)?)$/i;
 
@@ -48,5 +57,6 @@ export function isTitle(rows: readonly Row[], index: number): boolean {
   if (TITLE_WORD.test(row.text)) return true;
   if (!nextRow) return false;
   const standsApart = index === 0 && row.isBeforeBlankRow && !nextRow.isBeforeBlankRow;
-  return nextRow.hasMarker || SECTION_NAME.test(row.text) || (standsApart && !/^\d/.test(row.text));
+  const isAboveList = standsApart || nextRow.hasMarker || TITLE_WORD.test(nextRow.text);
+  return SECTION_NAME.test(row.text) || (isAboveList && !/^\d/.test(row.text));
 }

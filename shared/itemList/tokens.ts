@@ -20,9 +20,9 @@ const TOKEN = new RegExp(
   [
     '\\d{4}-\\d{2}-\\d{2}',
     '\\d+(?:[.,]\\d+)?%',
-    // A comma separates list entries, not decimals, when it follows a letter: "milk,2".
-    `(?:\\d+|(?<![${LETTER}])[.,]\\d+)(?:[.,/]\\d+)*`,
-    `[${LETTER}]+(?:['’][${LETTER}]+)*`,
+    // A leading point is decimal in "milk .5 l", but a full stop in "milk.2 eggs".
+    `(?:(?<![${LETTER}])\\.)?\\d+(?:[.,/]\\d+)*`,
+    `(?:['’](?=n))?[${LETTER}]+(?:['’][${LETTER}]+)*`,
     '[,;:.!?|\\t&+/×*@$£€]',
   ].join('|'),
   'gi',

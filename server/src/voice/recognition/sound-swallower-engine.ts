@@ -73,8 +73,11 @@ export async function loadSoundSwallowerEngine(
       decoder.start();
       // As a full utterance, the audio is normalized by its own cepstral mean.
       decoder.process_audio(samples, false, true);
+      const partialSegments = decoder.get_alignment().w ?? [];
       decoder.stop();
-      const segments = decoder.get_alignment().w ?? [];
+      // There is no final result when the speaker is cut off in the middle of an item.
+      const finalSegments = decoder.get_alignment().w ?? [];
+      const segments = finalSegments.length > 0 ? finalSegments : partialSegments;
       return segments.filter(segment => /^[a-z]/.test(segment.t)).map(toRecognizedPhrase);
     },
   };
