@@ -31,7 +31,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
 
   return (
     <View
-      className="absolute inset-x-3 rounded-full bg-surface p-1.5"
+      className="absolute inset-x-3 rounded-full border border-border bg-surface px-2 py-[5px]"
       style={[FLOATING_SHADOW, { bottom, height: TAB_BAR_HEIGHT }]}
     >
       <View
@@ -78,7 +78,7 @@ function SelectionIndicator({ width, tabIndex }: { width: number; tabIndex: numb
   }));
   return (
     <Animated.View style={[{ position: 'absolute', width, height: '100%' }, slideStyle]}>
-      <View className="flex-1 rounded-full bg-primary" />
+      <View className="-mx-[3px] flex-1 rounded-[24px] bg-primary" />
     </Animated.View>
   );
 }

@@ -58,7 +58,8 @@ export function toDisplayAmount(amount: Amount, unitSystem: UnitSystem): Display
   const kind = getUnitKind(amount.unit);
   if (kind === 'count' || isKitchenUnit(amount.unit)) return amount;
 
-  const baseQuantity = toBaseQuantity(amount.quantity, amount.unit);
+  // toBaseQuantity would round a trace amount to 0.
+  const baseQuantity = amount.quantity * toBaseQuantity(1, amount.unit);
   const tolerance = unitSystem === 'us' ? US_SIZE_TOLERANCE : 1;
   const scales = SCALES[unitSystem][kind];
   const scale = scales.find(({ size }) => baseQuantity >= size * tolerance) ?? scales.at(-1);

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import type { ItemForm } from '../../hooks/inventory/useItemForm';
 import { searchFoods } from '../../shared/foods';
@@ -10,7 +11,6 @@ import { CardList } from '../Card';
 import { FormTextField } from '../FormTextField';
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';
-import { useWatch } from 'react-hook-form';
 
 const MAX_SUGGESTION_COUNT = 3;
 

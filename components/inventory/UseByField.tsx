@@ -45,7 +45,7 @@ export function UseByField({ form }: { form: ItemForm }) {
         trailing={isProposed && useBy !== null && <Badge label="Estimate" />}
         hint={
           useBy === null
-            ? `Without a date, we count ${getDefaultShelfLifeDays({ category, location })} days from when you bought it.`
+            ? `Without a date, we count ${getDefaultShelfLifeDays({ category, location })} days from purchase.`
             : undefined
         }
       />

@@ -14,7 +14,6 @@ import { useRemoveItem, useSaveItem } from '../../hooks/inventory/useItemActions
 import { useItemForm } from '../../hooks/inventory/useItemForm';
 import type { StackScreenProps } from '../../navigation/types';
 import { ItemActions } from './ItemActions';
-import { View } from 'react-native';
 
 export function ItemEditorScreen({ navigation, route }: StackScreenProps<'ItemEditor'>) {
   const items = useInventoryItems();
@@ -66,12 +65,10 @@ export function ItemEditorScreen({ navigation, route }: StackScreenProps<'ItemEd
       <ScreenScrollView>
         <ScreenTitle title={item ? 'Edit item' : 'Add an item'} />
         {item && (
-          <View className="pb-3">
-            <ItemActions
-              itemId={item.id}
-              onRemove={outcome => remove.run({ itemId: item.id, outcome })}
-            />
-          </View>
+          <ItemActions
+            onFindRecipes={() => navigation.navigate('RecipeBrowser', { itemId: item.id })}
+            onRemove={outcome => remove.run({ itemId: item.id, outcome })}
+          />
         )}
         <ItemFields form={form} autoFocus={!item} />
       </ScreenScrollView>
