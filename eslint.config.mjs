@@ -95,6 +95,8 @@ export default defineConfig(
   { linterOptions: { noInlineConfig: true } },
   js.configs.recommended,
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  // ESLint's own parser does not count a JSX tag as a use of its import.
+  { files: ['index.js'], languageOptions: { parser: tseslint.parser } },
   {
     files: ['**/*.{ts,tsx,mts}'],
     extends: [tseslint.configs.strictTypeChecked],

@@ -55,8 +55,3 @@ body,
   padding-top: 47px !important;
   padding-bottom: 34px !important;
 }
-
-/* react-native-web has no font scale. It marks each Text and TextInput with dir="auto". */
-.large-text [dir='auto'] {
-  zoom: 2;
-}

@@ -5,8 +5,9 @@ import { App } from '../App';
 import { createHttpParsingService } from '../services/parsing/httpParsingService';
 import type { ParsingService } from '../services/parsing/parsingService';
 import { browserDeviceServices } from './browser';
-import { getControls, subscribeToControl } from './controls';
+import { getControls } from './controls';
 import { FakeParsingService } from './FakeParsingService';
+import { followLargeTextControl } from './largeText';
 import { API_PATH } from './paths.mts';
 
 /** Returns a service that follows the panel's choice of parser on each call. */
@@ -27,7 +28,7 @@ export function renderApp(container: HTMLElement): void {
   const { classList } = document.documentElement;
   classList.add('app');
   classList.toggle('framed', window.parent !== window);
-  subscribeToControl('hasLargeText', hasLargeText => classList.toggle('large-text', hasLargeText));
+  followLargeTextControl();
 
   const apiUrl = location.origin + API_PATH;
   createRoot(container).render(

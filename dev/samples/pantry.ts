@@ -35,7 +35,7 @@ const SAMPLE_ROWS: SampleRow[] = [
   ['Cucumber', 1, 'pcs', 'produce', 'fridge', 5, 0.89],
   ['Bell peppers', 3, 'pcs', 'produce', 'fridge', 7, 3.49],
   ['Spring onions', 100, 'g', 'produce', 'fridge', 5, 0.99],
-  ['Carrots', 1, 'kg', 'produce', 'fridge', 18, 1.39],
+  ['Carrots', 6, 'pcs', 'produce', 'fridge', 18, 1.39],
   ['Lemons', 3, 'pcs', 'produce', 'fridge', 14, 1.5],
   ['Eggs', 12, 'pcs', 'dairy', 'fridge', 19, 3.24],
   ['Feta', 200, 'g', 'dairy', 'fridge', 12, 3.59],

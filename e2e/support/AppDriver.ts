@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 import { SETUP_PATH } from '../../dev/paths.mts';
 import type { SampleItem } from '../../dev/samples/pantry';
+import { HAS_LAUNCHED_FLAG } from '../../services/account/restoreSession';
+import { ONBOARDING_COMPLETED_FLAG } from '../../services/onboarding';
 import type { Account } from './Account';
 
-/** Without `hasLaunched` the app clears the keychain, as it does after an install. */
-const RETURNING_USER_FLAGS = ['onboardingCompleted', 'hasLaunched'];
+/** Without HAS_LAUNCHED_FLAG the app clears the keychain, as it does after an install. */
+const RETURNING_USER_FLAGS = [ONBOARDING_COMPLETED_FLAG, HAS_LAUNCHED_FLAG];
 const LAUNCH_TIMEOUT_MILLISECONDS = 60_000;
 
 interface OpenOptions {
@@ -40,7 +42,12 @@ export class AppDriver {
 
   /** Launches the app with storage as it is: a fresh install at first, and a restart afterwards. */
   async launch(): Promise<void> {
-    await this.page.goto('/');
-    await this.page.locator('html.launched').waitFor({ timeout: LAUNCH_TIMEOUT_MILLISECONDS });
+    const { page } = this;
+    // Without this, an error at launch would be reported only after the timeout.
+    const pageError = new Promise((_resolve, reject) => page.once('pageerror', reject));
+    const launch = page
+      .goto('/')
+      .then(() => page.locator('html.launched').waitFor({ timeout: LAUNCH_TIMEOUT_MILLISECONDS }));
+    await Promise.race([launch, pageError]);
   }
 }

@@ -18,7 +18,7 @@ export const test = baseTest.extend<Fixtures>({
   // Any uncaught error in the page fails the test.
   page: async ({ page }, provide) => {
     const pageErrors: string[] = [];
-    page.on('pageerror', error => pageErrors.push(error.stack ?? error.message));
+    page.on('pageerror', error => pageErrors.push(`${error.message}\n${error.stack ?? ''}`));
     await page.goto(SETUP_PATH);
     await emulatePhone(page, LARGE_PHONE);
     await provide(page);
