@@ -1,7 +1,33 @@
+import { CookModeScreen } from '../../screens/cook/CookModeScreen';
+import { DeductionPreviewScreen } from '../../screens/cook/DeductionPreviewScreen';
+import { RecipeBrowserScreen } from '../../screens/recipes/browser/RecipeBrowserScreen';
+import { RecipeDetailScreen } from '../../screens/recipes/detail/RecipeDetailScreen';
+import { Stack } from '../stack';
+
 export type RecipeParamList = {
-  /** `itemId` lists the recipes that use that item; `isUseSoon` those that use food about to expire. */
-  RecipeBrowser: { itemId?: string; isUseSoon?: boolean } | undefined;
+  RecipeBrowser:
+    | {
+        collection?: 'all' | 'favourites' | 'own';
+        /** Lists the recipes that use this item. */
+        itemId?: string;
+        /** Lists the recipes that use food about to expire. */
+        isUseSoon?: boolean;
+        /** Opens with the keyboard. */
+        isSearching?: boolean;
+      }
+    | undefined;
+  /** `servings` defaults to the household size. */
   RecipeDetail: { recipeId: string; servings?: number };
+  /** Both show the stored cook session. */
+  CookMode: undefined;
+  DeductionPreview: undefined;
 };
 
-export const recipeRoutes = null;
+export const recipeRoutes = (
+  <>
+    <Stack.Screen name="RecipeBrowser" component={RecipeBrowserScreen} />
+    <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
+    <Stack.Screen name="CookMode" component={CookModeScreen} />
+    <Stack.Screen name="DeductionPreview" component={DeductionPreviewScreen} />
+  </>
+);

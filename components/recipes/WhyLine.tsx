@@ -1,0 +1,40 @@
+import { Fragment } from 'react';
+import type { MatchExplanation } from '../../domain/matching/explanation';
+import { findFood } from '../../shared/foods';
+import { capitalize, formatCount, formatList } from '../../utils/text';
+import { Text } from '../Text';
+
+const MAX_NAMED_NEEDS = 3;
+
+/** "Uses spinach (2 days), 6/7 ingredients. Needs cream" */
+export function WhyLine({ explanation }: { explanation: MatchExplanation }) {
+  const { urgentItems, coveredCount, requiredCount, neededFoods } = explanation;
+  return (
+    <Text variant="caption" color="textMuted">
+      {urgentItems.length > 0 ? 'Uses ' : 'You have '}
+      {urgentItems.map(({ name, daysLeft }) => (
+        <Fragment key={name}>
+          <Text variant="caption" font="semibold" color="warning">
+            {toMidSentenceName(name)} ({daysLeft === 0 ? 'today' : formatCount(daysLeft, 'day')})
+          </Text>
+          {', '}
+        </Fragment>
+      ))}
+      {coveredCount}/{requiredCount} ingredients
+      {neededFoods.length > 0 && `. Needs ${describeNeeds(neededFoods)}`}
+    </Text>
+  );
+}
+
+/** Lower-cases a food that the keyboard capitalized. An unknown name may be a brand, so it stays. */
+export function toMidSentenceName(name: string): string {
+  const lowerCaseName = name.toLowerCase();
+  return name === capitalize(lowerCaseName) && findFood(name) ? lowerCaseName : name;
+}
+
+function describeNeeds(neededFoods: MatchExplanation['neededFoods']): string {
+  const names = neededFoods.map(({ name, isShort }) => (isShort ? `more ${name}` : name));
+  if (names.length <= MAX_NAMED_NEEDS) return formatList(names);
+  const namedCount = MAX_NAMED_NEEDS - 1;
+  return formatList([...names.slice(0, namedCount), `${names.length - namedCount} others`]);
+}

@@ -1,0 +1,13 @@
+import { scaleNote } from '../../domain/recipes/ingredientNote';
+import type { RecipeIngredient } from '../../shared/catalogue/types';
+import { capitalize } from '../../utils/text';
+
+/** The caption under an ingredient's name: "Optional · 3 cloves, sliced". Undefined if it has none. */
+export function describeIngredient(
+  { optional, note }: RecipeIngredient,
+  baseServings: number,
+  servings: number,
+): string | undefined {
+  const parts = [optional && 'optional', note && scaleNote(note, baseServings, servings)];
+  return capitalize(parts.filter(Boolean).join(' · ')) || undefined;
+}
