@@ -6,7 +6,7 @@ import { scanComponents } from './scanComponents.ts';
 import type { FoodTrait } from './types.ts';
 
 /** Returns the allergens and traits of a known food, or else those of the words in `name`. */
-export const getComponents = memoize((name: string): readonly Component[] => {
+export const getComponents = memoize((name): readonly Component[] => {
   const food = findFood(name);
   return food ? [...food.allergens, ...food.traits] : scanComponents(name);
 });

@@ -26,7 +26,7 @@ const IMPLIED_TRAITS: Partial<Record<Component, readonly FoodTrait[]>> = {
 
 /** Returns `components` and the traits that follow from them, possibly with duplicates. */
 export function addImpliedTraits(components: readonly Component[]): Component[] {
-  return components.concat(components.flatMap(component => IMPLIED_TRAITS[component] ?? []));
+  return components.concat(...components.map(component => IMPLIED_TRAITS[component] ?? []));
 }
 
 export function selectAllergens(components: readonly Component[]): Allergen[] {

@@ -39,17 +39,15 @@ export const CANNED = {
   art: 'canned-food',
 } as const;
 
-function createFood(names: string, properties: FoodProperties, covers: string | null): Food {
-  const [name = names, ...aliases] = names.split(', ');
+type FoodAttributes = Omit<Food, 'name' | 'aliases' | 'covers'>;
+
+function toAttributes(properties: FoodProperties): FoodAttributes {
   const [quantity, packUnit] = properties.pack.split(' ') as [string, Unit];
   const [pantry, fridge, freezer] = properties.days;
   const components = addImpliedTraits(properties.contains ?? []).filter(
     component => !(properties.isLactoseFree && component === 'lactose'),
   );
   return {
-    name,
-    aliases,
-    covers,
     category: properties.category,
     location: properties.location,
     unit: packUnit === 'kg' ? 'g' : packUnit,
@@ -61,20 +59,34 @@ function createFood(names: string, properties: FoodProperties, covers: string | 
   };
 }
 
-function flattenEntries(
-  defaults: FoodProperties,
-  entries: readonly FoodEntry[],
-  covers: string | null,
-): Food[] {
-  return entries.flatMap(entry => {
-    if (typeof entry === 'string') return createFood(entry, defaults, covers);
-    const properties = { ...defaults, ...entry };
-    const food = createFood(entry.names, properties, covers);
-    return [food, ...flattenEntries(properties, entry.varieties ?? [], food.name)];
-  });
-}
-
 /** Returns a food for each of `entries` and for each of their varieties. */
 export function defineFoods(defaults: FoodProperties, entries: readonly FoodEntry[]): Food[] {
-  return flattenEntries(defaults, entries, null);
+  const foods: Food[] = [];
+
+  function addFood(names: string, attributes: FoodAttributes, covers: string | null): string {
+    const aliases = names.split(', ');
+    const name = aliases.shift() ?? names;
+    foods.push({ name, aliases, covers, ...attributes });
+    return name;
+  }
+
+  function addEntries(
+    siblings: readonly FoodEntry[],
+    inherited: FoodProperties,
+    covers: string | null,
+  ): void {
+    const inheritedAttributes = toAttributes(inherited);
+    for (const entry of siblings) {
+      if (typeof entry === 'string') {
+        addFood(entry, inheritedAttributes, covers);
+        continue;
+      }
+      const properties = { ...inherited, ...entry };
+      const name = addFood(entry.names, toAttributes(properties), covers);
+      if (entry.varieties) addEntries(entry.varieties, properties, name);
+    }
+  }
+
+  addEntries(entries, defaults, null);
+  return foods;
 }

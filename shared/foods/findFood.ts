@@ -71,7 +71,7 @@ function listReadings(name: string): string[] {
 }
 
 /** Resolves a name as typed. Only descriptors are ignored, so no food resolves to another one. */
-export const findFood = memoize((name: string): Food | null => {
+export const findFood = memoize((name): Food | null => {
   for (const reading of listReadings(name)) {
     const words = splitWords(reading);
     if (words.length > MAX_WORD_COUNT) continue;

@@ -6,7 +6,7 @@ import { splitWords, toSingular } from './words.ts';
 const STAPLE_NAMES = ['salt', 'pepper', 'water', 'oil'];
 
 /** Returns the food's name if it is known, else the folded singular form. Idempotent. */
-export const normalizeName = memoize((name: string): string => {
+export const normalizeName = memoize((name): string => {
   const food = findFood(name);
   if (food) return food.name;
   const words = splitWords(name);
@@ -17,7 +17,7 @@ export const normalizeName = memoize((name: string): string => {
 });
 
 /** Returns `normalizedName`, then each more general food that it can stand in for. */
-export const getCoveredNames = memoize((normalizedName: string): readonly string[] => {
+export const getCoveredNames = memoize((normalizedName): readonly string[] => {
   const coveredName = findFood(normalizedName)?.covers;
   return coveredName ? [normalizedName, ...getCoveredNames(coveredName)] : [normalizedName];
 });

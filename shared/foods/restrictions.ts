@@ -4,9 +4,9 @@ import { COMPONENTS_BY_GROUP_NAME, type Component } from './components.ts';
 import { findExactFood } from './findExactFood.ts';
 import { findFood } from './findFood.ts';
 import { memoize } from './memoize.ts';
-import { coversIngredient, getCoveredNames, normalizeName } from './names.ts';
+import { coversIngredient, getCoveredNames, isStaple, normalizeName } from './names.ts';
 import type { Restrictions } from './types.ts';
-import { splitWords, toSingular } from './words.ts';
+import { foldName, splitWords, toSingular } from './words.ts';
 
 const COMPONENTS_BY_DIET: Record<Diet, readonly Component[]> = {
   vegetarian: ['meat', 'seafood'],
@@ -55,24 +55,34 @@ function mentionsFood(name: string, avoidedName: string): boolean {
   );
 }
 
-/** Coconut milk mentions milk, but shares none of its allergens and traits. */
+/** Coconut milk mentions milk, but shares none of its distinguishing allergens and traits. */
 function isFalseFriend(name: string, avoidedName: string): boolean {
-  const avoidedComponents = getComponents(avoidedName);
+  const avoidedComponents = getComponents(avoidedName).filter(
+    component => component !== 'animal_product',
+  );
   return avoidedComponents.length > 0 && !containsAny(name, avoidedComponents);
+}
+
+/**
+ * Returns the texts that can tell what `name` is made of. For a known food, the lexicon's names
+ * replace the last word: "blueberry muffins" hold blueberries, but "garlic cloves" hold no cloves.
+ */
+function listDescriptions(name: string): string[] {
+  const food = findFood(name);
+  if (!food) return [name];
+  return [splitWords(name).slice(0, -1).join(' '), ...getCoveredNames(food.name)];
 }
 
 function isAvoided(name: string, avoidedName: string): boolean {
   if (coversIngredient(name, avoidedName)) return true;
-  const spellings = [name, findFood(name)?.name ?? name];
-  return (
-    spellings.some(spelling => mentionsFood(spelling, avoidedName)) &&
-    !isFalseFriend(name, avoidedName)
-  );
+  // Avoiding olives must not exclude every recipe with olive oil.
+  if (isStaple(name) || isFalseFriend(name, avoidedName)) return false;
+  return listDescriptions(name).some(description => mentionsFood(description, avoidedName));
 }
 
 /** Returns a predicate that is true for a name that breaks any of `restrictions`. */
 export function createRestrictionCheck(restrictions: Restrictions): (name: string) => boolean {
-  const avoidedNames = restrictions.avoidedFoods.filter(name => name.trim() !== '');
+  const avoidedNames = restrictions.avoidedFoods.filter(name => foldName(name) !== '');
   const excludedComponents = [
     ...restrictions.allergens,
     ...restrictions.intolerances.map(intolerance => COMPONENT_BY_INTOLERANCE[intolerance]),

@@ -12,6 +12,8 @@ interface Phrase {
 }
 
 const MAX_PHRASE_WORD_COUNT = 5;
+const MIN_PART_LENGTH = 3;
+const MAX_COMPOUND_LENGTH = 24;
 const CLAUSE_PUNCTUATION = /[,;/+(]/;
 const CONJUNCTIONS = ['and', 'or', 'with', 'plus', 'in', 'on'];
 
@@ -53,13 +55,25 @@ function findPhrase(words: readonly string[]): Phrase | undefined {
   return food ? { contains: [...food.allergens, ...food.traits] } : findTerm(words);
 }
 
+/** Reads an unknown word that joins two known ones, such as "cheeseburger" or "fishballs". */
+function splitCompoundWord(word: string): Phrase[] {
+  if (word.length > MAX_COMPOUND_LENGTH) return [];
+  for (let index = MIN_PART_LENGTH; index <= word.length - MIN_PART_LENGTH; index += 1) {
+    const firstPart = findPhrase([word.slice(0, index)]);
+    const secondPart = firstPart && findPhrase([word.slice(index)]);
+    if (firstPart && secondPart) return [firstPart, secondPart];
+  }
+  return [];
+}
+
 /** Reads the longest known phrase at each position, so that "peanut butter" hides "butter". */
 function readPhrases(words: readonly string[]): Phrase[] {
   const phrases: Phrase[] = [];
   for (let start = 0; start < words.length;) {
     let end = Math.min(words.length, start + MAX_PHRASE_WORD_COUNT);
     while (end > start + 1 && !findPhrase(words.slice(start, end))) end -= 1;
-    phrases.push(findPhrase(words.slice(start, end)) ?? {});
+    const phrase = findPhrase(words.slice(start, end));
+    phrases.push(...(phrase ? [phrase] : splitCompoundWord(words[start] ?? '')));
     start = end;
   }
   return phrases;

@@ -87,6 +87,7 @@ const IRREGULAR_NOUNS = [
   ['brioche', 'brioches'],
   ['brie', 'bries'],
   ['kiwi', 'kiwis'],
+  ['rutabaga', 'rutabagas'],
   ['mango', 'mangoes'],
   ['pita', 'pitas'],
   ['pasta', 'pastas'],
@@ -105,7 +106,7 @@ function findIrregularNoun(word: string) {
 }
 
 /** Idempotent. Words without a final "s" are kept, since pluralize alters "tilapia" and "feta". */
-export const toSingular = memoize((word: string): string => {
+export const toSingular = memoize((word): string => {
   const irregularNoun = findIrregularNoun(word);
   if (irregularNoun) return irregularNoun[0];
   if (word.length < 3 || !word.endsWith('s')) return word;
@@ -114,5 +115,5 @@ export const toSingular = memoize((word: string): string => {
 });
 
 export const toPlural = memoize(
-  (word: string): string => findIrregularNoun(word)?.[1] ?? pluralize.plural(word),
+  (word): string => findIrregularNoun(word)?.[1] ?? pluralize.plural(word),
 );

@@ -40,12 +40,16 @@ const breads = defineFoods(
     },
     {
       names:
-        'bread rolls, rolls, buns, baps, dinner rolls, sandwich rolls, hoagie rolls, sub rolls, kaiser rolls, crusty rolls, white rolls',
+        'bread rolls, rolls, buns, baps, dinner rolls, sandwich rolls, hoagie rolls, sub rolls, kaiser rolls, crusty rolls, white rolls, bread buns, submarine rolls',
       pack: '6 pcs',
       varieties: [
         { names: 'burger buns, hamburger buns, slider buns', contains: ['gluten', 'sesame'] },
         'hot dog buns, hot dog rolls',
         { names: 'brioche buns, brioche rolls', contains: ENRICHED },
+        {
+          names: 'potato rolls, potato buns, hawaiian rolls',
+          contains: [...ENRICHED, 'nightshade'],
+        },
       ],
     },
     {
@@ -121,7 +125,8 @@ const breads = defineFoods(
     },
     { names: 'croutons', days: [165, null, null], pack: '140 g', contains: ['gluten', 'milk'] },
     {
-      names: 'stuffing, stuffing mix',
+      names:
+        'stuffing, stuffing mix, cornbread stuffing mix, cornbread stuffing, bread stuffing, sage and onion stuffing',
       days: [315, null, null],
       pack: '170 g',
       contains: ['gluten', 'allium', 'celery'],
@@ -187,6 +192,7 @@ const cakes = defineFoods(
       art: 'pie',
       contains: [...ENRICHED, 'sulphite'],
     },
+    { names: 'pecan pie', art: 'pie', contains: [...ENRICHED, 'tree_nut'] },
     {
       names: 'meringues, meringue nests, pavlova',
       days: [90, null, null],
@@ -221,7 +227,7 @@ const doughs = defineFoods(
       art: 'pizza',
       contains: ['gluten'],
     },
-    'crescent rolls, crescent roll dough, biscuit dough, refrigerated biscuits, refrigerated crescent rolls',
+    'crescent rolls, crescent roll dough, biscuit dough, refrigerated biscuits, refrigerated crescent rolls, crescent dinner rolls',
     { names: 'cookie dough', art: 'cookie', contains: ENRICHED },
     {
       names: 'sourdough starter, levain, starter, mother starter',

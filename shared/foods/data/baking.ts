@@ -76,7 +76,7 @@ const sweeteners = defineFoods(
           varieties: [
             'dark brown sugar, muscovado sugar, muscovado, dark muscovado sugar',
             'demerara sugar, demerara, raw sugar, turbinado sugar',
-            'coconut sugar',
+            'coconut sugar, coconut palm sugar',
             'palm sugar, jaggery',
           ],
         },
@@ -98,6 +98,12 @@ const sweeteners = defineFoods(
       contains: ['animal_product'],
     },
     { names: 'maple syrup', pack: '250 ml', art: 'honey-pot' },
+    {
+      names: 'hot honey',
+      pack: '340 g',
+      art: 'honey-pot',
+      contains: ['animal_product', 'nightshade'],
+    },
     {
       names:
         'syrup, pancake syrup, sugar syrup, simple syrup, cane syrup, sorghum syrup, maple-flavored syrup, stock syrup, ginger syrup, vanilla syrup',
@@ -192,7 +198,7 @@ const bakingAids = defineFoods(
     },
     'cream of tartar',
     'xanthan gum',
-    'pectin, fruit pectin',
+    'pectin, fruit pectin, liquid pectin',
     'agar, agar agar, agar powder',
     'citric acid',
     'psyllium husk, psyllium, psyllium husk powder',
@@ -254,7 +260,7 @@ const bakingAids = defineFoods(
     { names: 'fondant, fondant icing, sugar paste', pack: '500 g' },
     { names: 'royal icing', pack: '500 g', contains: ['egg'] },
     { names: 'meringue powder, egg white powder', contains: ['egg'] },
-    'gold leaf, edible glitter',
+    'gold leaf, edible glitter, edible gold',
     {
       names: 'marzipan, almond paste',
       days: [365, null, null],

@@ -31,6 +31,7 @@ const pulses = defineFoods({ ...CANNED, days: [1095, 4, 60], art: 'beans' }, [
   },
   'chickpeas, garbanzo beans, garbanzos, chana',
   { names: 'baked beans, beans in tomato sauce', contains: ['nightshade'] },
+  { names: 'pork and beans', contains: ['pork', 'nightshade'] },
   { names: 'chili beans', contains: ['nightshade', 'allium'] },
   { names: 'refried beans', contains: ['allium'] },
   { names: 'lupini beans, lupin beans', contains: ['lupin'] },
@@ -203,6 +204,11 @@ const stocksAndSoups = defineFoods(
           names: 'clam chowder',
           contains: ['mollusc', 'milk', 'gluten', 'celery', 'allium', 'nightshade', 'pork'],
         },
+        {
+          names:
+            'cheese soup, cheddar cheese soup, condensed cheddar cheese soup, broccoli cheddar soup',
+          contains: ['milk', 'gluten', 'allium'],
+        },
       ],
     },
     {
@@ -240,7 +246,16 @@ const otherCannedFoods = defineFoods(CANNED, [
   { names: 'bamboo shoots', pack: '225 g' },
   'fruit cocktail, canned fruit',
   { names: 'applesauce, apple purée', days: [450, 10, 300], art: 'jar' },
-  'pie filling, cherry pie filling, apple pie filling',
+  {
+    names: 'fruit purée, coulis, fruit compote, compote',
+    art: 'jar',
+    varieties: [
+      'raspberry purée, raspberry coulis, raspberry sauce',
+      'strawberry purée, strawberry coulis, strawberry sauce',
+      'mango purée, mango pulp',
+    ],
+  },
+  'pie filling, cherry pie filling, apple pie filling, pumpkin pie filling, blueberry pie filling',
   { names: 'canned spaghetti, spaghetti hoops', contains: ['gluten', 'nightshade'] },
 ]);
 
@@ -267,6 +282,13 @@ const pickles = defineFoods({ ...CANNED, days: [365, 60, null], pack: '340 g', a
   'pickled beets, pickled beetroot',
   'pickled ginger, sushi ginger',
   'preserved lemons',
+  'pickled vegetables',
+  'pickled red cabbage, pickled cabbage',
+  'pickled radish, pickled daikon',
+  'umeboshi',
+  { names: 'pickle brine, pickle juice, dill pickle juice', contains: ['mustard'] },
+  { names: 'pickled walnuts', contains: ['tree_nut', 'gluten'] },
+  { names: 'black garlic', contains: ['allium'] },
   'vine leaves, grape leaves',
   {
     names: 'pickled jalapeños, jarred jalapeños, pickled chilies, pickled jalapeño peppers',

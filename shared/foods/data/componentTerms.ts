@@ -21,8 +21,8 @@ export const componentTerms: readonly TermGroup[] = [
       'corn nuts, kola nuts, egg replacer, chia eggs, aquafaba, bread and butter pickle chips',
       'zucchini noodles, courgette noodles, kelp noodles, lettuce wraps, quinoa flour, amaranth flour',
       'maize flour, lentil flour, pea flour, bean flour, banana flour, plantain flour, arrowroot flour',
-      'sunflower flour, flax milk, coconut whipped cream, coconut ice cream, celery cabbage, rice bran',
-      'rice wrappers, romano beans, rice paper rolls, pizza seasoning, pasta seasoning, fish seasoning',
+      'sunflower flour, flax milk, cream of rice, celery cabbage, rice bran',
+      'balls, rice wrappers, romano beans, rice paper rolls, pizza seasoning, pasta seasoning, fish seasoning',
     ],
   },
   {
@@ -58,6 +58,7 @@ export const componentTerms: readonly TermGroup[] = [
     contains: ['gluten'],
     terms: [
       'gluten, wheat, wholewheat, wheaten, rye, durum, emmer, einkorn, kamut, khorasan, triticale',
+      'self-raising, self-rising, multigrain',
       'malt, malted, graham, maida, sooji, suji, rava, breaded, crumbed, crumbs, floured, rusks, dough',
       "crust, brewer's yeast, crostini, bruschetta, panini, toastie, melba toast, matzah, matzoh",
       'bialy, boule, batard, ficelle, fougasse, bolillo, damper, bannock, barm, cob loaf, khubz, pain',

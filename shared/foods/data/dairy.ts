@@ -66,7 +66,7 @@ const milksAndCreams = defineFoods(
     },
     {
       names:
-        'milk powder, powdered milk, dried milk, dry milk, skimmed milk powder, malted milk powder',
+        'milk powder, powdered milk, dried milk, dry milk, skimmed milk powder, malted milk powder, buttermilk powder, dry milk powder',
       category: 'other',
       location: 'pantry',
       days: [540, null, null],

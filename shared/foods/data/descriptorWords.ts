@@ -41,7 +41,7 @@ export const neutralDescriptors = [
   'skimmed mild mature sharp aged vintage strong firm soft crisp crunchy smooth chunky tender',
   'young unflavored unseasoned wholegrain decaf decaffeinated instant quick',
   'unsulphured unsulfured unfiltered unpasteurized unpasteurised edible culinary concentrated',
-  'juicy plump flaky flakey rich fatty nonalcoholic square oval',
+  'undyed crusty juicy plump flaky flakey rich fatty nonalcoholic square oval',
   // Packaging and portions
   'pack packs packet packets package packaged pk multipack bag bags box boxes bottle bottles',
   'bottled boxed bagged jar jars carton cartons tub tubs punnet punnets bunch bunches head heads block blocks',
@@ -49,7 +49,7 @@ export const neutralDescriptors = [
   'stalk stalks floret florets spear spears fillet fillets portion portions pinch dash handful',
   'knob splash drizzle g kg ml l oz lb lbs ct count dozen pint pints quart gallon liter x inch',
   'shavings rounds cubes dice slivers shreds batons segments squares sheet sheets twist twists',
-  'ribbons curls slab slabs lump lumps pat pats pouch sachet envelope container tray dollop',
+  'wheel wheels ribbons curls slab slabs lump lumps pat pats pouch sachet envelope container tray dollop',
   // Retailers
   'tesco sainsburys asda morrisons waitrose aldi lidl coop kroger kirkland costco walmart',
   'safeway publix wegmans coles woolworths heinz kraft kelloggs barilla hellmanns mccormick',
@@ -72,6 +72,7 @@ export const descriptorPhrases = [
   'ready to serve, ready rolled, center cut, centre cut, dry cured, salt cured, oil cured, air popped',
   'oil packed, water packed, vacuum packed, in light syrup, in heavy syrup, in sunflower oil',
   'salt free, sodium free, low calorie, reduced calorie, low carb, high protein, sushi grade',
+  'dry cure, heart shaped, no cook',
   'in shell, in the shell, in husks, on the bone, head on, dry aged, del monte, diamond crystal',
 ];
 

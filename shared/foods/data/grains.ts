@@ -158,7 +158,7 @@ const pastaAndNoodles = defineFoods(
         { names: 'cooked pasta, leftover pasta', ...FRESH },
       ],
     },
-    'lasagna sheets, lasagne sheets, lasagna noodles, lasagne noodles, no-boil lasagna noodles',
+    'lasagna sheets, lasagne sheets, lasagna noodles, lasagne noodles, no-boil lasagna noodles, no-cook lasagna noodles',
     'cannelloni, manicotti, cannelloni tubes',
     {
       names: 'filled pasta, stuffed pasta',

@@ -13,7 +13,7 @@ const poultry = defineFoods({ ...MEAT, days: [null, 2, 270], pack: '600 g', art:
         varieties: [
           'chicken tenders, chicken tenderloins, chicken mini fillets',
           {
-            names: 'frozen chicken breasts, frozen chicken',
+            names: 'frozen chicken breasts',
             ...FROZEN,
             days: [null, 2, 270],
             pack: '1 kg',
@@ -27,6 +27,12 @@ const poultry = defineFoods({ ...MEAT, days: [null, 2, 270], pack: '600 g', art:
         names: 'whole chicken, roasting chicken, fryer chicken, broiler chicken, chook',
         days: [null, 2, 360],
         pack: '1.6 kg',
+      },
+      {
+        names: 'frozen chicken, frozen whole chicken',
+        ...FROZEN,
+        days: [null, 2, 270],
+        pack: '1.5 kg',
       },
       {
         names:
@@ -80,13 +86,13 @@ const redMeats = defineFoods({ ...MEAT, days: [null, 4, 240], pack: '500 g', art
       'stewing beef, stew meat, beef stew meat, stew beef, braising steak, stewing steak, chuck steak, beef chuck, gravy beef, beef shin, beef shank, beef cheeks',
       {
         names:
-          'beef roast, chuck roast, beef chuck roast, pot roast, beef joint, topside, silverside, rump roast, rib roast, prime rib, tri-tip',
+          'beef roast, chuck roast, beef chuck roast, pot roast, beef joint, topside, silverside, rump roast, rib roast, prime rib, tri-tip, eye of round, top round, bottom round, round roast, standing rib roast, london broil',
         pack: '1.2 kg',
       },
       { names: 'brisket, beef brisket', pack: '1.2 kg' },
     ],
   },
-  { names: 'short ribs, beef short ribs, beef ribs', art: 'meat-on-bone' },
+  { names: 'beef short ribs, short ribs, beef ribs', art: 'meat-on-bone' },
   { names: 'oxtail', art: 'meat-on-bone' },
   { names: 'soup bones, beef bones, marrow bones, bone marrow', art: 'meat-on-bone' },
   {
@@ -101,7 +107,8 @@ const redMeats = defineFoods({ ...MEAT, days: [null, 4, 240], pack: '500 g', art
     ],
   },
   {
-    names: 'pork ribs, ribs, spare ribs, baby back ribs, back ribs, pork spare ribs',
+    names:
+      'pork ribs, ribs, spare ribs, baby back ribs, back ribs, pork spare ribs, pork back ribs, country-style ribs, st louis ribs, pork baby back ribs',
     pack: '1 kg',
     art: 'meat-on-bone',
     contains: ['pork'],
@@ -147,7 +154,7 @@ const groundMeats = defineFoods(
       ],
     },
     {
-      names: 'burgers, beef burgers, burger patties, hamburger patties, beef patties, rissoles',
+      names: 'beef burgers, burgers, burger patties, hamburger patties, beef patties, rissoles',
       art: 'hamburger',
       contains: ['meat', 'gluten', 'sulphite', 'allium'],
     },
@@ -159,7 +166,7 @@ const groundMeats = defineFoods(
       art: 'sausages',
       contains: ['pork', 'gluten', 'sulphite'],
       varieties: [
-        'pork sausages, chipolatas, cumberland sausages, lincolnshire sausages, breakfast sausages, cocktail sausages',
+        'pork sausages, chipolatas, cumberland sausages, lincolnshire sausages, breakfast sausages, cocktail sausages, pork sausage links',
         'sausage meat, ground sausage, bulk sausage, bulk pork sausage, ground pork sausage',
         'bratwurst, brats',
         {
@@ -219,7 +226,7 @@ const curedMeats = defineFoods(
     },
     { names: 'bacon bits', location: 'pantry', days: [180, 42, null], pack: '80 g', art: 'bacon' },
     {
-      names: 'ham, leg ham, black forest ham, ham steak',
+      names: 'ham, leg ham, black forest ham, ham steak, country ham, virginia ham',
       pack: '200 g',
       varieties: [
         'honey ham, honey roast ham',

@@ -147,7 +147,7 @@ const spices = defineFoods({ ...SPICE, days: [900, null, null] }, [
     names:
       'garlic powder, granulated garlic, garlic granules, dried garlic, ground garlic, powdered garlic',
     contains: ['allium'],
-    varieties: ['garlic salt'],
+    varieties: ['garlic salt, garlic pepper'],
   },
   {
     names: 'onion powder, onion granules, dried onion, onion flakes, granulated onion',

@@ -21,7 +21,7 @@ const alliums = defineFoods(
     },
     {
       names:
-        'spring onions, scallions, green onions, salad onions, green shallots, scallion greens, green onion tops, spring onion tops, bunching onions',
+        'spring onions, scallions, green onions, salad onions, green shallots, scallion greens, green onion tops, spring onion tops, bunching onions, scallion whites, scallion tops',
       days: [2, 7, 300],
       pack: '100 g',
       art: 'spring-onion',
@@ -142,7 +142,7 @@ const greens = defineFoods({ ...PRODUCE, days: [1, 5, null], pack: '200 g', art:
           },
           { names: 'iceberg lettuce, iceberg', days: [1, 10, null] },
           'little gem lettuce, little gem, gem lettuce, baby gem',
-          'butter lettuce, butterhead lettuce, bibb lettuce, boston lettuce, round lettuce',
+          'butter lettuce, butterhead lettuce, bibb lettuce, boston lettuce, round lettuce, butterhead',
           'leaf lettuce, green leaf lettuce, red leaf lettuce, oak leaf lettuce',
         ],
       },
@@ -434,7 +434,7 @@ const otherVegetables = defineFoods(
         },
       ],
     },
-    { names: 'baby corn, baby sweetcorn', art: 'ear-of-corn' },
+    { names: 'baby corn, baby sweetcorn, frozen baby corn', art: 'ear-of-corn' },
     { names: 'okra, bhindi', days: [1, 3, 300] },
     { names: 'samphire, sea beans, marsh samphire', pack: '100 g', art: 'asparagus' },
     {
