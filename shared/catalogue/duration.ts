@@ -34,7 +34,7 @@ const UPPER_BOUND = `(?: ?(?:[-–—]|to|or) ?(?:${NUMBER}))?`;
 const SEPARATOR = '(?: (?:more|further|extra|additional))?[ -]?';
 // "Second" and "h" are units only after a numeral: "a second pan" holds no duration.
 const UNIT = String.raw`(hours?|hrs?|minutes?|mins?|seconds|secs?|(?<=\d[ -]?)(?:second|h))(?![a-z])`;
-const TRAILING_MINUTES = String.raw`(?:,? (?:and )?(\d{1,2}) ?min)?`;
+const TRAILING_MINUTES = String.raw`(?:,? ?(?:and )?(\d{1,2}) ?min)?`;
 const DURATION = new RegExp(
   `\\b(${NUMBER})${HALF}${UPPER_BOUND}${SEPARATOR}${UNIT}${HALF}${TRAILING_MINUTES}`,
 );

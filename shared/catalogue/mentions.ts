@@ -1,5 +1,6 @@
 import { findExactFood } from '../foods/findExactFood.ts';
 import { coversIngredient, findFood, foldName } from '../foods/index.ts';
+import { memoize } from '../foods/memoize.ts';
 import { splitWords, toSingular } from '../foods/words.ts';
 import type { RecipeIngredient } from './types.ts';
 
@@ -13,7 +14,7 @@ export interface Mention extends TextRange {
   ingredientIndexes: number[];
 }
 
-const WORD = /[a-zÀ-ÖØ-öø-ɏ\u0300-\u036f]+(?:['’]s)?/gi;
+const WORD = /(?:[a-zÀ-ÖØ-öø-ɏ][\u0300-\u036f]*)+(?:['’]s)?/gi;
 const WORD_SEPARATOR = /^[\s-]+$/;
 const MAX_PHRASE_WORD_COUNT = 4;
 
@@ -29,29 +30,36 @@ const PART_WORDS = new Set(
 /** Last words that do not identify an ingredient: "the sauce" is rarely the soy sauce. */
 const AMBIGUOUS_HEAD_WORDS = new Set('sauce paste powder flake mix pepper water'.split(' '));
 
-function toSingularWords(text: string): string[] {
-  return splitWords(text).map(toSingular);
-}
+/** Food names that a step nearly always uses as a verb or an adjective: "toast the nuts". */
+const COOKING_TERMS = new Set(
+  'crisp fry green loaf roast roll sprinkle sweet toast wrap'.split(' '),
+);
 
-function getHeadWord(name: string): string | undefined {
-  const headWord = toSingularWords(name)
+// Every phrase of a step is compared with every ingredient, so these three are cached.
+const toSingularText = memoize(text => splitWords(text).map(toSingular).join(' '));
+
+const findPhraseFood = memoize(phrase => findExactFood(splitWords(phrase)) ?? null);
+
+const getHeadWord = memoize(name => {
+  const headWord = toSingularText(name)
+    .split(' ')
     .filter(word => !PART_WORDS.has(word))
     .pop();
-  return headWord !== undefined && AMBIGUOUS_HEAD_WORDS.has(headWord) ? undefined : headWord;
-}
+  return headWord === undefined || AMBIGUOUS_HEAD_WORDS.has(headWord) ? null : headWord;
+});
 
 function isFullName(phrase: string, name: string): boolean {
-  const phraseFood = findExactFood(splitWords(phrase));
+  const phraseFood = findPhraseFood(phrase);
   const ingredientFood = findFood(name);
   return phraseFood && ingredientFood
     ? phraseFood === ingredientFood
-    : toSingularWords(phrase).join(' ') === toSingularWords(name).join(' ');
+    : toSingularText(phrase) === toSingularText(name);
 }
 
 /** True for the head word of `name`, and for a more general or a more specific food. */
 function isRelatedName(phrase: string, name: string): boolean {
-  if (toSingularWords(phrase).join(' ') === getHeadWord(name)) return true;
-  if (!findExactFood(splitWords(phrase))) return false;
+  if (toSingularText(phrase) === getHeadWord(name)) return true;
+  if (!findPhraseFood(phrase)) return false;
   return coversIngredient(name, phrase) || coversIngredient(phrase, name);
 }
 
@@ -67,10 +75,19 @@ function findIngredientIndexes(phrase: string, ingredients: readonly RecipeIngre
 
 /** True for "peanut butter", whose words are no mention of peanuts or butter. */
 function isCompoundFood(phrase: string): boolean {
+  if (!findPhraseFood(phrase)) return false;
   const words = splitWords(phrase);
   const isPreparation = words[0]?.endsWith('ed') ?? false;
   const isPart = words.some(word => PART_WORDS.has(toSingular(word)));
-  return words.length > 1 && !isPreparation && !isPart && findExactFood(words) !== undefined;
+  return words.length > 1 && !isPreparation && !isPart;
+}
+
+/** True for "salt and pepper", which is a name in the lexicon but means two ingredients. */
+function isIngredientList(phrase: string, ingredients: readonly RecipeIngredient[]): boolean {
+  const items = phrase.split(' and ');
+  return (
+    items.length > 1 && items.some(item => ingredients.some(({ name }) => isFullName(item, name)))
+  );
 }
 
 /** Lists the phrases that start with `words[0]`, longest first. None crosses punctuation. */
@@ -91,8 +108,9 @@ function matchPhrase(
   ingredients: readonly RecipeIngredient[],
 ): Mention | null {
   for (const range of listPhraseRanges(step, words)) {
-    const phrase = step.slice(range.start, range.end);
-    if (UNMEASURED_WATER.test(foldName(phrase))) return { ...range, ingredientIndexes: [] };
+    const phrase = foldName(step.slice(range.start, range.end));
+    if (COOKING_TERMS.has(phrase) || isIngredientList(phrase, ingredients)) continue;
+    if (UNMEASURED_WATER.test(phrase)) return { ...range, ingredientIndexes: [] };
     const ingredientIndexes = findIngredientIndexes(phrase, ingredients);
     if (ingredientIndexes.length > 0 || isCompoundFood(phrase)) {
       return { ...range, ingredientIndexes };

@@ -256,7 +256,7 @@ export const breakfast: RecipeDefinition[] = [
   {
     id: 'make-ahead-egg-muffins',
     title: 'Make-ahead egg muffins',
-    minutes: 30,
+    minutes: 35,
     servings: 4,
     artwork: 'cupcake',
     isBatchFriendly: true,
@@ -299,6 +299,28 @@ export const breakfast: RecipeDefinition[] = [
       'Mix the oats, nuts, maple syrup, oil, any cinnamon and a big pinch of salt. Press flat on the tray.',
       'Bake for 30 minutes, stirring and pressing down again halfway, until evenly golden.',
       'Cool untouched for 15 minutes so that clusters form. Add any raisins, and store airtight once cold.',
+    ],
+  },
+  {
+    id: 'caramelised-banana-yogurt-bowls',
+    title: 'Caramelised banana yogurt bowls',
+    minutes: 8,
+    servings: 2,
+    artwork: 'yogurt-pot',
+    required: [
+      ['bananas', 2, 'pcs', 'halved lengthways'],
+      ['yogurt', 300, 'g'],
+      ['oil', 1, 'tsp'],
+      ['salt'],
+    ],
+    optional: [
+      ['cinnamon', 0.25, 'tsp'],
+      ['breakfast cereal', 40, 'g'],
+    ],
+    steps: [
+      'Wipe a non-stick pan with the oil over medium-high heat. Lay in the bananas, cut side down.',
+      'Cook for 3 minutes without moving them, until dark gold and sticky. Add a pinch of salt and any cinnamon.',
+      'Slide onto bowls of the yogurt, with cereal for crunch if you have it.',
     ],
   },
 ];

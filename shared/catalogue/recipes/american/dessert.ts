@@ -4,7 +4,7 @@ export const dessert: RecipeDefinition[] = [
   {
     id: 'banana-bread',
     title: 'Banana bread',
-    minutes: 80,
+    minutes: 85,
     servings: 8,
     artwork: 'bread',
     isBatchFriendly: true,
@@ -52,7 +52,7 @@ export const dessert: RecipeDefinition[] = [
   {
     id: 'flourless-peanut-butter-cookies',
     title: 'Flourless peanut butter cookies',
-    minutes: 30,
+    minutes: 35,
     servings: 8,
     artwork: 'cookie',
     isBatchFriendly: true,
@@ -96,7 +96,7 @@ export const dessert: RecipeDefinition[] = [
     steps: [
       'Stir the chocolate and milk with a pinch of salt over low heat for 2 minutes, until glossy.',
       'Split the bananas lengthways and lay them in dishes with scoops of ice cream between.',
-      'Pour on the hot sauce from the pan and scatter with peanuts, if using.',
+      'Pour on the warm chocolate and scatter with peanuts, if using.',
     ],
   },
   {
@@ -140,8 +140,8 @@ export const dessert: RecipeDefinition[] = [
     ],
   },
   {
-    id: 'vanilla-milkshake-with-a-berry-swirl',
-    title: 'Vanilla milkshake with a berry swirl',
+    id: 'thick-vanilla-milkshake',
+    title: 'Thick vanilla milkshake',
     minutes: 5,
     servings: 2,
     artwork: 'cup-with-straw',
@@ -158,8 +158,8 @@ export const dessert: RecipeDefinition[] = [
     ],
   },
   {
-    id: 'one-ingredient-banana-ice-cream',
-    title: 'One-ingredient banana ice cream',
+    id: 'frozen-banana-whip',
+    title: 'Frozen banana whip',
     minutes: 190,
     servings: 2,
     artwork: 'ice-cream',
@@ -168,7 +168,7 @@ export const dessert: RecipeDefinition[] = [
     optional: [['cocoa powder', 10, 'g']],
     steps: [
       'Peel and slice the bananas and freeze on a lined tray for 3 hours, until hard.',
-      'Process for 3 minutes, scraping down often. They turn to gravel first, then suddenly to cream.',
+      'Process for 3 minutes, scraping down often. They look like gravel at first, then suddenly turn smooth.',
       'Blend in any cocoa powder and a pinch of salt, and eat at once.',
     ],
   },
@@ -204,6 +204,41 @@ export const dessert: RecipeDefinition[] = [
     steps: [
       'Blend the orange juice with half the ice cream for 15 seconds, until pale and foamy.',
       'Pour into tall glasses and float the remaining ice cream on top in scoops.',
+    ],
+  },
+  {
+    id: 'instant-berry-frozen-yogurt',
+    title: 'Instant berry frozen yogurt',
+    minutes: 5,
+    servings: 2,
+    artwork: 'ice-cream',
+    seasons: ['summer'],
+    required: [
+      ['frozen berries', 250, 'g'],
+      ['yogurt', 150, 'g', 'thick and cold'],
+    ],
+    optional: [['honey', 25, 'g']],
+    steps: [
+      'Check that the pack of berries allows eating them raw. Pulse them, still frozen, to a coarse snow.',
+      'Add the yogurt and any honey and process for 40 seconds, until smooth enough to scoop. Eat at once.',
+    ],
+  },
+  {
+    id: 'ice-cream-with-cereal-brittle',
+    title: 'Ice cream with cereal brittle',
+    minutes: 15,
+    servings: 2,
+    artwork: 'ice-cream',
+    required: [
+      ['ice cream', 250, 'ml'],
+      ['breakfast cereal', 40, 'g'],
+      ['sugar', 30, 'g'],
+      ['salt'],
+    ],
+    steps: [
+      'Melt the sugar in a dry pan over medium heat for 3 minutes, swirling, until amber.',
+      'Off the heat, stir in the cereal and a pinch of salt. Scrape onto baking paper and leave for 6 minutes, until cold and hard.',
+      'Smash it and scatter over scoops of the ice cream.',
     ],
   },
 ];

@@ -136,7 +136,7 @@ export const dinner: RecipeDefinition[] = [
     seasons: ['autumn', 'winter'],
     isBatchFriendly: true,
     required: [
-      ['mince', 900, 'g', 'beef or half pork'],
+      ['mince', 900, 'g', 'not too lean'],
       ['bread', 100, 'g', '3 slices, stale, crumbled'],
       ['milk', 120, 'ml'],
       ['eggs', 2, 'pcs'],
@@ -279,7 +279,7 @@ export const dinner: RecipeDefinition[] = [
   {
     id: 'cracker-crumb-chicken-tenders',
     title: 'Cracker-crumb chicken tenders',
-    minutes: 25,
+    minutes: 30,
     servings: 3,
     artwork: 'poultry-leg',
     required: [
@@ -319,8 +319,8 @@ export const dinner: RecipeDefinition[] = [
     ],
   },
   {
-    id: 'loaded-sweet-potatoes-with-black-beans',
-    title: 'Loaded sweet potatoes with black beans',
+    id: 'loaded-sweet-potatoes-with-beans',
+    title: 'Loaded sweet potatoes with beans',
     minutes: 50,
     servings: 2,
     artwork: 'roasted-sweet-potato',
@@ -347,7 +347,7 @@ export const dinner: RecipeDefinition[] = [
   {
     id: 'honey-mustard-salmon',
     title: 'Honey mustard salmon',
-    minutes: 20,
+    minutes: 25,
     servings: 2,
     artwork: 'fish-plate',
     required: [
@@ -409,6 +409,50 @@ export const dinner: RecipeDefinition[] = [
       'Fry the frozen vegetables in the oil over high heat for 6 minutes, until their moisture has gone and they start to colour.',
       'Beat the eggs with salt, pepper and any cheese. Pour in and shake to level.',
       'Cover and cook on low for 8 minutes, until the top is set. Slide out and cut into wedges.',
+    ],
+  },
+  {
+    id: 'pan-roasted-chicken-with-its-own-juices',
+    title: 'Pan-roasted chicken with its own juices',
+    minutes: 25,
+    servings: 2,
+    artwork: 'chicken-breast',
+    required: [
+      ['chicken', 380, 'g', 'boneless'],
+      ['oil', 1, 'tbsp'],
+      ['water', 80, 'ml'],
+      ['salt'],
+      ['black pepper'],
+    ],
+    optional: [
+      ['butter', 15, 'g'],
+      ['lemons', 0.5, 'pcs'],
+    ],
+    steps: [
+      'Flatten the chicken to an even thickness, dry it and season well with salt and pepper.',
+      'Lay it in the oil over medium-high heat and leave untouched for 5 minutes, until deep gold.',
+      'Turn, cover and cook on low for 7 minutes, until 74°C (165°F) inside. Move to a plate to rest.',
+      'Boil the water in the pan for 2 minutes, scraping up every brown bit. Swirl in any butter and lemon juice and spoon it over.',
+    ],
+  },
+  {
+    id: 'dressing-marinated-chicken',
+    title: 'Dressing-marinated chicken',
+    minutes: 45,
+    servings: 3,
+    artwork: 'chicken-breast',
+    seasons: ['spring', 'summer'],
+    required: [
+      ['chicken', 500, 'g', 'boneless'],
+      ['salad dressing', 7, 'tbsp', 'a vinaigrette if possible'],
+      ['oil', 2, 'tsp'],
+      ['black pepper'],
+    ],
+    optional: [['salad greens', 120, 'g']],
+    steps: [
+      'Score the chicken and turn it in two thirds of the dressing. Chill for 25 minutes.',
+      'Shake off the marinade and discard it. Fry in the oil over medium heat for 12 minutes, turning often, until 74°C (165°F) inside.',
+      'Slice and spoon over the unused dressing, with pepper. Serve on salad greens, if you have them.',
     ],
   },
 ];

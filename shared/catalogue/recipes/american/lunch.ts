@@ -152,7 +152,7 @@ export const lunch: RecipeDefinition[] = [
     ],
     optional: [['tomatoes', 240, 'g', '2 medium, diced']],
     steps: [
-      'Boil the eggs for 9 minutes. Cool in cold water, peel and quarter.',
+      'Lower the eggs into boiling water and cook for 9 minutes. Cool in cold water, peel and quarter.',
       'Meanwhile, fry the bacon over medium heat for 6 minutes, until crisp. Lift it out.',
       'Flatten the chicken, season with salt and pepper, and fry in the same pan for 10 minutes, turning once, until 74°C (165°F).',
       'Toss the salad greens with half the dressing. Chop the chicken and bacon.',
@@ -183,7 +183,7 @@ export const lunch: RecipeDefinition[] = [
   {
     id: 'deli-pasta-salad',
     title: 'Deli pasta salad',
-    minutes: 20,
+    minutes: 25,
     servings: 4,
     artwork: 'pasta-bowl',
     seasons: ['spring', 'summer'],
@@ -205,8 +205,8 @@ export const lunch: RecipeDefinition[] = [
     ],
   },
   {
-    id: 'broccoli-cheddar-soup',
-    title: 'Broccoli cheddar soup',
+    id: 'broccoli-and-cheese-soup',
+    title: 'Broccoli and cheese soup',
     minutes: 30,
     servings: 4,
     artwork: 'green-soup-bowl',
@@ -319,7 +319,7 @@ export const lunch: RecipeDefinition[] = [
   {
     id: 'quinoa-and-roasted-vegetable-boxes',
     title: 'Quinoa and roasted vegetable boxes',
-    minutes: 40,
+    minutes: 45,
     servings: 4,
     artwork: 'grain-bowl',
     isBatchFriendly: true,

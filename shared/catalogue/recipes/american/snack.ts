@@ -75,7 +75,7 @@ export const snack: RecipeDefinition[] = [
       ['paprika', 0.25, 'tsp'],
     ],
     steps: [
-      'Boil the eggs for 11 minutes.',
+      'Lower the eggs into boiling water and cook for 11 minutes.',
       'Chill them in cold water for 5 minutes, then peel and halve lengthways.',
       'Mash the yolks until very smooth with the mayonnaise, salt, pepper and any mustard.',
       'Spoon back into the whites and dust with paprika, if using.',
@@ -101,7 +101,7 @@ export const snack: RecipeDefinition[] = [
   {
     id: 'sweet-potato-wedges',
     title: 'Sweet potato wedges',
-    minutes: 35,
+    minutes: 40,
     servings: 2,
     artwork: 'french-fries',
     required: [['sweet potatoes', 500, 'g', 'in slim wedges'], ['oil', 2, 'tbsp'], ['salt']],
@@ -115,7 +115,7 @@ export const snack: RecipeDefinition[] = [
   {
     id: 'kale-crisps',
     title: 'Kale crisps',
-    minutes: 25,
+    minutes: 30,
     servings: 2,
     artwork: 'leafy-green',
     seasons: ['autumn', 'winter'],
@@ -179,6 +179,46 @@ export const snack: RecipeDefinition[] = [
     steps: [
       'Drain any liquid from the cottage cheese and season it with salt, lots of pepper and any herbs.',
       'Lay the cucumber on the crackers first, to keep them crisp, then spoon the topping on.',
+    ],
+  },
+  {
+    id: 'charred-broccoli',
+    title: 'Charred broccoli',
+    minutes: 15,
+    servings: 2,
+    artwork: 'broccoli',
+    required: [
+      ['broccoli', 350, 'g', 'in halved florets'],
+      ['olive oil', 2, 'tbsp'],
+      ['water', 3, 'tbsp'],
+      ['salt'],
+    ],
+    optional: [
+      ['lemons', 0.5, 'pcs'],
+      ['chilli flakes', 0.25, 'tsp'],
+    ],
+    steps: [
+      'Heat the olive oil in a wide pan over medium-high heat. Lay in the broccoli, cut side down, and leave for 4 minutes to blacken a little.',
+      'Add the water, cover and steam for 2 minutes, until a knife just goes into the stems.',
+      'Uncover, let the pan dry and toss with salt and any lemon juice and chilli flakes.',
+    ],
+  },
+  {
+    id: 'carrot-fries',
+    title: 'Carrot fries',
+    minutes: 35,
+    servings: 2,
+    artwork: 'carrot',
+    required: [
+      ['carrots', 400, 'g', '5 medium, in slim batons'],
+      ['oil', 1.5, 'tbsp'],
+      ['salt'],
+      ['black pepper'],
+    ],
+    optional: [['cumin', 0.5, 'tsp']],
+    steps: [
+      'Heat the oven to 220°C (425°F). Dry the carrots and toss with the oil, salt, pepper and any cumin.',
+      'Spread thinly on a tray and roast for 22 minutes, turning once, until shrunken and dark at the ends.',
     ],
   },
 ];

@@ -128,7 +128,7 @@ export const breakfast: RecipeDefinition[] = [
   {
     id: 'kedgeree',
     title: 'Kedgeree',
-    minutes: 30,
+    minutes: 35,
     servings: 4,
     artwork: 'curry-rice',
     required: [

@@ -28,7 +28,7 @@ export const dessert: RecipeDefinition[] = [
   {
     id: 'bread-and-butter-pudding',
     title: 'Bread and butter pudding',
-    minutes: 60,
+    minutes: 65,
     servings: 4,
     artwork: 'casserole-dish',
     seasons: ['autumn', 'winter'],
@@ -49,7 +49,7 @@ export const dessert: RecipeDefinition[] = [
   {
     id: 'berry-fool',
     title: 'Berry fool',
-    minutes: 15,
+    minutes: 25,
     servings: 4,
     artwork: 'strawberry',
     seasons: ['summer'],

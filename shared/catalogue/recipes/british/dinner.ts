@@ -74,7 +74,7 @@ export const dinner: RecipeDefinition[] = [
   {
     id: 'cottage-pie',
     title: 'Cottage pie',
-    minutes: 75,
+    minutes: 80,
     servings: 6,
     artwork: 'casserole-dish',
     seasons: ['autumn', 'winter'],
@@ -93,7 +93,8 @@ export const dinner: RecipeDefinition[] = [
     ],
     optional: [['peas', 150, 'g']],
     steps: [
-      'Brown the mince in a wide pan over high heat for 7 minutes. Add the onion and carrots as the fat runs.',
+      'Brown the mince in a wide pan over high heat for 6 minutes.',
+      'Add the onion and carrots and cook on medium for 5 minutes, until softened.',
       'Stir in the tomato paste and stock. Simmer for 25 minutes, until thick. Season with salt and pepper and add any peas.',
       'Meanwhile, boil the potatoes for 18 minutes, drain and mash with the butter and milk. Heat the oven to 200°C (400°F).',
       'Spread the meat in a dish. Cover with the mash, starting from the edges, and rough up the top.',
@@ -122,7 +123,7 @@ export const dinner: RecipeDefinition[] = [
     optional: [['dried thyme', 1, 'tsp']],
     steps: [
       'Fry the onion and carrots in a third of the olive oil over medium heat for 7 minutes.',
-      'Add the lentils, tomatoes, water and any thyme. Simmer for 30 minutes, until tender and thick. Season with salt and pepper.',
+      'Add the lentils, water and any thyme. Simmer for 30 minutes, adding the tomatoes once the lentils soften. Season with salt and pepper.',
       'Meanwhile, boil the potatoes for 18 minutes. Mash with the remaining olive oil and a little cooking water. Heat the oven to 210°C (410°F).',
       'Spread the mash over the lentils in a dish and bake for 20 minutes, until golden.',
     ],
@@ -175,8 +176,8 @@ export const dinner: RecipeDefinition[] = [
     ],
   },
   {
-    id: 'chicken-and-root-vegetable-traybake',
-    title: 'Chicken and root vegetable traybake',
+    id: 'chicken-and-potato-traybake',
+    title: 'Chicken and potato traybake',
     minutes: 50,
     servings: 4,
     artwork: 'roast-tray',
@@ -211,25 +212,23 @@ export const dinner: RecipeDefinition[] = [
       ['sausages', 400, 'g'],
       ['carrots', 320, 'g', '4 medium, in batons'],
       ['onions', 1, 'pcs', 'in wedges'],
+      ['apples', 2, 'pcs', 'in wedges'],
       ['oil', 1, 'tbsp'],
       ['salt'],
       ['black pepper'],
     ],
-    optional: [
-      ['apples', 2, 'pcs', 'in wedges'],
-      ['mustard', 1, 'tbsp'],
-    ],
+    optional: [['mustard', 1, 'tbsp']],
     steps: [
       'Heat the oven to 200°C (400°F). Toss the sausages, carrots and onion with the oil, salt and pepper in a roasting tin.',
       'Roast for 20 minutes.',
-      'Turn everything, tuck in any apples and roast for 15 minutes more, until sticky and the meat is 71°C (160°F).',
+      'Turn everything, tuck in the apples and roast for 15 minutes more, until sticky and the meat is 71°C (160°F).',
       'Loosen the tin with a splash of hot water and any mustard, and spoon the juices over.',
     ],
   },
   {
     id: 'fish-pie',
     title: 'Fish pie',
-    minutes: 60,
+    minutes: 65,
     servings: 4,
     artwork: 'casserole-dish',
     seasons: ['winter', 'spring'],
@@ -277,7 +276,7 @@ export const dinner: RecipeDefinition[] = [
   {
     id: 'oven-fish-and-chips',
     title: 'Oven fish and chips',
-    minutes: 50,
+    minutes: 55,
     servings: 2,
     artwork: 'fish-plate',
     required: [
@@ -365,7 +364,7 @@ export const dinner: RecipeDefinition[] = [
   {
     id: 'beef-stew',
     title: 'Beef stew',
-    minutes: 170,
+    minutes: 175,
     servings: 6,
     artwork: 'pot-of-food',
     seasons: ['autumn', 'winter'],
@@ -386,7 +385,7 @@ export const dinner: RecipeDefinition[] = [
       'Toss the beef with the flour, salt and pepper. Brown it in batches in the oil over high heat for 12 minutes in all.',
       'Add the onions and stir for 4 minutes, scraping the base. Return all the meat with the stock and any bay leaves.',
       'Cover and simmer on the lowest heat for 90 minutes.',
-      'Add the carrots and potatoes. Cook for 45 minutes more, until the meat is far past 63°C (145°F) and cuts with a spoon.',
+      'Add the carrots and potatoes. Cook for 45 minutes more, until the meat cuts with a spoon, at about 90°C (195°F).',
     ],
   },
 ];

@@ -69,7 +69,7 @@ export const dinner: RecipeDefinition[] = [
     ],
     steps: [
       'Toss the chicken with half the cornflour and a third of the soy sauce.',
-      'Stir the rest of both with the vinegar, sugar and water to make a sauce.',
+      'Stir the remaining cornflour and soy sauce with the vinegar, sugar and water to make a sauce.',
       'Fry the peanuts in the oil over medium heat for 2 minutes, until a shade darker. Scoop them out.',
       'Turn the heat to high and stir-fry the chicken for 5 minutes, until browned and 74°C (165°F) inside.',
       'Add the bell pepper, garlic and chilli flakes and toss for 2 minutes.',
@@ -96,7 +96,7 @@ export const dinner: RecipeDefinition[] = [
     ],
     optional: [['spring onions', 30, 'g', 'sliced']],
     steps: [
-      'Cover the tofu with hot salted water and leave it to firm up while you cook.',
+      'Put the tofu in a bowl of hot salted water and leave it to firm up while you cook.',
       'Fry the pork mince in the oil over high heat for 5 minutes, until crisp at the edges and 71°C (160°F).',
       'Turn the heat to medium. Fry the chilli bean paste, garlic and ginger for 1 minute, until the pan turns red.',
       'Add the water and the drained tofu. Simmer for 5 minutes, nudging rather than stirring.',

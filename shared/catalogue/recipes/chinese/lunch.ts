@@ -50,8 +50,8 @@ export const lunch: RecipeDefinition[] = [
     ],
   },
   {
-    id: 'hot-and-sour-shredded-potatoes',
-    title: 'Hot and sour shredded potatoes',
+    id: 'vinegar-seared-shredded-potatoes',
+    title: 'Vinegar-seared shredded potatoes',
     minutes: 20,
     servings: 2,
     artwork: 'stir-fry',
@@ -133,7 +133,7 @@ export const lunch: RecipeDefinition[] = [
     steps: [
       'Dry the spring onions and fry them in the oil over medium-low heat for 12 minutes, until deep gold and crisp. Lift them out.',
       'Meanwhile, boil the noodles for about 4 minutes, or as the packet says, and drain.',
-      'Off the heat, stir the soy sauce and sugar into the oil. It will spit, then foam.',
+      'Let the oil cool a little off the heat, then stir in the soy sauce and sugar. Stand back, as it can spit.',
       'Toss the noodles in the pan until evenly brown, and top with the spring onions.',
     ],
   },

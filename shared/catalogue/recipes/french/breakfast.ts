@@ -49,7 +49,7 @@ export const breakfast: RecipeDefinition[] = [
   {
     id: 'baked-eggs-with-spinach',
     title: 'Baked eggs with spinach',
-    minutes: 20,
+    minutes: 25,
     servings: 2,
     artwork: 'egg',
     required: [

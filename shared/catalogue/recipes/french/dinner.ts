@@ -11,7 +11,7 @@ export const dinner: RecipeDefinition[] = [
     required: [
       ['onions', 6, 'pcs', 'thinly sliced'],
       ['butter', 50, 'g'],
-      ['stock', 1200, 'ml', 'beef if possible'],
+      ['stock', 1200, 'ml', 'a rich, dark one'],
       ['bread', 160, 'g', '4 thick slices'],
       ['cheese', 140, 'g', 'grated'],
       ['salt'],
@@ -176,7 +176,7 @@ export const dinner: RecipeDefinition[] = [
   {
     id: 'savoury-bread-pudding-with-ham',
     title: 'Savoury bread pudding with ham',
-    minutes: 55,
+    minutes: 60,
     servings: 4,
     artwork: 'casserole-dish',
     required: [

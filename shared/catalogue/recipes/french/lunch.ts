@@ -26,7 +26,7 @@ export const lunch: RecipeDefinition[] = [
   {
     id: 'croque-monsieur',
     title: 'Croque monsieur',
-    minutes: 20,
+    minutes: 25,
     servings: 2,
     artwork: 'sandwich',
     required: [
@@ -89,7 +89,7 @@ export const lunch: RecipeDefinition[] = [
       ['black pepper'],
     ],
     steps: [
-      'Boil the eggs for 7 minutes, then cool briefly and peel.',
+      'Lower the eggs into boiling water and cook for 7 minutes, then cool briefly and peel.',
       'Meanwhile, fry the bacon and bread in the olive oil over medium heat for 6 minutes, until both are crisp.',
       'Scoop them onto the salad greens. Swirl the vinegar into the hot fat, off the heat, and pour it over.',
       'Toss, top with the halved eggs and grind on pepper.',
@@ -164,7 +164,7 @@ export const lunch: RecipeDefinition[] = [
     steps: [
       'Soften the spring onions in half the butter over medium heat for 3 minutes.',
       'Add the peas, water and some salt. Cover and simmer for 4 minutes.',
-      'Fold in the salad greens and remaining butter for 1 minute, until wilted in a glossy broth. Add pepper and serve with any bread.',
+      'Fold in the salad greens and remaining butter for 1 minute, until wilted and glossy. Add pepper and serve with any bread.',
     ],
   },
 ];

@@ -126,7 +126,7 @@ export const dinner: RecipeDefinition[] = [
   {
     id: 'baked-feta-and-tomato-pasta',
     title: 'Baked feta and tomato pasta',
-    minutes: 35,
+    minutes: 40,
     servings: 3,
     artwork: 'pasta-bowl',
     seasons: ['summer', 'autumn'],
@@ -177,7 +177,7 @@ export const dinner: RecipeDefinition[] = [
   {
     id: 'rice-stuffed-peppers',
     title: 'Rice-stuffed peppers',
-    minutes: 80,
+    minutes: 85,
     servings: 4,
     artwork: 'bell-pepper',
     seasons: ['summer', 'autumn'],
@@ -195,7 +195,7 @@ export const dinner: RecipeDefinition[] = [
     ],
     optional: [['fresh herbs', 20, 'g', 'chopped']],
     steps: [
-      'Heat the oven to 190°C (375°F). Cut lids from the bell peppers, pull out the seeds and stand them in a snug dish.',
+      'Heat the oven to 190°C (375°F). Cut lids from the bell peppers, hollow them out and stand them in a snug dish.',
       'Brown the mince and onion in half the olive oil over high heat for 6 minutes.',
       'Add the rice, tomatoes, half the water, salt, pepper and any herbs. Simmer for 6 minutes.',
       'Fill loosely and replace the lids. Pour the remaining water and olive oil around, cover with foil and bake for 35 minutes.',

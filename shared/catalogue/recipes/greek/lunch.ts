@@ -21,7 +21,7 @@ export const lunch: RecipeDefinition[] = [
       ['dried oregano', 1, 'tsp'],
     ],
     steps: [
-      'Toss the tomatoes with a pinch of salt and leave for 5 minutes. Their juice is half the dressing.',
+      'Toss the tomatoes with a pinch of salt and leave for 5 minutes, so that their juice runs.',
       'Add the cucumber, olives and any red onion.',
       'Lay the feta on top in a slab. Pour over the olive oil and sprinkle with any oregano.',
     ],

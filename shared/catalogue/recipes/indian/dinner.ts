@@ -20,7 +20,7 @@ export const dinner: RecipeDefinition[] = [
     ],
     optional: [['lemons', 0.5, 'pcs']],
     steps: [
-      'Boil the lentils in the water, skim, and add the turmeric. Simmer on low for 28 minutes, until collapsing.',
+      'Bring the lentils and water to the boil, skim, and add the turmeric. Simmer on low for 28 minutes, until collapsing.',
       'Meanwhile, fry the onion in the oil over medium heat for 12 minutes, until deep brown. Add the garlic and cumin at the end.',
       'Whisk the lentils until creamy and season generously with salt.',
       'Pour the sizzling onion over the top, and sharpen with lemon juice if you have it.',
@@ -48,7 +48,7 @@ export const dinner: RecipeDefinition[] = [
       ['frozen vegetables', 200, 'g'],
     ],
     steps: [
-      'Rinse the rice and lentils together until the water runs clear.',
+      'Rinse the rice and lentils together in a sieve until they no longer run cloudy.',
       'Fry the onion and any cumin in the oil over medium heat for 8 minutes, until brown. Set half aside.',
       'Add the rice, lentils, water, any turmeric and plenty of salt. Cover and simmer on low for 22 minutes.',
       'Add any frozen vegetables and stir for 5 minutes, until as soft as porridge. Top with pepper and the saved onion.',
@@ -57,7 +57,7 @@ export const dinner: RecipeDefinition[] = [
   {
     id: 'chana-masala',
     title: 'Chana masala',
-    minutes: 30,
+    minutes: 35,
     servings: 4,
     artwork: 'curry-rice',
     isBatchFriendly: true,
@@ -82,7 +82,7 @@ export const dinner: RecipeDefinition[] = [
   {
     id: 'weeknight-chicken-curry',
     title: 'Weeknight chicken curry',
-    minutes: 40,
+    minutes: 45,
     servings: 4,
     artwork: 'curry-rice',
     isBatchFriendly: true,
@@ -126,7 +126,7 @@ export const dinner: RecipeDefinition[] = [
     optional: [['sugar', 5, 'g']],
     steps: [
       'Coat the chicken in the yogurt, some salt and half each of the garam masala, garlic and ginger. Leave for 15 minutes.',
-      'Meanwhile, fry the other halves in most of the butter. Add the tomatoes, simmer for 12 minutes and blend smooth.',
+      'Meanwhile, fry the remaining garam masala, garlic and ginger in most of the butter. Add the tomatoes, simmer for 12 minutes and blend smooth.',
       'Sear the chicken in the remaining butter over high heat for 7 minutes, until charred in spots.',
       'Add the sauce and cream and simmer on low for 8 minutes, until 74°C (165°F). Balance with salt and any sugar.',
     ],
@@ -134,7 +134,7 @@ export const dinner: RecipeDefinition[] = [
   {
     id: 'tandoori-style-chicken',
     title: 'Tandoori-style chicken',
-    minutes: 70,
+    minutes: 75,
     servings: 4,
     artwork: 'poultry-leg',
     isBatchFriendly: true,
@@ -157,7 +157,7 @@ export const dinner: RecipeDefinition[] = [
   {
     id: 'keema-with-peas',
     title: 'Keema with peas',
-    minutes: 30,
+    minutes: 35,
     servings: 4,
     artwork: 'curry-rice',
     isBatchFriendly: true,
@@ -275,7 +275,7 @@ export const dinner: RecipeDefinition[] = [
   {
     id: 'vegetable-pulao',
     title: 'Vegetable pulao',
-    minutes: 30,
+    minutes: 35,
     servings: 3,
     artwork: 'cooked-rice',
     isBatchFriendly: true,
@@ -338,7 +338,7 @@ export const dinner: RecipeDefinition[] = [
     ],
     optional: [['coriander', 10, 'g', 'chopped']],
     steps: [
-      'Boil the eggs for 9 minutes. Cool, peel and prick them all over.',
+      'Lower the eggs into a pan of boiling water and cook for 9 minutes. Cool, peel and prick them all over.',
       'Meanwhile, fry the onion in the oil over medium heat for 9 minutes, until brown.',
       'Roll the eggs in the pan with the curry powder for 1 minute, until stained and lightly blistered.',
       'Add the tomatoes, water and some salt. Simmer for 12 minutes, until thick. Top with any coriander.',

@@ -25,7 +25,7 @@ export const lunch: RecipeDefinition[] = [
   {
     id: 'curd-rice',
     title: 'Curd rice',
-    minutes: 30,
+    minutes: 35,
     servings: 2,
     artwork: 'porridge-bowl',
     seasons: ['summer'],

@@ -20,8 +20,8 @@ export const dessert: RecipeDefinition[] = [
     ],
   },
   {
-    id: 'leftover-milk-rice-pudding-with-lemon',
-    title: 'Leftover-milk rice pudding with lemon',
+    id: 'stovetop-rice-pudding-with-lemon',
+    title: 'Stovetop rice pudding with lemon',
     minutes: 40,
     servings: 4,
     artwork: 'porridge-bowl',
@@ -36,7 +36,7 @@ export const dessert: RecipeDefinition[] = [
     steps: [
       'Pare wide strips of zest from the lemon and put them in a heavy pan with the milk, rice and a pinch of salt.',
       'Simmer on low for 30 minutes, stirring often and scraping the base, until the grains are completely soft.',
-      'Fish out the zest. Stir in the sugar and any butter. Serve while still loose, as it firms on cooling.',
+      'Lift out the zest. Stir in the sugar and any butter. Serve while still loose, as it firms on cooling.',
     ],
   },
   {
@@ -52,7 +52,7 @@ export const dessert: RecipeDefinition[] = [
     ],
     steps: [
       'Spread the berries on plates. If frozen, let them lose their hardest chill for 5 minutes, and check that the pack allows eating them raw.',
-      'Heat the milk until steaming, pour it over the chocolate and leave for 1 minute.',
+      'Heat the milk over medium heat until steaming, pour it over the chocolate and leave for 1 minute.',
       'Stir from the middle until smooth, and pour over the fruit at the table.',
     ],
   },

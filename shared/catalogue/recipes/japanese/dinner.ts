@@ -19,8 +19,8 @@ export const dinner: RecipeDefinition[] = [
       ['rice', 150, 'g'],
     ],
     steps: [
-      'If serving rice, start it boiling; it can cook while you fry, and is done when tender.',
-      'Flatten the chicken and fry in the oil over medium-high heat for 9 minutes, turning once, until browned. Pour off the fat.',
+      'If serving rice, boil it for 12 minutes, then drain and cover.',
+      'Meanwhile, flatten the chicken and fry in the oil over medium-high heat for 9 minutes, turning once, until browned. Pour off the fat.',
       'Add the soy sauce, sugar, water and any ginger. Bubble for 3 minutes, basting, until syrupy and the meat is 74°C (165°F).',
       'Slice and spoon the glaze over.',
     ],
@@ -56,7 +56,7 @@ export const dinner: RecipeDefinition[] = [
     isBatchFriendly: true,
     required: [
       ['rice', 240, 'g'],
-      ['mince', 350, 'g', 'chicken or pork'],
+      ['mince', 350, 'g', 'chicken if possible'],
       ['eggs', 3, 'pcs'],
       ['soy sauce', 3, 'tbsp'],
       ['sugar', 20, 'g'],
@@ -68,7 +68,7 @@ export const dinner: RecipeDefinition[] = [
     ],
     steps: [
       'Boil the rice for 12 minutes, until tender, then drain. Boil any peas briefly in another pan.',
-      'Meanwhile, beat the eggs with a pinch of the sugar. Stir in the oil over medium-low heat for 3 minutes, into fine crumbs. Tip out.',
+      'Meanwhile, beat the eggs with a pinch of the sugar. Scramble them in the oil over medium-low heat for 3 minutes, into fine crumbs. Tip out.',
       'Put the mince, soy sauce, remaining sugar and any ginger in the pan. Stir on medium for 8 minutes, until nearly dry and 74°C (165°F).',
       'Arrange the meat, eggs and peas in stripes over the rice.',
     ],

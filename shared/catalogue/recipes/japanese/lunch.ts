@@ -46,7 +46,7 @@ export const lunch: RecipeDefinition[] = [
   {
     id: 'japanese-potato-salad',
     title: 'Japanese potato salad',
-    minutes: 30,
+    minutes: 35,
     servings: 3,
     artwork: 'grain-bowl',
     required: [

@@ -140,7 +140,7 @@ export const dinner: RecipeDefinition[] = [
     steps: [
       'Fry the pork in the oil over medium-high heat for 3 minutes.',
       'Add the kimchi and onion and fry for 4 minutes. Stir in the water and any gochujang.',
-      'Simmer for 12 minutes, until the meat is tender and well past 63°C (145°F).',
+      'Simmer for 12 minutes, until the meat is tender and at least 63°C (145°F).',
       'Lay the tofu on top and simmer for 5 minutes. Taste for salt and serve bubbling.',
     ],
   },

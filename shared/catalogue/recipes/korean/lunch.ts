@@ -22,8 +22,8 @@ export const lunch: RecipeDefinition[] = [
     ],
   },
   {
-    id: 'egg-and-cheese-ramyeon',
-    title: 'Egg and cheese ramyeon',
+    id: 'ramyeon-with-a-poached-egg',
+    title: 'Ramyeon with a poached egg',
     minutes: 10,
     servings: 2,
     artwork: 'steaming-bowl',
@@ -39,7 +39,7 @@ export const lunch: RecipeDefinition[] = [
     steps: [
       'Boil the water with the seasoning from the packs. Add the noodles and cook for 1 minute, loosening them.',
       'Crack in the eggs, cover and simmer without stirring for 3 minutes, until the whites set.',
-      'Ladle into bowls. Lay on any cheese to melt into the broth, and add any spring onions.',
+      'Ladle into bowls. Lay on any cheese to melt, and add any spring onions.',
     ],
   },
 ];

@@ -43,8 +43,8 @@ export const snack: RecipeDefinition[] = [
     ],
   },
   {
-    id: 'sesame-broccoli',
-    title: 'Sesame broccoli',
+    id: 'broccoli-namul',
+    title: 'Broccoli namul',
     minutes: 10,
     servings: 2,
     artwork: 'broccoli',

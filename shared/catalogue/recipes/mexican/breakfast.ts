@@ -101,7 +101,7 @@ export const breakfast: RecipeDefinition[] = [
     artwork: 'baguette-bread',
     required: [
       ['bread', 180, 'g', 'split rolls or thick slices'],
-      ['canned beans', 240, 'g', 'drained'],
+      ['canned beans', 400, 'g', '1 can, drained'],
       ['cheese', 90, 'g', 'grated'],
       ['oil', 1, 'tbsp'],
       ['salt'],

@@ -4,7 +4,7 @@ export const dessert: RecipeDefinition[] = [
   {
     id: 'cinnamon-tortilla-crisps',
     title: 'Cinnamon tortilla crisps',
-    minutes: 15,
+    minutes: 20,
     servings: 2,
     artwork: 'crackers',
     required: [

@@ -76,9 +76,9 @@ export const dinner: RecipeDefinition[] = [
     ],
   },
   {
-    id: 'sweet-potato-and-black-bean-tacos',
-    title: 'Sweet potato and black bean tacos',
-    minutes: 30,
+    id: 'sweet-potato-and-bean-tacos',
+    title: 'Sweet potato and bean tacos',
+    minutes: 40,
     servings: 3,
     artwork: 'taco',
     seasons: ['autumn', 'winter'],
@@ -118,7 +118,7 @@ export const dinner: RecipeDefinition[] = [
     ],
     optional: [['paprika', 1, 'tsp']],
     steps: [
-      'Scrunch the cabbage with salt and half the lime juice. Stir the lime zest into the yogurt.',
+      'Grate the lime zest into the yogurt. Scrunch the cabbage with salt and half the lime juice.',
       'Dry the fish and season with salt and any paprika. Fry in the oil over medium-high heat for 6 minutes, turning once, until 63°C (145°F).',
       'Warm the tortillas. Fill with the cabbage and big flakes of fish, then add the yogurt and remaining lime juice.',
     ],

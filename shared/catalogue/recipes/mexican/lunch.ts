@@ -15,7 +15,7 @@ export const lunch: RecipeDefinition[] = [
     optional: [['salsa', 80, 'g']],
     steps: [
       'Cover half of each tortilla with cheese and fold it over.',
-      'Wipe a pan with the oil and cook over medium heat for 5 minutes, turning once, until spotted brown and molten.',
+      'Wipe a pan with the oil and cook them over medium heat for 5 minutes, turning once, until spotted brown and molten.',
       'Let any escaped cheese crisp at the edges. Cut into wedges and serve with salsa, if you have it.',
     ],
   },
@@ -65,7 +65,7 @@ export const lunch: RecipeDefinition[] = [
     ],
     optional: [['coriander', 10, 'g', 'chopped']],
     steps: [
-      'Dry the sweetcorn and char it in a little of the olive oil over high heat for 4 minutes. It may pop.',
+      'Dry the sweetcorn and char it in a little of the olive oil over high heat for 4 minutes. Have a lid ready, as it can jump.',
       'Whisk the lime juice with the remaining olive oil, salt and pepper.',
       'Toss with the hot sweetcorn, the beans, bell pepper and any coriander.',
     ],

@@ -50,7 +50,7 @@ export const snack: RecipeDefinition[] = [
   {
     id: 'loaded-nachos',
     title: 'Loaded nachos',
-    minutes: 15,
+    minutes: 20,
     servings: 3,
     artwork: 'snack-bag',
     required: [

@@ -27,8 +27,8 @@ export const breakfast: RecipeDefinition[] = [
     ],
   },
   {
-    id: 'poached-eggs-on-garlic-yogurt',
-    title: 'Poached eggs on garlic yogurt',
+    id: 'turkish-poached-eggs-on-yogurt',
+    title: 'Turkish poached eggs on yogurt',
     minutes: 15,
     servings: 2,
     artwork: 'egg',

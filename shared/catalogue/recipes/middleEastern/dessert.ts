@@ -2,8 +2,8 @@ import type { RecipeDefinition } from '../../definition.ts';
 
 export const dessert: RecipeDefinition[] = [
   {
-    id: 'milk-pudding-with-nuts',
-    title: 'Milk pudding with nuts',
+    id: 'muhallabia-milk-pudding',
+    title: 'Muhallabia milk pudding',
     minutes: 135,
     servings: 4,
     artwork: 'custard',

@@ -101,7 +101,7 @@ export const dinner: RecipeDefinition[] = [
   {
     id: 'roasted-cauliflower-with-tahini',
     title: 'Roasted cauliflower with tahini',
-    minutes: 35,
+    minutes: 40,
     servings: 2,
     artwork: 'cauliflower',
     seasons: ['autumn', 'winter'],

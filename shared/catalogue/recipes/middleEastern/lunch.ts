@@ -81,7 +81,7 @@ export const lunch: RecipeDefinition[] = [
   {
     id: 'roasted-carrots-on-yogurt',
     title: 'Roasted carrots on yogurt',
-    minutes: 35,
+    minutes: 40,
     servings: 2,
     artwork: 'carrot',
     seasons: ['autumn', 'winter'],

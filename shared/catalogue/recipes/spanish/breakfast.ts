@@ -21,4 +21,24 @@ export const breakfast: RecipeDefinition[] = [
       'Spoon on the pulp and pour over the olive oil.',
     ],
   },
+  {
+    id: 'scrambled-eggs-with-spinach',
+    title: 'Scrambled eggs with spinach',
+    minutes: 8,
+    servings: 2,
+    artwork: 'omelette',
+    required: [
+      ['eggs', 4, 'pcs'],
+      ['spinach', 120, 'g'],
+      ['olive oil', 1.5, 'tbsp'],
+      ['salt'],
+      ['black pepper'],
+    ],
+    optional: [['garlic', 5, 'g', '1 clove, sliced']],
+    steps: [
+      'Warm the olive oil and any garlic over medium heat. Add the spinach and stir for 2 minutes, until wilted and dry.',
+      'Crack the eggs straight into the pan and add salt and pepper.',
+      'Turn the heat to low and fold for 2 minutes, until set in soft, marbled curds.',
+    ],
+  },
 ];

@@ -22,7 +22,7 @@ export const dessert: RecipeDefinition[] = [
   {
     id: 'caramel-flan',
     title: 'Caramel flan',
-    minutes: 300,
+    minutes: 310,
     servings: 6,
     artwork: 'custard',
     required: [

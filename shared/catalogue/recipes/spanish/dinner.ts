@@ -130,7 +130,7 @@ export const dinner: RecipeDefinition[] = [
     steps: [
       'Fry the chorizo, onion and bell pepper in the olive oil over medium heat for 7 minutes, until the fat runs red.',
       'Cut partway into the potatoes and snap off chunks; the rough edges thicken the broth.',
-      'Add them with the water, salt and any paprika. Simmer for 25 minutes, until soft and the meat is past 71°C (160°F).',
+      'Add them with the water, salt and any paprika. Simmer for 25 minutes, until soft and the meat is at least 71°C (160°F).',
       'Shake the pan to cloud the broth, and serve in bowls.',
     ],
   },

@@ -37,7 +37,7 @@ export const lunch: RecipeDefinition[] = [
     ],
     steps: [
       'Chop the tomatoes, cucumber, bell pepper and garlic roughly and toss with plenty of salt.',
-      'Blend with the vinegar for 2 minutes, then pour in the olive oil with the motor running until it turns orange and creamy.',
+      'Blend with the vinegar for 2 minutes, then pour in the olive oil with the motor running until it turns pale and creamy.',
       'Sieve if you like it silky. Chill for at least 1 hour and taste again before serving.',
     ],
   },
@@ -67,7 +67,7 @@ export const lunch: RecipeDefinition[] = [
   {
     id: 'potato-and-tuna-salad',
     title: 'Potato and tuna salad',
-    minutes: 30,
+    minutes: 35,
     servings: 4,
     artwork: 'grain-bowl',
     seasons: ['spring', 'summer'],

@@ -4,7 +4,7 @@ export const dinner: RecipeDefinition[] = [
   {
     id: 'green-chicken-curry',
     title: 'Green chicken curry',
-    minutes: 25,
+    minutes: 30,
     servings: 4,
     artwork: 'curry-rice',
     required: [
@@ -21,16 +21,16 @@ export const dinner: RecipeDefinition[] = [
       ['rice', 280, 'g'],
     ],
     steps: [
-      'Fry the curry paste in the oil with a quarter of the coconut milk over medium heat for 3 minutes, until fragrant.',
+      'If serving rice, boil it for 11 minutes, then drain and cover.',
+      'Meanwhile, fry the curry paste in the oil with a quarter of the coconut milk over medium heat for 3 minutes, until fragrant.',
       'Turn the chicken in it, then add the water and remaining coconut milk. Simmer for 5 minutes.',
       'Add the green beans and simmer for 6 minutes, until tender and the meat is 74°C (165°F).',
-      'Meanwhile, if serving rice, boil it for 11 minutes and drain.',
       'Season the curry with the fish sauce and stir in any basil.',
     ],
   },
   {
-    id: 'pumpkin-and-coconut-curry',
-    title: 'Pumpkin and coconut curry',
+    id: 'squash-and-coconut-curry',
+    title: 'Squash and coconut curry',
     minutes: 30,
     servings: 4,
     artwork: 'pumpkin',
@@ -61,7 +61,7 @@ export const dinner: RecipeDefinition[] = [
     servings: 2,
     artwork: 'stir-fry',
     required: [
-      ['mince', 300, 'g', 'pork or chicken'],
+      ['mince', 300, 'g', 'chicken if possible'],
       ['basil', 25, 'g'],
       ['garlic', 20, 'g', '4 cloves, chopped'],
       ['chillies', 2, 'pcs', 'chopped'],
@@ -118,7 +118,7 @@ export const dinner: RecipeDefinition[] = [
     ],
     steps: [
       'Mix the chicken with the curry powder, half the soy sauce and a quarter of the coconut milk. Leave for 10 minutes.',
-      'Meanwhile, whisk the peanut butter with the rest of both over low heat for 3 minutes. Add the lime juice.',
+      'Meanwhile, whisk the peanut butter with the remaining soy sauce and coconut milk over low heat for 3 minutes. Add the lime juice.',
       'Thread the meat onto skewers. Fry in the oil over medium-high heat for 8 minutes, turning, until charred and 74°C (165°F).',
       'Serve with the sauce for dipping.',
     ],
@@ -131,7 +131,7 @@ export const dinner: RecipeDefinition[] = [
     artwork: 'leafy-green',
     seasons: ['spring', 'summer'],
     required: [
-      ['mince', 300, 'g', 'pork or chicken'],
+      ['mince', 300, 'g', 'chicken if possible'],
       ['limes', 1, 'pcs'],
       ['fish sauce', 1.5, 'tbsp'],
       ['fresh herbs', 25, 'g', 'mint and coriander'],

@@ -22,13 +22,13 @@ export const lunch: RecipeDefinition[] = [
     steps: [
       'Simmer the ginger, a strip of lime zest and any chilli in the water over medium heat for 6 minutes.',
       'Add the coconut milk and mushrooms and simmer gently for 7 minutes, until tender.',
-      'Off the heat, add lime juice and salt until it is sour, savoury and rich in equal parts. Top with any coriander.',
+      'Off the heat, add lime juice and salt until it tastes as sharp as it is rich. Top with any coriander.',
     ],
   },
   {
     id: 'thai-omelette-over-rice',
     title: 'Thai omelette over rice',
-    minutes: 15,
+    minutes: 20,
     servings: 2,
     artwork: 'omelette',
     required: [

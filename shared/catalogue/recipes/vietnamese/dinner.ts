@@ -71,7 +71,7 @@ export const dinner: RecipeDefinition[] = [
       ['black pepper'],
     ],
     steps: [
-      'Melt the sugar in the oil over medium heat for 3 minutes, until the colour of strong tea.',
+      'Melt the sugar in the oil over medium heat for 3 minutes, until deep amber.',
       'Add the ginger and chicken with care, as it spits. Turn for 4 minutes, until coated.',
       'Add the fish sauce and water. Cover and simmer on low for 14 minutes, until 74°C (165°F).',
       'Uncover and boil for 5 minutes to a glaze. Finish with pepper.',
@@ -123,7 +123,7 @@ export const dinner: RecipeDefinition[] = [
     ],
     steps: [
       'Knead the mince with a quarter each of the fish sauce and sugar, and lots of pepper. Shape into small, flat patties.',
-      'Stir the rest of both with the water, lime juice and any garlic.',
+      'Stir the remaining fish sauce and sugar with the water, lime juice and any garlic.',
       'Boil the noodles for about 4 minutes, or as the packet says, and rinse until cold.',
       'Fry the patties in the oil over medium heat for 8 minutes, turning once, until caramelised and 71°C (160°F).',
       'Serve on the noodles with the salad greens and any herbs, and pour the dressing over.',

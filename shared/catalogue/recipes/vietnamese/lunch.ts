@@ -59,7 +59,7 @@ export const lunch: RecipeDefinition[] = [
     seasons: ['autumn', 'winter'],
     required: [
       ['cabbage', 350, 'g', 'half a small head, in ribbons'],
-      ['mince', 180, 'g', 'pork if possible'],
+      ['mince', 180, 'g', 'any kind'],
       ['onions', 0.5, 'pcs', 'finely chopped'],
       ['oil', 2, 'tsp'],
       ['water', 1000, 'ml'],
