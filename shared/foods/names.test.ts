@@ -35,6 +35,10 @@ describe('normalizeName', () => {
     expect(normalizeName('Grandma’s Cookies')).toBe('grandmas cookie');
   });
 
+  it('keeps a plural whose singular is another food', () => {
+    expect(normalizeName('Stuffed Peppers')).toBe('stuffed peppers');
+  });
+
   it('keeps names without letters distinct', () => {
     expect(normalizeName('???')).not.toBe(normalizeName('!!!'));
   });
