@@ -19,6 +19,7 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
   isCompact?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
@@ -32,6 +33,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  trailingIcon,
   isCompact = false,
   isDisabled = false,
   isLoading = false,
@@ -40,6 +42,7 @@ export function Button({
 }: ButtonProps) {
   const colors = useColors();
   const { className: variantClassName, color } = VARIANTS[variant];
+  const iconSize = isCompact ? 17 : 20;
   return (
     <Pressable
       role="button"
@@ -58,7 +61,7 @@ export function Button({
       )}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon icon={icon} color={color} size={isCompact ? 17 : 20} />}
+      {icon && !isLoading && <Icon icon={icon} color={color} size={iconSize} />}
       <Text
         variant={isCompact ? 'body' : 'label'}
         font="semibold"
@@ -67,6 +70,7 @@ export function Button({
       >
         {label}
       </Text>
+      {trailingIcon && <Icon icon={trailingIcon} color={color} size={iconSize} />}
     </Pressable>
   );
 }

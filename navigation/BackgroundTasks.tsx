@@ -2,6 +2,7 @@ import { useUploadQueue } from '../hooks/capture/useUploadQueue';
 import { useTimerNotifications } from '../hooks/cooking/useTimerNotifications';
 import { useCatalogueUpdates } from '../hooks/recipes/useCatalogueUpdates';
 import { useReminders } from '../hooks/reminders/useReminders';
+import { ResumeCookingPrompt } from '../screens/cook/ResumeCookingPrompt';
 
 /** The work that goes on whichever screen is open. */
 export function BackgroundTasks() {
@@ -9,5 +10,5 @@ export function BackgroundTasks() {
   useUploadQueue();
   useReminders();
   useTimerNotifications();
-  return null;
+  return <ResumeCookingPrompt />;
 }
