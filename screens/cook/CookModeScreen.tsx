@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import List from 'lucide-react-native/icons/list';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StatusBar, View } from 'react-native';
@@ -80,7 +81,12 @@ function CookMode({ session }: { session: CookSession }) {
               onPress={() => openStep(stepIndex - 1)}
             />
             {stepIndex < stepCount - 1 ? (
-              <Button label="Next" className="flex-1" onPress={() => openStep(stepIndex + 1)} />
+              <Button
+                label="Next"
+                trailingIcon={ArrowRight}
+                className="flex-1"
+                onPress={() => openStep(stepIndex + 1)}
+              />
             ) : (
               <Button
                 label="Finished Recipe"
