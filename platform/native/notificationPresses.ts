@@ -22,7 +22,10 @@ export function createPressSubscriber(): Notifications['subscribeToPresses'] {
   }
 
   notifee.onForegroundEvent(handleEvent);
-  notifee.onBackgroundEvent(event => Promise.resolve(handleEvent(event)));
+  notifee.onBackgroundEvent(event => {
+    handleEvent(event);
+    return Promise.resolve();
+  });
 
   return listener => {
     listeners.add(listener);
