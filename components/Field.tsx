@@ -1,7 +1,8 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface FieldProps {
   label: string;
@@ -43,8 +44,7 @@ export function Field({
 
 /** Two fields side by side, or one above the other where the text is large. */
 export function FieldPair({ children: [first, second] }: { children: [ReactNode, ReactNode] }) {
-  const { fontScale } = useWindowDimensions();
-  const isStacked = fontScale > 1.3;
+  const isStacked = useIsLargeText();
   return (
     <View className={isStacked ? 'gap-4' : 'flex-row gap-3'}>
       <View className={clsx(!isStacked && 'flex-1')}>{first}</View>

@@ -1,9 +1,11 @@
+import clsx from 'clsx';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import type { ColorToken } from '../theme/colors';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ListRowProps extends Pick<
   PressableProps,
@@ -29,13 +31,14 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps) {
-  const defaultTrailing = onPress && <Icon icon={ChevronRight} color="textMuted" size={18} />;
+  const isStacked = useIsLargeText();
   const content = (
     <>
       {leading}
-      {/* With large text the trailing part wraps below the title instead of squeezing it. */}
-      <View className="flex-1 flex-row flex-wrap content-center items-center gap-x-3 gap-y-1">
-        <View className="min-w-[40%] flex-1">
+      <View
+        className={clsx('flex-1', isStacked ? 'items-start gap-1' : 'flex-row items-center gap-3')}
+      >
+        <View className={isStacked ? 'self-stretch' : 'flex-1'}>
           <Text variant="label" color={titleColor}>
             {title}
           </Text>
@@ -45,8 +48,11 @@ export function ListRow({
             </Text>
           )}
         </View>
-        {trailing === undefined ? defaultTrailing : trailing}
+        {trailing}
       </View>
+      {trailing === undefined && onPress && (
+        <Icon icon={ChevronRight} color="textMuted" size={18} />
+      )}
     </>
   );
   if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;

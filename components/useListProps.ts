@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,7 +12,7 @@ export function useTabBarOffset(): number {
 
 /** Returns the props of a screen's scroll view or list: margins, and room below the last row. */
 export function useListProps(extraBottomPadding = 0) {
-  const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInTabs = useContext(TabBarLayoutContext) !== undefined;
   const bottomOffset = useTabBarOffset() + (isInTabs ? TAB_BAR_HEIGHT : 0);
   return {
     contentContainerStyle: {

@@ -1,5 +1,6 @@
+import { Dimensions } from 'react-native';
 import { TEXT_VARIANTS } from '../components/Text';
-import { subscribeToControl } from './controls';
+import { getControls, subscribeToControl } from './controls';
 
 /** react-native-web marks each outermost Text, and each TextInput, with this attribute. */
 const TEXT_SELECTOR = '[dir="auto"]';
@@ -12,6 +13,20 @@ function createLargeTextCss(): string {
   return [`${TEXT_SELECTOR} { zoom: 2 }`, ...variantRules].join('\n');
 }
 
+/** Makes `useWindowDimensions` report the control, so that layouts for large text apply. */
+function reportFontScale(): void {
+  const getDimensions = Dimensions.get.bind(Dimensions);
+  const addListener = Dimensions.addEventListener.bind(Dimensions);
+  Dimensions.get = name => ({
+    ...getDimensions(name),
+    fontScale: getControls().hasLargeText ? 2 : 1,
+  });
+  Dimensions.addEventListener = (type, listener) =>
+    addListener(type, () =>
+      listener({ window: Dimensions.get('window'), screen: Dimensions.get('screen') }),
+    );
+}
+
 /**
  * react-native-web has no font scale. While the control is on, this enlarges text as a phone does
  * at 200%: each variant up to its `maxScale`.
@@ -20,7 +35,9 @@ export function followLargeTextControl(): void {
   const styleSheet = new CSSStyleSheet();
   styleSheet.replaceSync(createLargeTextCss());
   document.adoptedStyleSheets.push(styleSheet);
+  reportFontScale();
   subscribeToControl('hasLargeText', hasLargeText => {
     styleSheet.disabled = !hasLargeText;
+    window.visualViewport?.dispatchEvent(new Event('resize'));
   });
 }

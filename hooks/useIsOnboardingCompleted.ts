@@ -1,12 +1,7 @@
 import { useSuspenseQuery } from '@tanstack/react-query';
-import { useDevice } from '../contexts/ServicesContext';
-import { isOnboardingCompleted } from '../services/onboarding';
-import { queryKeys } from '../services/queryKeys';
+import { useServices } from '../contexts/ServicesContext';
+import { createOnboardingQuery } from '../services/queries';
 
 export function useIsOnboardingCompleted(): boolean {
-  const { flags } = useDevice();
-  return useSuspenseQuery({
-    queryKey: queryKeys.onboarding,
-    queryFn: () => isOnboardingCompleted(flags),
-  }).data;
+  return useSuspenseQuery(createOnboardingQuery(useServices())).data;
 }

@@ -1,16 +1,12 @@
 import { useSuspenseQuery } from '@tanstack/react-query';
 import { useServices } from '../contexts/ServicesContext';
 import { displaySetting, preferencesSetting, type Setting } from '../database/settings';
-import { queryKeys } from '../services/queryKeys';
+import { createSettingQuery } from '../services/queries';
 import { useAction } from './useAction';
 
 /** Suspends until the first read ends, so that no screen acts on a default the user has changed. */
 export function useSetting<Value extends object>(setting: Setting<Value>): Value {
-  const { database } = useServices();
-  return useSuspenseQuery({
-    queryKey: queryKeys.setting(setting),
-    queryFn: () => setting.get(database),
-  }).data;
+  return useSuspenseQuery(createSettingQuery(useServices(), setting)).data;
 }
 
 /** Returns an action that merges changes into the stored value of `setting`. */

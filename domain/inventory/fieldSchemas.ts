@@ -21,15 +21,13 @@ export const foodNameSchema = z
 
 /** Parses a typed price, with or without a currency sign, to minor units. Blank gives null. */
 export function createPriceSchema(decimalSeparator: DecimalSeparator) {
-  return z.string().transform((text, context) => {
-    if (text.trim() === '') return null;
-    const price = parseNumber(text.replace(/[$£€¥₹]/g, ''), decimalSeparator);
-    if (price !== null && price <= MAX_PRICE) return toMinorUnits(price);
-    context.addIssue(
-      price === null
-        ? `Enter a price such as 2${decimalSeparator}49`
-        : `Enter a price up to ${MAX_PRICE}`,
-    );
-    return z.NEVER;
-  });
+  const priceSchema = z
+    .number(`Enter a price such as 2${decimalSeparator}49`)
+    .max(MAX_PRICE, `Enter a price up to ${MAX_PRICE}`)
+    .transform(toMinorUnits);
+  return z
+    .string()
+    .transform(text => text.replace(/[$£€¥₹]/g, '').trim())
+    .transform(text => (text === '' ? null : (parseNumber(text, decimalSeparator) ?? NaN)))
+    .pipe(priceSchema.nullable());
 }

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { CalendarDate } from '../../shared/dates';
-import { CATEGORIES, LOCATIONS } from '../../shared/enums';
+import { CATEGORIES, LOCATIONS, UNITS } from '../../shared/enums';
 import { normalizeName } from '../../shared/foods';
 import type { DecimalSeparator } from '../../shared/numbers';
-import type { InputUnit } from '../../shared/units';
+import type { Amount, InputUnit } from '../../shared/units';
 import {
   createPriceSchema,
   foodNameSchema,
@@ -58,15 +58,18 @@ export function createItemFormSchema(
   const { decimalSeparator } = context;
   const amountSchema = z
     .object({ quantity: z.string(), unit: z.custom<InputUnit>() })
-    .transform(({ quantity, unit }, refinement) => {
-      const amount = parseTypedAmount(quantity, unit, decimalSeparator);
-      if (amount && isQuantityInRange(amount.quantity)) return { amount };
-      const message = amount
-        ? QUANTITY_RANGE_MESSAGE
-        : `Enter an amount such as 2, 1${decimalSeparator}5 or 1/2`;
-      refinement.addIssue({ code: 'custom', path: ['quantity'], message });
-      return z.NEVER;
-    });
+    .transform(
+      ({ quantity, unit }): Amount =>
+        parseTypedAmount(quantity, unit, decimalSeparator) ?? { quantity: NaN, unit: 'pcs' },
+    )
+    .pipe(
+      z.object({
+        quantity: z
+          .number(`Enter an amount such as 2, 1${decimalSeparator}5 or 1/2`)
+          .refine(isQuantityInRange, QUANTITY_RANGE_MESSAGE),
+        unit: z.enum(UNITS),
+      }),
+    );
 
   // As an intersection, the amount is checked even while another field is invalid.
   return z
@@ -79,11 +82,10 @@ export function createItemFormSchema(
       price: createPriceSchema(decimalSeparator),
     })
     .and(amountSchema)
-    .transform(({ amount, useBy, price, ...fields }) => {
+    .transform(({ useBy, price, ...fields }) => {
       const proposedUseBy = useBy === PROPOSED_USE_BY ? proposeFormUseBy(fields, context) : null;
       return {
         ...fields,
-        ...amount,
         useBy: useBy === PROPOSED_USE_BY ? proposedUseBy : useBy,
         isUseByEstimated: proposedUseBy !== null,
         pricePaid: price,

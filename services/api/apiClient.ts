@@ -30,6 +30,8 @@ type ResponseSchema<P extends keyof paths, M extends Method> = paths[P][M] exten
   ? ZodType<Body>
   : never;
 
+type RequestConfig = Omit<AxiosRequestConfig, 'headers'> & { headers?: Record<string, string> };
+
 export interface RequestOptions {
   token?: string;
   signal?: AbortSignal;
@@ -89,7 +91,7 @@ export class ApiClient {
   }
 
   private async requestJson<Body>(
-    config: AxiosRequestConfig,
+    config: RequestConfig,
     schema: ZodType<Body>,
     options: RequestOptions,
   ): Promise<Body> {
@@ -99,15 +101,12 @@ export class ApiClient {
     return result.data;
   }
 
-  private async requestNoContent(
-    config: AxiosRequestConfig,
-    options: RequestOptions,
-  ): Promise<void> {
+  private async requestNoContent(config: RequestConfig, options: RequestOptions): Promise<void> {
     const { status } = await this.request(config, options);
     if (status !== 204) throw new ApiError('malformed', status);
   }
 
-  private async request(config: AxiosRequestConfig, { token, signal }: RequestOptions) {
+  private async request(config: RequestConfig, { token, signal }: RequestOptions) {
     const headers = { ...config.headers, Authorization: token && `Bearer ${token}` };
     try {
       return await this.http.request<unknown>({ ...config, headers, signal });
