@@ -4,6 +4,7 @@ import { Table } from './table';
 export const reviewLinesTable = new Table<ReviewLine>('reviewLines', {
   id: 'plain',
   captureId: 'plain',
+  shoppingEntryId: 'plain',
   parsed: 'json',
   draft: 'json',
   packCount: 'plain',

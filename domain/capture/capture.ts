@@ -2,7 +2,7 @@ import { toCalendarDate, type CalendarDate } from '../../shared/dates';
 import type { ItemSource } from '../inventory/item';
 import type { MinorUnits } from '../money';
 
-export const MAX_UPLOAD_ATTEMPTS = 3;
+const MAX_UPLOAD_ATTEMPTS = 3;
 
 /** `list` is typed or pasted text; `shopping` is the ticked part of the shopping list. */
 export type CaptureKind = 'receipt' | 'voice' | 'list' | 'shopping';

@@ -12,7 +12,7 @@ import type { LineDoubt, ReviewLine } from './reviewLine';
 const FALLBACK_NAME = 'Unnamed item';
 const FALLBACK_AMOUNT: Amount = { quantity: 1, unit: 'pcs' };
 
-export type ProposedLine = Omit<ReviewLine, 'id' | 'captureId'>;
+type ProposedLine = Omit<ReviewLine, 'id' | 'captureId' | 'shoppingEntryId'>;
 
 /**
  * Turns a parsed line into a valid item. A value that an item cannot hold is replaced, and the

@@ -10,6 +10,8 @@ export type LineDoubt = 'not_sure' | 'not_food';
 export interface ReviewLine {
   id: string;
   captureId: string;
+  /** The shopping list entry that the line came from, if any. */
+  shoppingEntryId: string | null;
   /** The parser's result, unchanged; null for a line that the user added. */
   parsed: ParsedLine | null;
   /** The item that the line becomes. It is always valid. */
@@ -31,6 +33,7 @@ export function createManualLine(id: string, captureId: string, draft: ItemDraft
   return {
     id,
     captureId,
+    shoppingEntryId: null,
     parsed: null,
     draft,
     packCount: null,

@@ -9,50 +9,43 @@ import type { ReviewLine } from '../../domain/capture/reviewLine';
 import type { ParsedLine } from '../../shared/parsedLine';
 import type { AppServices } from '../appServices';
 import { createId } from '../createId';
+import { deleteCapture } from './deleteCapture';
 
-interface ReviewInput {
-  kind: 'list' | 'shopping';
-  lines: readonly ParsedLine[];
-  /** The text that `lines` were parsed from, if the user can edit it. */
-  transcript?: string;
-}
+type SourceLine = ParsedLine & { shoppingEntryId?: string };
 
-/** Creates a review that needs no upload. Returns the `captureId` of the Review screen. */
-export function createReview(
+/** Replaces any unfinished shopping review, so that no entry is added twice. Returns the capture id. */
+export function createShoppingReview(
   { database, device }: Pick<AppServices, 'database' | 'device'>,
-  input: ReviewInput,
+  lines: readonly Required<SourceLine>[],
 ): Promise<string> {
-  return database.transact(transaction => insertReview(transaction, input, device.clock.now()));
+  return database.transact(async transaction => {
+    for (const { id } of await capturesTable.getAllBy(transaction, 'kind', 'shopping')) {
+      deleteCapture(transaction, id);
+    }
+    const capture = createCapture(createId(), 'shopping', null, device.clock.now());
+    capturesTable.insert(transaction, [capture]);
+    reviewLinesTable.insert(transaction, await createReviewLines(transaction, capture, lines));
+    return capture.id;
+  });
 }
 
-/** Like `createReview`, as part of the caller's transaction. */
-export async function insertReview(
-  transaction: Transaction,
-  { kind, lines, transcript }: ReviewInput,
-  now: Date,
-): Promise<string> {
-  const capture = { ...createCapture(createId(), kind, null, now), transcript: transcript ?? null };
-  capturesTable.insert(transaction, [capture]);
-  reviewLinesTable.insert(transaction, await createReviewLines(transaction, capture, lines));
-  return capture.id;
-}
-
+/** Proposes an item for each of `sourceLines`, with the user's earlier corrections applied. */
 export async function createReviewLines(
   transaction: Transaction,
   capture: Capture,
-  parsedLines: readonly ParsedLine[],
+  sourceLines: readonly SourceLine[],
 ): Promise<ReviewLine[]> {
   const corrections = hasPrintedLines(capture)
     ? await lineCorrectionsTable.getAll(transaction)
     : [];
   const correctionsById = new Map(corrections.map(correction => [correction.id, correction]));
-  return parsedLines.map(parsed => ({
-    id: createId(),
-    captureId: capture.id,
-    ...proposeLine(
-      parsed,
-      capture.purchasedAt,
-      correctionsById.get(toCorrectionId(parsed.rawText)),
-    ),
-  }));
+  return sourceLines.map(({ shoppingEntryId = null, ...parsed }) => {
+    const correction = correctionsById.get(toCorrectionId(parsed.rawText));
+    return {
+      id: createId(),
+      captureId: capture.id,
+      shoppingEntryId,
+      ...proposeLine(parsed, capture.purchasedAt, correction),
+    };
+  });
 }

@@ -14,6 +14,7 @@ export const CAPTURE_SCHEMA = [
   `CREATE TABLE reviewLines (
     id TEXT PRIMARY KEY NOT NULL,
     captureId TEXT NOT NULL REFERENCES captures (id) ON DELETE CASCADE,
+    shoppingEntryId TEXT,
     parsed TEXT NOT NULL,
     draft TEXT NOT NULL,
     packCount REAL,
