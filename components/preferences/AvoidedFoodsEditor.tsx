@@ -1,0 +1,103 @@
+import { useIsFocused } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { View } from 'react-native';
+import { addAvoidedFoods, splitFoodNames } from '../../domain/avoidedFoods';
+import { useChangePreferences } from '../../hooks/account/useChangePreferences';
+import { usePreferences } from '../../hooks/useSetting';
+import { findFood, searchFoods } from '../../shared/foods';
+import { MAX_NAME_LENGTH } from '../../shared/limits';
+import { getFoodArtwork } from '../../utils/foodArtwork';
+import { capitalize } from '../../utils/text';
+import { Artwork } from '../Artwork';
+import { CardList } from '../Card';
+import { Chip, ChipRow } from '../Chip';
+import { IconButton } from '../IconButton';
+import { ListRow } from '../ListRow';
+import { TextField } from '../TextField';
+import { useListChoice } from './useListChoice';
+
+const MAX_SUGGESTION_COUNT = 4;
+
+export function AvoidedFoodsEditor() {
+  const { avoidedFoods } = usePreferences();
+  const changePreferences = useChangePreferences();
+  const getChoiceProps = useListChoice('avoidedFoods');
+  const isScreenFocused = useIsFocused();
+  const [text, setText] = useState('');
+  const typedNames = splitFoodNames(text);
+  const suggestions = typedNames.length === 1 ? searchFoods(text, MAX_SUGGESTION_COUNT) : [];
+
+  function addFoods(names: string[]) {
+    if (names.length === 0) return;
+    changePreferences(stored => ({ avoidedFoods: addAvoidedFoods(stored.avoidedFoods, names) }));
+    setText('');
+  }
+
+  // A name that is still in the field when the user moves on is meant to be avoided too.
+  const addTypedFoods = useEffectEvent(() => addFoods(typedNames));
+  useEffect(() => () => addTypedFoods(), [isScreenFocused]);
+
+  return (
+    <View className="gap-2">
+      <TextField
+        label="Food to avoid"
+        placeholder="Olives, mushrooms…"
+        value={text}
+        maxLength={MAX_NAME_LENGTH}
+        autoCorrect={false}
+        enterKeyHint="done"
+        onChangeText={setText}
+        onSubmitEditing={() => addFoods(typedNames)}
+        trailing={
+          <View className="-mr-2.5">
+            <IconButton
+              icon={Plus}
+              label="Avoid this food"
+              variant="plain"
+              color="primary"
+              isDisabled={typedNames.length === 0}
+              onPress={() => addFoods(typedNames)}
+            />
+          </View>
+        }
+      />
+      {suggestions.length > 0 && (
+        <ChipRow>
+          {suggestions.map(({ food, name }) => (
+            <Chip
+              key={food.name}
+              kind="action"
+              icon={Plus}
+              label={capitalize(name)}
+              accessibleName={`Avoid ${name}`}
+              onPress={() => addFoods([name])}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {avoidedFoods.length > 0 && (
+        <CardList>
+          {avoidedFoods.map(name => (
+            <ListRow
+              key={name}
+              title={capitalize(name)}
+              subtitle={findFood(name) ? undefined : 'We’ll look for this exact spelling'}
+              leading={<Artwork name={getFoodArtwork(name)} size={28} />}
+              trailing={
+                <IconButton
+                  icon={X}
+                  label={`Stop avoiding ${name}`}
+                  variant="plain"
+                  color="textMuted"
+                  onPress={getChoiceProps(name).onPress}
+                />
+              }
+            />
+          ))}
+        </CardList>
+      )}
+    </View>
+  );
+}

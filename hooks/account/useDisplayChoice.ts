@@ -1,0 +1,6 @@
+import { displaySetting } from '../../database/settings';
+import { useDisplaySettings, useUpdateSetting } from '../useSetting';
+
+export function useDisplayChoice() {
+  return { ...useDisplaySettings(), update: useUpdateSetting(displaySetting).run };
+}

@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FormTextField } from '../../components/FormTextField';
+import { Icon } from '../../components/Icon';
+import { Screen, ScreenScrollView } from '../../components/Screen';
+import { ScreenTitle } from '../../components/ScreenTitle';
+import { Text } from '../../components/Text';
+import { TopBar } from '../../components/TopBar';
+import { useRequestCode } from '../../hooks/account/useSignIn';
+import { useSession } from '../../hooks/useSession';
+import type { StackScreenProps } from '../../navigation/types';
+import { emailFormSchema } from '../../services/account/signInInput';
+import { hasErrorCode } from './describeRequestFailure';
+import { RequestFailureBanner } from './RequestFailureBanner';
+
+const REASONS = {
+  ReceiptCapture: 'Scanning a receipt needs an account.',
+  VoiceLog: 'Adding by voice needs an account.',
+  none: 'Scan receipts, add by voice and get new recipes.',
+  expired: 'Your sign-in has run out.',
+};
+
+const ASSURANCES = [
+  'No password. New here? Your first code creates your account.',
+  'Your pantry stays on this phone.',
+  'We only ever email you sign-in codes.',
+];
+
+export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>) {
+  const next = route.params?.next;
+  const isExpired = useSession().status === 'expired';
+  const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: '' } });
+  const request = useRequestCode(email => {
+    if (navigation.isFocused()) navigation.navigate('SignInCode', { email, next });
+  });
+  const isAddressRefused = hasErrorCode(request.error, 'invalid_request');
+
+  function sendCode() {
+    void form.handleSubmit(({ email }) => request.run(email))();
+  }
+
+  return (
+    <Screen footer={<Button label="Send code" isLoading={request.isPending} onPress={sendCode} />}>
+      <TopBar dismissal="close" />
+      <ScreenScrollView>
+        <ScreenTitle title={isExpired ? 'Sign in again' : 'Sign in'} />
+        <View className="gap-4">
+          <Text color="textMuted">
+            {REASONS[isExpired ? 'expired' : (next ?? 'none')]} We’ll email you a code.
+          </Text>
+          <FormTextField
+            control={form.control}
+            name="email"
+            label="Email address"
+            placeholder="name@example.com"
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            autoFocus
+            enterKeyHint="send"
+            onSubmitEditing={sendCode}
+            onChangeText={() => {
+              if (request.error) request.reset();
+            }}
+            {...(isAddressRefused && { error: 'We can’t email that address. Check its spelling' })}
+          />
+          <RequestFailureBanner
+            error={isAddressRefused ? null : request.error}
+            onRetry={sendCode}
+          />
+          <Card className="gap-3 p-4">
+            {ASSURANCES.map(assurance => (
+              <View key={assurance} className="flex-row gap-2.5">
+                <Icon icon={CircleCheck} color="success" size={18} />
+                <Text variant="caption" font="medium" className="flex-1">
+                  {assurance}
+                </Text>
+              </View>
+            ))}
+          </Card>
+        </View>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { Button } from '../../components/Button';
+import { PreferencePage } from '../../components/preferences/PreferencePage';
+import {
+  PREFERENCE_TOPIC_NAMES,
+  type PreferenceTopicName,
+} from '../../components/preferences/preferenceTopics';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { TopBar } from '../../components/TopBar';
+import { useCompleteOnboarding } from '../../hooks/account/useCompleteOnboarding';
+import { StepProgress } from '../cook/StepProgress';
+import type { OnboardingScreenProps } from './onboardingStack';
+
+export function PreferenceStep({ navigation, route }: OnboardingScreenProps<PreferenceTopicName>) {
+  const complete = useCompleteOnboarding();
+  const stepCount = PREFERENCE_TOPIC_NAMES.length;
+  const stepIndex = PREFERENCE_TOPIC_NAMES.indexOf(route.name);
+  const nextTopicName = PREFERENCE_TOPIC_NAMES[stepIndex + 1];
+
+  return (
+    <Screen
+      footer={
+        nextTopicName ? (
+          <Button
+            label="Continue"
+            trailingIcon={ArrowRight}
+            onPress={() => navigation.navigate(nextTopicName)}
+          />
+        ) : (
+          <Button label="Open my pantry" onPress={complete.run} />
+        )
+      }
+    >
+      <TopBar
+        center={
+          <Text variant="caption" font="semibold" color="textMuted">
+            Step {stepIndex + 1} of {stepCount}
+          </Text>
+        }
+        actions={
+          nextTopicName && (
+            <Button
+              label="Skip"
+              variant="plain"
+              isCompact
+              className="-mr-4"
+              onPress={complete.run}
+            />
+          )
+        }
+      />
+      <StepProgress stepIndex={stepIndex} stepCount={stepCount} />
+      <PreferencePage topicName={route.name} heading="question" />
+    </Screen>
+  );
+}
