@@ -1,4 +1,7 @@
-import type { CalendarDate } from '../../shared/dates';
+import { addDays, type CalendarDate } from '../../shared/dates';
+import { compareText } from '../ordering';
+
+export const PLAN_DAY_COUNT = 7;
 
 export interface PlannedMeal {
   id: string;
@@ -14,4 +17,41 @@ export interface PlannedMeal {
   sourceMealId: string | null;
   /** The finished cook event that ticked the meal; null until then. */
   cookEventId: string | null;
+}
+
+export function getPlanDates(today: CalendarDate): CalendarDate[] {
+  return Array.from({ length: PLAN_DAY_COUNT }, (_, index) => addDays(today, index));
+}
+
+/** True for a meal that has yet to draw on stock. */
+export function needsCooking(meal: PlannedMeal): boolean {
+  return meal.sourceMealId === null && meal.cookEventId === null;
+}
+
+export function getLeftovers(meals: readonly PlannedMeal[], meal: PlannedMeal): PlannedMeal[] {
+  return meals.filter(({ sourceMealId }) => sourceMealId === meal.id);
+}
+
+/** Returns the servings to cook: those of `meal` and of its leftovers. */
+export function getBatchServings(meals: readonly PlannedMeal[], meal: PlannedMeal): number {
+  return getLeftovers(meals, meal).reduce((total, { servings }) => total + servings, meal.servings);
+}
+
+export function compareMeals(left: PlannedMeal, right: PlannedMeal): number {
+  return (
+    compareText(left.date, right.date) ||
+    compareText(left.recipeTitle, right.recipeTitle) ||
+    compareText(left.id, right.id)
+  );
+}
+
+/** Returns the meal that cooking `recipeId` on `today` ticks: the next one of that recipe. */
+export function findMealToTick(
+  meals: readonly PlannedMeal[],
+  recipeId: string,
+  today: CalendarDate,
+): PlannedMeal | undefined {
+  return meals
+    .filter(meal => meal.recipeId === recipeId && meal.date >= today && needsCooking(meal))
+    .sort(compareMeals)[0];
 }

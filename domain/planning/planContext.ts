@@ -1,0 +1,43 @@
+import type { CalendarDate } from '../../shared/dates';
+import { createRestrictionCheck } from '../../shared/foods';
+import type { InventoryItem } from '../inventory/item';
+import { getUrgency } from '../inventory/urgency';
+import type { PreparedRecipe } from '../matching/preparedRecipe';
+import { buildStockIndex, type StockIndex } from '../matching/stockIndex';
+import type { Preferences } from '../preferences';
+import type { Schedule } from './schedule';
+
+export interface PlanInput {
+  today: CalendarDate;
+  /** Decides the season. */
+  regionCode: string;
+  items: readonly InventoryItem[];
+  /** From `prepareAllowedRecipes`, so that no excluded recipe can be planned. */
+  recipes: readonly PreparedRecipe[];
+  preferences: Preferences;
+  schedule: Schedule;
+}
+
+/** `PlanInput` with the lookups that every step of planning shares. */
+export interface PlanContext extends PlanInput {
+  recipesById: ReadonlyMap<string, PreparedRecipe>;
+  isRestricted: (name: string) => boolean;
+}
+
+export function createPlanContext(input: PlanInput): PlanContext {
+  return {
+    ...input,
+    recipesById: new Map(input.recipes.map(prepared => [prepared.recipe.id, prepared])),
+    isRestricted: createRestrictionCheck(input.preferences),
+  };
+}
+
+/** Indexes the `items` that are still in date on `date`. A plan relies on no passed estimate. */
+export function indexStockOn(
+  context: PlanContext,
+  items: readonly InventoryItem[],
+  date: CalendarDate,
+): StockIndex {
+  const inDateItems = items.filter(item => (item.useBy ?? getUrgency(item, date).useBy) >= date);
+  return buildStockIndex(inDateItems, date, context.isRestricted);
+}

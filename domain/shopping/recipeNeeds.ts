@@ -1,0 +1,89 @@
+import { normalizeName } from '../../shared/foods';
+import { fromBaseQuantity } from '../../shared/units';
+import type { InventoryItem } from '../inventory/item';
+import { isCovered } from '../matching/allocation';
+import { matchRecipe, type RecipeMatch } from '../matching/matchRecipe';
+import type { PreparedRecipe } from '../matching/preparedRecipe';
+import { subtractAllocations } from '../matching/remainingStock';
+import { buildStockIndex } from '../matching/stockIndex';
+import type { PlanContext } from '../planning/planContext';
+import { replaceNeeds, type FoodNeed } from './listEdits';
+import type { NeedSource, ShoppingEntry } from './shoppingEntry';
+
+type Entries = readonly ShoppingEntry[];
+
+/** Returns what the required lines of `match` are short of or lack, in the recipe's units. */
+export function getNeeds(match: RecipeMatch, isPlanned: boolean): FoodNeed[] {
+  const { recipe, servings } = match;
+  const source = { recipeId: recipe.id, recipeTitle: recipe.title, servings, isPlanned };
+  return match.lines
+    .filter(line => !line.ingredient.optional && !isCovered(line))
+    .map(({ ingredient, amount, unallocatedBaseQuantity }) => ({
+      name: ingredient.name,
+      need: {
+        amount: amount && {
+          quantity: fromBaseQuantity(unallocatedBaseQuantity, amount.unit),
+          unit: amount.unit,
+        },
+        isPackCount: false,
+        source,
+      },
+    }));
+}
+
+/** Brings the plan's share of the list up to date with `matches`, its meals still to cook. */
+export function listPlanNeeds(
+  entries: Entries,
+  matches: readonly RecipeMatch[],
+  createId: () => string,
+): Entries {
+  const plannedRecipeIds = new Set(matches.map(({ recipe }) => recipe.id));
+  return replaceNeeds(
+    entries,
+    matches.flatMap(match => getNeeds(match, true)),
+    ({ need: { source } }) =>
+      source !== null && (source.isPlanned || plannedRecipeIds.has(source.recipeId)),
+    createId,
+  );
+}
+
+/**
+ * Lists what one recipe lacks. Stock counts once across all the recipes on the list, so the needs
+ * of the other unplanned recipes are calculated again for the foods that they share with it.
+ */
+export function listRecipeNeeds(
+  entries: Entries,
+  context: PlanContext,
+  { prepared, servings }: { prepared: PreparedRecipe; servings: number },
+  createId: () => string,
+): Entries {
+  const recipeId = prepared.recipe.id;
+  const foodNames = new Set(prepared.demands.map(demand => demand.normalizedName));
+  const isReplaced = ({ name, need: { source } }: FoodNeed) =>
+    source !== null &&
+    (source.recipeId === recipeId || (!source.isPlanned && foodNames.has(normalizeName(name))));
+
+  const otherRecipes = getListedSources(entries).flatMap(source => {
+    const other = context.recipesById.get(source.recipeId);
+    return other && source.recipeId !== recipeId ? [{ ...source, prepared: other }] : [];
+  });
+  let items: readonly InventoryItem[] = context.items;
+  const foodNeeds: FoodNeed[] = [];
+  for (const listed of [...otherRecipes, { prepared, servings, isPlanned: false }]) {
+    const stock = buildStockIndex(items, context.today, context.isRestricted);
+    const match = matchRecipe(listed.prepared, listed.servings, stock);
+    foodNeeds.push(...getNeeds(match, listed.isPlanned));
+    items = subtractAllocations(items, match);
+  }
+  return replaceNeeds(entries, foodNeeds.filter(isReplaced), isReplaced, createId);
+}
+
+/** Returns each recipe on the list once, planned recipes first. */
+function getListedSources(entries: Entries): NeedSource[] {
+  const sources = entries
+    .filter(({ status }) => status !== 'stocked')
+    .flatMap(({ needs }) => needs.flatMap(({ source }) => source ?? []));
+  return [...new Map(sources.map(source => [source.recipeId, source])).values()].sort(
+    (left, right) => Number(right.isPlanned) - Number(left.isPlanned),
+  );
+}
