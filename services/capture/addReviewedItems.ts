@@ -10,6 +10,7 @@ import { createItem, type InventoryItem } from '../../domain/inventory/item';
 import { MAX_REVIEW_ITEMS } from '../../shared/limits';
 import type { AppServices } from '../appServices';
 import { createId } from '../createId';
+import { removeStockedEntries, tickPurchasedEntries } from '../shopping/purchases';
 import { deleteMedia } from './deleteMedia';
 
 /** Adds the checked lines and ends the review. Returns no items if it has already ended. */
@@ -31,6 +32,16 @@ export async function addReviewedItems(
     const source = ITEM_SOURCE_BY_KIND[capture.kind];
     const items = lines.map(line => createItem(line.draft, createId(), source, now));
     inventoryItemsTable.insert(transaction, items);
+    removeStockedEntries(
+      transaction,
+      lines.flatMap(({ shoppingEntryId }) => shoppingEntryId ?? []),
+    );
+    if (capture.kind === 'receipt') {
+      await tickPurchasedEntries(
+        transaction,
+        items.map(({ name }) => name),
+      );
+    }
     if (hasPrintedLines(capture)) lineCorrectionsTable.replace(transaction, getCorrections(lines));
     reviewLinesTable.deleteAllBy(transaction, 'captureId', captureId);
     capturesTable.update(transaction, [
