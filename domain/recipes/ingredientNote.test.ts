@@ -8,6 +8,10 @@ test.each([
   ['2 thick slices', 1, '1 thick slice'],
   ['½ small bunch', 8, '2 small bunches'],
   ['2 large', 4, '4 large'],
+  ['1½ tbsp', 4, '3 tbsp'],
+  ['half a small head, shredded', 4, '1 small head, shredded'],
+  ['a quarter of a head', 1, '¼ head'],
+  ['a hard one, grated', 4, 'a hard one, grated'],
   ['2 cm cubes', 4, '2 cm cubes'],
   ['finely chopped', 4, 'finely chopped'],
 ])('"%s" for 2, at %i servings, reads "%s"', (note, servings, expected) => {

@@ -13,6 +13,8 @@ import { TimerCard } from './TimerCard';
 
 /** The screen area, in square points, that one character of the largest type needs. */
 const AREA_PER_CHARACTER = 2200;
+const PARTIAL_AMOUNT_WORDS =
+  /\b(half (of )?the|(third|quarter|rest|most|some) of the|remaining)\b/i;
 
 interface StepPageProps {
   session: CookSession;
@@ -63,6 +65,11 @@ export function StepPage({ session, stepIndex, timerControls }: StepPageProps) {
       )}
       {stepIngredients.length > 0 && (
         <CookIngredients session={session} ingredients={stepIngredients} />
+      )}
+      {stepIngredients.length > 0 && PARTIAL_AMOUNT_WORDS.test(step) && (
+        <Text variant="caption" color="textMuted" className="-mt-1.5 px-1">
+          Amounts are for the whole recipe.
+        </Text>
       )}
     </ScreenScrollView>
   );
