@@ -9,6 +9,7 @@ import { CARD_SHADOW } from '../../theme/shadows';
 import { formatMinutes } from '../../utils/text';
 import { Badge } from '../Badge';
 import { Text } from '../Text';
+import { useIsLargeText } from '../useIsLargeText';
 import { RecipeCover } from './RecipeCover';
 import { WhyLine } from './WhyLine';
 
@@ -32,6 +33,7 @@ export const RecipeCard = memo(function RecipeCard({
   onPress,
 }: RecipeCardProps) {
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const hasWideCover = useIsLargeText() || isHero;
   const { recipe } = prepared;
   const explanation = explainMatch(matchRecipe(prepared, servings, stock));
   const { matchPercent } = explanation;
@@ -44,15 +46,15 @@ export const RecipeCard = memo(function RecipeCard({
       style={CARD_SHADOW}
       className={clsx(
         'mb-2.5 overflow-hidden rounded-card bg-surface active:opacity-70',
-        !isHero && 'flex-row items-center gap-3 p-2.5',
+        !hasWideCover && 'flex-row items-center gap-3 p-2.5',
       )}
     >
-      {isHero ? (
+      {hasWideCover ? (
         <RecipeCover recipe={recipe} shape="wide" height={isNarrow ? 120 : 150} />
       ) : (
         <RecipeCover recipe={recipe} shape="square" height={isNarrow ? 76 : 96} />
       )}
-      <View className={clsx('gap-1', isHero ? 'px-4 pb-3.5 pt-3' : 'flex-1')}>
+      <View className={clsx('gap-1', hasWideCover ? 'px-4 pb-3.5 pt-3' : 'flex-1')}>
         <Text variant={isHero ? 'heading' : 'cardTitle'}>{recipe.title}</Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Badge

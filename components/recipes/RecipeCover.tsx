@@ -20,9 +20,9 @@ const LAYOUTS: Record<'wide' | 'square', Layout> = {
     accentSize: 0.27,
     accents: [
       { position: { left: '11%', top: '20%' }, rotation: -14 },
+      { position: { right: '14%', bottom: '11%' }, rotation: -8 },
       { position: { right: '11%', top: '15%' }, rotation: 14 },
       { position: { left: '15%', bottom: '9%' }, rotation: 10 },
-      { position: { right: '14%', bottom: '11%' }, rotation: -8 },
     ],
   },
   square: {

@@ -5,6 +5,8 @@ import { capitalize, formatCount, formatList } from '../../utils/text';
 import { Text } from '../Text';
 
 const MAX_NAMED_NEEDS = 3;
+const PROPER_ADJECTIVE =
+  /^(Greek|French|Italian|English|Swiss|Thai|Chinese|Brussels|Dijon|Worcester)/;
 
 /** "Uses spinach (2 days), 6/7 ingredients. Needs cream" */
 export function WhyLine({ explanation }: { explanation: MatchExplanation }) {
@@ -29,7 +31,9 @@ export function WhyLine({ explanation }: { explanation: MatchExplanation }) {
 /** Lower-cases a food that the keyboard capitalized. An unknown name may be a brand, so it stays. */
 export function toMidSentenceName(name: string): string {
   const lowerCaseName = name.toLowerCase();
-  return name === capitalize(lowerCaseName) && findFood(name) ? lowerCaseName : name;
+  const isCapitalizedByKeyboard =
+    name === capitalize(lowerCaseName) && !PROPER_ADJECTIVE.test(name);
+  return isCapitalizedByKeyboard && findFood(name) ? lowerCaseName : name;
 }
 
 function describeNeeds(neededFoods: MatchExplanation['neededFoods']): string {

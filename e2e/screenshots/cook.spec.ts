@@ -36,6 +36,13 @@ test('notifications denied', async ({ device, page, captureScreen }) => {
   await captureScreen('cook-ingredients');
 });
 
+test('last step in large text', async ({ device, page, captureScreen }) => {
+  await device.setControls({ hasLargeText: true });
+  await finishSteps(page);
+  await clickButton(page, 'Go back');
+  await captureScreen('cook-large-text');
+});
+
 test('leaving and resuming', async ({ app, page, captureScreen }) => {
   await clickButton(page, 'Next');
   await clickButton(page, 'Close');

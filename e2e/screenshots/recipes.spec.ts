@@ -7,7 +7,7 @@ import {
   searchRecipes,
 } from '../support/recipes';
 
-test('suggestions', async ({ app, page, captureScreen }) => {
+test('suggestions', async ({ app, device, page, captureScreen }) => {
   await app.open({ items: SAMPLE_PANTRY });
   await openTab(page, 'Recipes');
   await expect(getRecipeCards(page).first()).toBeVisible();
@@ -17,6 +17,10 @@ test('suggestions', async ({ app, page, captureScreen }) => {
   await captureScreen('recipes-signed-out');
   await clickButton(page, 'Not now');
   await captureScreen('recipes-footer');
+
+  await device.setControls({ hasLargeText: true });
+  await getRecipeCards(page).nth(1).scrollIntoViewIfNeeded();
+  await captureScreen('recipes-large-text');
 });
 
 test('filters', async ({ app, page, captureScreen }) => {
@@ -82,4 +86,13 @@ test('detail', async ({ app, device, page, captureScreen }) => {
   await device.setControls({ hasLargeText: true });
   await page.getByRole('listitem').first().scrollIntoViewIfNeeded();
   await captureScreen('recipe-detail-large-text');
+});
+
+test('recipes for food that is about to expire', async ({ app, device, page, captureScreen }) => {
+  await app.open({ items: SAMPLE_PANTRY });
+  await device.pressNotification('reminders');
+  await expect(page.getByRole('heading', { name: 'Use it up' })).toBeVisible();
+  await captureScreen('browser-use-soon');
+  await clickButton(page, 'Add a recipe');
+  await captureScreen('browser-add-recipe');
 });

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import clsx from 'clsx';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import List from 'lucide-react-native/icons/list';
 import { useEffect, useState } from 'react';
@@ -9,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useDevice } from '../../contexts/ServicesContext';
 import type { CookSession } from '../../domain/cooking/cookEvent';
 import { useRetainedCookSession } from '../../hooks/cooking/useRetainedCookSession';
@@ -25,6 +27,7 @@ import { StepProgress } from './StepProgress';
 
 export function CookModeScreen() {
   const { keepAwake } = useDevice();
+  const isFocused = useIsFocused();
   const session = useRetainedCookSession();
 
   useEffect(() => {
@@ -34,7 +37,7 @@ export function CookModeScreen() {
 
   return (
     <ThemeScope scheme="dark">
-      {useIsFocused() && <StatusBar barStyle="light-content" />}
+      {isFocused && <StatusBar barStyle="light-content" />}
       {session ? (
         <CookMode key={session.id} session={session} />
       ) : (
@@ -49,6 +52,7 @@ export function CookModeScreen() {
 function CookMode({ session }: { session: CookSession }) {
   const navigation = useStackNavigation();
   const { haptics } = useDevice();
+  const isStacked = useIsLargeText();
   const { recipe, servings, timers } = session;
   // The page turns at once; the stored index only serves to resume.
   const [stepIndex, setStepIndex] = useState(session.stepIndex);
@@ -72,7 +76,7 @@ function CookMode({ session }: { session: CookSession }) {
             timers={timers.filter(timer => timer.stepIndex !== stepIndex)}
             onOpenStep={openStep}
           />
-          <View className="flex-row gap-3">
+          <View className={isStacked ? 'flex-col-reverse gap-2' : 'flex-row gap-3'}>
             <Button
               label="Back"
               variant="secondary"
@@ -84,13 +88,13 @@ function CookMode({ session }: { session: CookSession }) {
               <Button
                 label="Next"
                 trailingIcon={ArrowRight}
-                className="flex-1"
+                className={clsx(!isStacked && 'flex-1')}
                 onPress={() => openStep(stepIndex + 1)}
               />
             ) : (
               <Button
                 label="Finished Recipe"
-                className="flex-1"
+                className={clsx(!isStacked && 'flex-1')}
                 onPress={() => navigation.navigate('DeductionPreview')}
               />
             )}

@@ -63,19 +63,33 @@ function DeductionPreview({ session: { id, recipe, servings } }: { session: Cook
     const { amount } = getInput(row);
     if (amount) amountsByItemId.set(row.item.id, amount);
   }
+  const invalidRow = rows.find(row => !getInput(row).isValid);
   const items = rows.map(({ item }) => item);
   const saving = sumSavings(deductFromStock(items, amountsByItemId));
 
   return (
     <Screen
       footer={
-        <Button
-          label="Confirm"
-          icon={Check}
-          isDisabled={rows.some(row => !getInput(row).isValid)}
-          isLoading={finish.isPending}
-          onPress={() => finish.run({ cookEventId: id, amountsByItemId })}
-        />
+        <>
+          {invalidRow && (
+            <Text
+              variant="caption"
+              font="semibold"
+              color="danger"
+              numberOfLines={2}
+              className="text-center"
+            >
+              Check the amount of {invalidRow.item.name}.
+            </Text>
+          )}
+          <Button
+            label="Confirm"
+            icon={Check}
+            isDisabled={invalidRow !== undefined}
+            isLoading={finish.isPending}
+            onPress={() => finish.run({ cookEventId: id, amountsByItemId })}
+          />
+        </>
       }
     >
       <TopBar />

@@ -1,8 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -10,14 +8,8 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { useStackNavigation } from '../../navigation/stack';
 import { formatCount } from '../../utils/text';
 
-interface RecipeLinksProps {
-  recipeCount: number;
-  isRefreshing: boolean;
-  onRefresh: () => void;
-}
-
 /** The ways to the rest of the recipes, below the suggestions. */
-export function RecipeLinks({ recipeCount, isRefreshing, onRefresh }: RecipeLinksProps) {
+export function RecipeLinks({ recipeCount }: { recipeCount: number }) {
   const navigation = useStackNavigation();
   return (
     <View>
@@ -36,15 +28,6 @@ export function RecipeLinks({ recipeCount, isRefreshing, onRefresh }: RecipeLink
           onPress={() => navigation.navigate('RecipeBrowser', { collection: 'own' })}
         />
       </CardList>
-      <Button
-        label="Check for new recipes"
-        variant="plain"
-        icon={RefreshCw}
-        isCompact
-        isLoading={isRefreshing}
-        className="mt-3"
-        onPress={onRefresh}
-      />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useMemo, useState } from 'react';
 import { FlatList, RefreshControl, type ListRenderItemInfo } from 'react-native';
 import { Button } from '../../components/Button';
@@ -38,6 +39,7 @@ export function RecipesScreen() {
   );
   const rows = buildSuggestionRows(suggestions, expandedSectionNames);
   const hiddenCount = suggestions.cookNow.hiddenCount + suggestions.almost.hiddenCount;
+  const isReady = rankedRecipes !== undefined && catalogue.isInstalled;
   const clearFilters = () => changeFilters(NO_FILTERS);
 
   function renderRow({ item: row }: ListRenderItemInfo<SuggestionRow>) {
@@ -45,7 +47,7 @@ export function RecipesScreen() {
       case 'heading':
         return <SectionHeading title={row.title} detail={row.detail} />;
       case 'nothingReady':
-        return <Text color="textMuted">Nothing is complete yet, but these are close.</Text>;
+        return <Text color="textMuted">Nothing yet, but these are close.</Text>;
       case 'expander':
         return (
           <Button
@@ -91,23 +93,32 @@ export function RecipesScreen() {
           </>
         }
         ListEmptyComponent={
-          rankedRecipes && catalogue.isInstalled ? (
+          isReady ? (
             <NoSuggestions hiddenCount={hiddenCount} onClearFilters={clearFilters} />
           ) : (
             <CataloguePlaceholder hasFailed={catalogue.hasFailed} onRetry={catalogue.retry} />
           )
         }
         ListFooterComponent={
-          rows.length > 0 ? (
-            <>
-              <HiddenMatchesBanner hiddenCount={hiddenCount} onClearFilters={clearFilters} />
-              <RecipeLinks
-                recipeCount={rankedRecipes?.length ?? 0}
-                isRefreshing={isRefreshing}
-                onRefresh={refresh}
+          <>
+            {rows.length > 0 && (
+              <>
+                <HiddenMatchesBanner hiddenCount={hiddenCount} onClearFilters={clearFilters} />
+                <RecipeLinks recipeCount={rankedRecipes?.length ?? 0} />
+              </>
+            )}
+            {isReady && (
+              <Button
+                label="Check for new recipes"
+                variant="plain"
+                icon={RefreshCw}
+                isCompact
+                isLoading={isRefreshing}
+                className="mt-3"
+                onPress={refresh}
               />
-            </>
-          ) : null
+            )}
+          </>
         }
       />
       {problem && (

@@ -7,8 +7,10 @@ import {
   sumSavings,
   type StockChange,
 } from '../../domain/cooking/deduction';
+import { toCalendarDate } from '../../shared/dates';
 import type { Amount } from '../../shared/units';
 import type { AppServices } from '../appServices';
+import { tickPlannedMeal, untickPlannedMeal } from '../plan/mealTicks';
 
 type Services = Pick<AppServices, 'database' | 'device'>;
 
@@ -47,6 +49,7 @@ export function finishCooking(
     };
     cookEventsTable.update(transaction, [event]);
     cookSessionsTable.clear(transaction);
+    await tickPlannedMeal(transaction, event, toCalendarDate(device.clock.now()));
     return { event, changes };
   });
 }
@@ -66,6 +69,7 @@ export function undoCooking(
       if (currentItem) inventoryItemsTable.update(transaction, [restoredItem]);
       else inventoryItemsTable.insert(transaction, [restoredItem]);
     }
+    await untickPlannedMeal(transaction, event.id);
     cookEventsTable.delete(transaction, [event.id]);
   });
 }

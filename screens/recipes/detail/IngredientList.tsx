@@ -1,8 +1,10 @@
+import clsx from 'clsx';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { CardList } from '../../../components/Card';
 import { describeIngredient } from '../../../components/recipes/describeIngredient';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { useFormatter } from '../../../contexts/FormatterContext';
 import type { LineMatch } from '../../../domain/matching/allocation';
 import type { RecipeMatch } from '../../../domain/matching/matchRecipe';
@@ -28,18 +30,22 @@ function IngredientRow({ line, match }: { line: LineMatch; match: RecipeMatch })
     match.recipe.baseServings,
     match.servings,
   );
+  const isStacked = useIsLargeText();
   const remark = getStockRemark(line, formatter);
 
   return (
     <View
       role="listitem"
       accessible
-      className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1 px-3.5 py-2"
+      className={clsx(
+        'min-h-12 px-3.5 py-2',
+        isStacked ? 'items-start gap-1' : 'flex-row items-center gap-2',
+      )}
     >
       <Text font="semibold" className="min-w-[58px]">
         {line.amount && formatter.formatIngredientAmount(line.amount)}
       </Text>
-      <View className="min-w-[30%] flex-1">
+      <View className={isStacked ? 'self-stretch' : 'flex-1'}>
         <Text>{capitalize(line.ingredient.name)}</Text>
         {description !== undefined && (
           <Text variant="caption" color="textMuted">

@@ -26,9 +26,9 @@ import { RecipeSummary } from './RecipeSummary';
 import { SourceLink } from './SourceLink';
 import { StepList } from './StepList';
 
-const COVER_HEIGHT_RATIO = 0.22;
+const COVER_HEIGHT_RATIO = 0.21;
 /** Keeps the cover's ingredients below the round buttons. */
-const COVER_TOP_MARGIN = 32;
+const COVER_TOP_MARGIN = 42;
 const SHEET_OVERLAP = 28;
 
 export function RecipeDetailScreen({ navigation, route }: StackScreenProps<'RecipeDetail'>) {
@@ -115,12 +115,14 @@ function RecipeDetail({
           <SectionHeading
             title="Ingredients"
             trailing={
-              <Stepper
-                value={servings}
-                onChange={setServings}
-                maximum={MAX_SERVINGS}
-                noun={['serving', 'servings']}
-              />
+              <View className="max-w-full py-1">
+                <Stepper
+                  value={servings}
+                  onChange={setServings}
+                  maximum={MAX_SERVINGS}
+                  noun={['serving', 'servings']}
+                />
+              </View>
             }
           />
           <IngredientList match={match} />
