@@ -3,6 +3,7 @@ import compression from 'compression';
 import type { NextFunction, Request, Response } from 'express';
 import helmet from 'helmet';
 import { Logger } from 'nestjs-pino';
+import { paceRequestBody } from './common/pace-request-body.js';
 import { Settings } from './config/settings.js';
 
 const MAX_JSON_BYTES = 4096;
@@ -20,6 +21,7 @@ export function configureApp(app: NestExpressApplication): void {
   app.set('trust proxy', settings.TLS_PROXY_HOPS);
   app.use(helmet({ strictTransportSecurity: settings.isTlsRequired }));
   app.use(disableCaching);
+  app.use(paceRequestBody);
   app.use(compression());
   app.useBodyParser('json', { limit: MAX_JSON_BYTES });
 

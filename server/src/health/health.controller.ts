@@ -7,6 +7,9 @@ import { HealthDto } from './dto/health.dto.js';
 
 const DATABASE_TIMEOUT_MS = 2000;
 
+// The route is public and phones poll it, so its request rate must not reach the database.
+const DATABASE_CACHE_MS = 1000;
+
 @Controller('health')
 export class HealthController {
   constructor(
@@ -19,7 +22,12 @@ export class HealthController {
   @ApiOkResponse({ type: HealthDto, description: 'The server can reach its database.' })
   @ApiErrors('unavailable')
   async checkHealth(): Promise<HealthDto> {
-    await this.health.check([this.database.pingCheck('database').withTimeout(DATABASE_TIMEOUT_MS)]);
+    await this.health.check([
+      this.database
+        .pingCheck('database')
+        .withTimeout(DATABASE_TIMEOUT_MS)
+        .cacheFor(DATABASE_CACHE_MS),
+    ]);
     return { status: 'ok' };
   }
 }

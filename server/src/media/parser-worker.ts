@@ -1,6 +1,11 @@
+import { getPriority, setPriority } from 'node:os';
 import type { CalendarDate } from '../../../shared/dates.js';
 import { MediaError } from './media-error.js';
 import type { ParseJob, ParseOutcome } from './parse-job.js';
+
+// When the cores are saturated, answering requests takes precedence over parsing.
+const WORKER_NICENESS = 5;
+setPriority(Math.max(getPriority(), WORKER_NICENESS));
 
 // Ctrl-C and service managers signal the whole process group. A worker ignores them so that the
 // server can drain, and exits with the server instead.

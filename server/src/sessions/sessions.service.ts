@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { type EntityManager, Repository } from 'typeorm';
+import { type EntityManager, Raw, Repository } from 'typeorm';
 import { Settings } from '../config/settings.js';
 import { createExpiry, IS_UNEXPIRED } from '../database/expiry.js';
 import { Session } from './entities/session.entity.js';
@@ -32,7 +32,15 @@ export class SessionsService {
   async renewSession(token: string): Promise<ActiveSession | null> {
     const tokenHash = hashToken(token);
     const session = await this.sessions.findOneBy({ tokenHash, expiresAt: IS_UNEXPIRED });
-    if (session) await this.sessions.update({ tokenHash }, { expiresAt: this.createIdleExpiry() });
+    if (session) {
+      // Extending at most hourly keeps concurrent requests from queueing for this row's lock.
+      const idleDays = this.settings.SESSION_IDLE_DAYS;
+      const isStale = Raw(column => `${column} < now() + interval '${idleDays} days -1 hour'`);
+      await this.sessions.update(
+        { tokenHash, expiresAt: isStale },
+        { expiresAt: this.createIdleExpiry() },
+      );
+    }
     return session;
   }
 
