@@ -38,9 +38,10 @@ export async function discardCapture(
   { database, device }: Services,
   captureId: string,
 ): Promise<void> {
-  const capture = await database.transact(transaction => {
+  const capture = await database.transact(async transaction => {
+    const storedCapture = await capturesTable.find(transaction, captureId);
     deleteCapture(transaction, captureId);
-    return capturesTable.find(transaction, captureId);
+    return storedCapture;
   });
   if (capture) await deleteMedia(device.mediaFiles, capture);
 }
