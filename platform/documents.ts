@@ -8,6 +8,8 @@ export interface TextFile {
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareFile(file: TextFile): Promise<void>;
+  /** Deletes the temporary copy that `shareFile` leaves for the receiving app. */
+  deleteExports(): Promise<void>;
 }
 
 export type PickedDocument =

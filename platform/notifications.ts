@@ -10,6 +10,8 @@ export interface LocalNotification {
 export interface Notifications {
   /** Replaces every pending notification of `channel`. An empty list cancels them. */
   replaceScheduled(channel: NotificationChannel, notifications: LocalNotification[]): Promise<void>;
+  /** Removes the notifications that are already showing. */
+  dismissDelivered(): Promise<void>;
   /**
    * Calls `listener` when the user opens a notification, including the one that launched the app.
    * Returns the unsubscribe function.

@@ -93,13 +93,18 @@ export function createFakeDevice() {
     notifications: {
       replaceScheduled: async (channel, notifications) =>
         void (state.scheduled[channel] = notifications),
+      dismissDelivered: jest.fn(async () => {}),
       subscribeToPresses: listener => {
         state.notificationListeners.add(listener);
         return () => state.notificationListeners.delete(listener);
       },
     },
     haptics: { play: jest.fn() },
-    sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    sharing: {
+      shareText: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+      deleteExports: jest.fn(async () => {}),
+    },
     documentPicker: {
       pickTextFile: jest.fn(async (): Promise<PickedDocument> => ({ status: 'cancelled' })),
     },

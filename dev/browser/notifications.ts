@@ -11,6 +11,7 @@ const schedules = new Map<
   NotificationChannel,
   { pending: LocalNotification[]; timeouts: number[] }
 >();
+const deliveredBanners: Notification[] = [];
 const pressListeners = new Set<(channel: NotificationChannel) => void>();
 
 export function getScheduledNotifications(channel: NotificationChannel): LocalNotification[] {
@@ -25,6 +26,7 @@ function scheduleNotification(channel: NotificationChannel, notification: LocalN
   const delay = Math.min(notification.deliverAt.getTime() - Date.now(), MAX_TIMEOUT_MILLISECONDS);
   return window.setTimeout(() => {
     const banner = new Notification(notification.title, { body: notification.body });
+    deliveredBanners.push(banner);
     banner.addEventListener('click', () => pressNotification(channel));
   }, delay);
 }
@@ -35,6 +37,10 @@ export const notifications: Notifications = {
     schedules.get(channel)?.timeouts.forEach(timeout => clearTimeout(timeout));
     const timeouts = pending.map(notification => scheduleNotification(channel, notification));
     schedules.set(channel, { pending, timeouts });
+    return Promise.resolve();
+  },
+  dismissDelivered() {
+    for (const banner of deliveredBanners.splice(0)) banner.close();
     return Promise.resolve();
   },
   subscribeToPresses(listener) {

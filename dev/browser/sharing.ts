@@ -12,4 +12,6 @@ export const sharing: Sharing = {
   shareText: text =>
     downloadFile({ fileName: 'stillgood.txt', mimeType: 'text/plain', content: text }),
   shareFile: downloadFile,
+  // A download leaves no copy behind.
+  deleteExports: () => Promise.resolve(),
 };

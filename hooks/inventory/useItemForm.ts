@@ -11,6 +11,7 @@ import {
 } from '../../domain/inventory/itemForm';
 import { proposeStorage } from '../../domain/inventory/proposals';
 import { toMajorUnits } from '../../domain/money';
+import type { CalendarDate } from '../../shared/dates';
 import { findFood } from '../../shared/foods';
 import type { Amount } from '../../shared/units';
 import { toDisplayAmount } from '../../utils/displayAmount';
@@ -24,10 +25,15 @@ type FilledField = 'amount' | 'category' | 'location';
 export type ItemForm = ReturnType<typeof useItemForm>;
 
 /**
- * The state of the item fields. `initialDraft` is null for a blank form. `isStored` is true for
+ * The state of the item fields. `initialDraft` is null for a blank form, dated `blankPurchasedAt`
+ * or today. `isStored` is true for
  * an item in the inventory, whose move into or out of the freezer counts from today.
  */
-export function useItemForm(initialDraft: ItemDraft | null, isStored: boolean) {
+export function useItemForm(
+  initialDraft: ItemDraft | null,
+  isStored: boolean,
+  blankPurchasedAt?: CalendarDate,
+) {
   const today = useToday();
   const formatter = useFormatter();
   const { decimalSeparator } = formatter.locale;
@@ -36,7 +42,7 @@ export function useItemForm(initialDraft: ItemDraft | null, isStored: boolean) {
     [today, decimalSeparator, isStored, initialDraft],
   );
   const [defaultValues] = useState(() =>
-    toFormValues(initialDraft ?? createBlankDraft(today), formatter),
+    toFormValues(initialDraft ?? createBlankDraft(blankPurchasedAt ?? today), isStored, formatter),
   );
   const resolver = useMemo(() => zodResolver(createItemFormSchema(context)), [context]);
   const {
@@ -89,12 +95,12 @@ function getUserSetFields(initialDraft: ItemDraft | null, isStored: boolean): Fi
   return initialDraft ? ['amount'] : [];
 }
 
-function createBlankDraft(today: string): ItemDraft {
+function createBlankDraft(purchasedAt: CalendarDate): ItemDraft {
   return {
     name: '',
     ...ONE_PIECE,
     ...proposeStorage(''),
-    purchasedAt: today,
+    purchasedAt,
     useBy: null,
     isUseByEstimated: false,
     pricePaid: null,
@@ -109,15 +115,18 @@ function toAmountFields(
   return { quantity: formatter.formatNumberInput(quantity), unit };
 }
 
-function toFormValues(draft: ItemDraft, formatter: Formatter): ItemFormValues {
+function toFormValues(draft: ItemDraft, isStored: boolean, formatter: Formatter): ItemFormValues {
   const { name, category, location, purchasedAt, useBy, isUseByEstimated, pricePaid } = draft;
+  // A known food under review has no date only if the user cleared it. A stored item keeps its
+  // own lack of a date through `proposeFormUseBy`.
+  const isProposed = useBy === null ? isStored || findFood(name) === null : isUseByEstimated;
   return {
     name,
     category,
     location,
     purchasedAt,
     ...toAmountFields(draft, formatter),
-    useBy: useBy === null || isUseByEstimated ? PROPOSED_USE_BY : useBy,
+    useBy: isProposed ? PROPOSED_USE_BY : useBy,
     price: pricePaid === null ? '' : formatter.formatNumberInput(toMajorUnits(pricePaid), 2),
   };
 }

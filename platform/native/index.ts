@@ -11,17 +11,17 @@ import { keychain } from './keychain';
 import { localization } from './localization';
 import { mediaFiles } from './mediaFiles';
 import { createPressSubscriber } from './notificationPresses';
-import { createNotificationScheduler } from './notificationScheduler';
+import { createNotificationScheduler, dismissDelivered } from './notificationScheduler';
 import { permissions } from './permissions';
 import { photoPicker } from './photoPicker';
 import { createRecorder } from './recorder';
-import { deleteExports, sharing } from './sharing';
+import { sharing } from './sharing';
 import { sqlite } from './sqlite';
 import { clock, haptics, keepAwake, launchScreen, theming } from './system';
 
 /** Call once, while the bundle loads. */
 export function createNativeDeviceServices(apiUrl: string): DeviceServices {
-  deleteExports().catch(console.error);
+  sharing.deleteExports().catch(console.error);
 
   return {
     sqlite,
@@ -39,6 +39,7 @@ export function createNativeDeviceServices(apiUrl: string): DeviceServices {
     DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
     notifications: {
       replaceScheduled: createNotificationScheduler(),
+      dismissDelivered,
       subscribeToPresses: createPressSubscriber(),
     },
     haptics,

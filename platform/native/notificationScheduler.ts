@@ -27,6 +27,10 @@ async function displayIfPending(notification: Notification): Promise<void> {
   }
 }
 
+export function dismissDelivered(): Promise<void> {
+  return notifee.cancelDisplayedNotifications();
+}
+
 export function createNotificationScheduler(): Notifications['replaceScheduled'] {
   const mutex = new Mutex();
   let foregroundTimeouts: ReturnType<typeof setTimeout>[] = [];

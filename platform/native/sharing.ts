@@ -11,7 +11,7 @@ const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
  * On Android the receiving app reads an export after the share sheet has closed, so the file is
  * deleted later: at the next export or launch.
  */
-export function deleteExports(): Promise<void> {
+function deleteExports(): Promise<void> {
   return deleteIfPresent(EXPORT_DIRECTORY);
 }
 
@@ -27,4 +27,6 @@ export const sharing: Sharing = {
     await writeFile(path, content, 'utf8');
     await Share.open({ url: toFileUri(path), type: mimeType, failOnCancel: false });
   },
+
+  deleteExports,
 };
