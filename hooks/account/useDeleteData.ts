@@ -1,31 +1,49 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useShowToast } from '../../contexts/ToastContext';
 import { deleteAccountAndData, wipeLocalData } from '../../services/account/deleteData';
+import type { SessionState } from '../../services/account/session';
 import { queryKeys } from '../../services/queryKeys';
 import { useAction } from '../useAction';
+import { useSession } from '../useSession';
 
-export type DeletionScope = 'account_and_phone' | 'phone';
+type SessionStatus = SessionState['status'];
 
-/** Returns to onboarding on success. The dialog shows `error` inline. */
+/** Deletes the account too if the user is signed in, and returns to onboarding. */
 export function useDeleteData() {
   const queryClient = useQueryClient();
   const showToast = useShowToast();
-  return useAction(
-    (services, scope: DeletionScope) =>
-      scope === 'phone' ? wipeLocalData(services) : deleteAccountAndData(services),
+  const currentStatus = useSession().status;
+  const [startingStatus, setStartingStatus] = useState(currentStatus);
+
+  const { run, isPending, error } = useAction(
+    (services, status: SessionStatus) =>
+      status === 'signed_in' ? deleteAccountAndData(services) : wipeLocalData(services),
     {
       isExclusive: true,
-      onSuccess: (_result, scope) => {
+      onSuccess: (_result, status) => {
         queryClient.removeQueries({ type: 'inactive' });
         queryClient.setQueryData(queryKeys.onboarding, false);
         showToast({
           message:
-            scope === 'phone'
-              ? 'Your data is deleted from this phone.'
-              : 'Your account and data are deleted.',
+            status === 'signed_in'
+              ? 'Your account and data are deleted.'
+              : 'Your data is deleted from this phone.',
         });
       },
+      // The dialog shows the failure.
       onError: () => undefined,
     },
   );
+
+  return {
+    isPending,
+    error,
+    /** Keeps its starting value during the wipe, which ends the session. */
+    sessionStatus: isPending ? startingStatus : currentStatus,
+    run: () => {
+      setStartingStatus(currentStatus);
+      run(currentStatus);
+    },
+  };
 }

@@ -1,0 +1,40 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useDevice } from '../../contexts/ServicesContext';
+import { useAction } from '../useAction';
+
+const QUERY_KEY = ['notificationPermission'];
+
+/** Checks again on return to the foreground, since the user may have been to the system settings. */
+export function useNotificationPermission() {
+  const { permissions } = useDevice();
+  const queryClient = useQueryClient();
+  const {
+    data: status,
+    dataUpdatedAt: checkedAt,
+    refetch,
+  } = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: () => permissions.check('notifications'),
+    staleTime: 0,
+    throwOnError: false,
+  });
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') void refetch();
+    });
+    return () => subscription.remove();
+  }, [refetch]);
+
+  const { run: request, isPending: isRequesting } = useAction(
+    async (_services, { onDenial }: { onDenial: 'open_settings' | 'stay' }) => {
+      const newStatus = await permissions.request('notifications');
+      queryClient.setQueryData(QUERY_KEY, newStatus);
+      if (newStatus === 'denied' && onDenial === 'open_settings') await permissions.openSettings();
+    },
+  );
+
+  return { isDenied: status === 'denied' && !isRequesting, checkedAt, request };
+}

@@ -1,0 +1,73 @@
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { useDeleteData } from '../../hooks/account/useDeleteData';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useStackNavigation } from '../../navigation/stack';
+import { ApiError } from '../../services/api/apiError';
+import { describeRequestFailure } from './describeRequestFailure';
+
+const LOCAL_DATA = 'your inventory, recipes, plan, savings and preferences';
+const MESSAGES = {
+  signed_in: `This deletes your account, and ${LOCAL_DATA} on this phone. It can’t be undone.`,
+  signed_out: `This deletes ${LOCAL_DATA} from this phone. It can’t be undone. If you have an account, sign in first to delete that too.`,
+  expired: `Your sign-in has run out, so your account can’t be deleted yet. Sign in again to delete it along with ${LOCAL_DATA}.`,
+};
+
+function describeFailure(error: Error, isOnline: boolean): string | null {
+  if (!(error instanceof ApiError)) {
+    return 'Some data is still on this phone. Check its free space and try again.';
+  }
+  // The dialog's own message explains an expired session.
+  if (error.kind === 'unauthorized') return null;
+  return `${describeRequestFailure(error, isOnline)} Your account may still exist, so we’ve kept your data.`;
+}
+
+export function DeleteDataDialog({ onClose }: { onClose: () => void }) {
+  const navigation = useStackNavigation();
+  const isOnline = useIsOnline();
+  const deletion = useDeleteData();
+  const status = deletion.sessionStatus;
+  const failure = deletion.error && describeFailure(deletion.error, isOnline);
+  const failureBanner = failure && <Banner tone="danger" message={failure} className="mt-1" />;
+  const dialogProps = {
+    title: 'Delete your data?',
+    message: MESSAGES[status],
+    isPending: deletion.isPending,
+    onCancel: () => {
+      if (!deletion.isPending) onClose();
+    },
+  };
+
+  if (status === 'expired') {
+    return (
+      <ConfirmDialog
+        {...dialogProps}
+        confirmLabel="Sign in again"
+        onConfirm={() => {
+          onClose();
+          navigation.navigate('SignIn');
+        }}
+      >
+        {failureBanner}
+        <Button
+          label="Delete from this phone only"
+          variant="danger"
+          className="-mb-3 mt-3"
+          isDisabled={deletion.isPending}
+          onPress={deletion.run}
+        />
+      </ConfirmDialog>
+    );
+  }
+  return (
+    <ConfirmDialog
+      {...dialogProps}
+      isDestructive
+      confirmLabel={failure ? 'Retry' : 'Delete everything'}
+      onConfirm={deletion.run}
+    >
+      {failureBanner}
+    </ConfirmDialog>
+  );
+}
