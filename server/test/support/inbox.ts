@@ -4,10 +4,16 @@ import { findFreePort } from './free-port.js';
 
 export type Inbox = Awaited<ReturnType<typeof startInbox>>;
 
-/** Starts a real SMTP server on loopback. */
-export async function startInbox() {
+/** Starts a real SMTP server on loopback, with TLS if given a certificate. */
+export async function startInbox(tls?: { certPath: string; keyPath: string }) {
   const port = await findFreePort();
-  const maildev = new MailDev({ smtp: port, ip: '127.0.0.1', disableWeb: true, silent: true });
+  const maildev = new MailDev({
+    smtp: port,
+    ip: '127.0.0.1',
+    disableWeb: true,
+    silent: true,
+    ...(tls && { incomingSecure: true, incomingCert: tls.certPath, incomingKey: tls.keyPath }),
+  });
   const { storage } = await maildev.start();
 
   async function findEmails(address: string) {
@@ -21,5 +27,10 @@ export async function startInbox() {
     return code;
   }
 
-  return { url: `smtp://127.0.0.1:${port}`, findEmails, getLatestCode, stop: () => maildev.stop() };
+  return {
+    url: `${tls ? 'smtps' : 'smtp'}://127.0.0.1:${port}`,
+    findEmails,
+    getLatestCode,
+    stop: () => maildev.stop(),
+  };
 }
