@@ -36,7 +36,7 @@ export function toMidSentenceName(name: string): string {
   return isCapitalizedByKeyboard && findFood(name) ? lowerCaseName : name;
 }
 
-function describeNeeds(neededFoods: MatchExplanation['neededFoods']): string {
+export function describeNeeds(neededFoods: MatchExplanation['neededFoods']): string {
   const names = neededFoods.map(({ name, isShort }) => (isShort ? `more ${name}` : name));
   if (names.length <= MAX_NAMED_NEEDS) return formatList(names);
   const namedCount = MAX_NAMED_NEEDS - 1;

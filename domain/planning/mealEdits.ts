@@ -5,6 +5,7 @@ import {
   getBatchServings,
   getLeftovers,
   getPlanDates,
+  isMainMeal,
   needsCooking,
   type PlannedMeal,
 } from './plannedMeal';
@@ -13,11 +14,11 @@ import {
 export const MAX_LEFTOVER_DAYS = 3;
 
 type Meals = readonly PlannedMeal[];
-export type RecipeName = Pick<Recipe, 'id' | 'title'>;
+export type PlannableRecipe = Pick<Recipe, 'id' | 'title' | 'mealType'>;
 
 export function createMeal(
   id: string,
-  recipe: RecipeName,
+  recipe: PlannableRecipe,
   date: CalendarDate,
   servings: number,
 ): PlannedMeal {
@@ -37,14 +38,32 @@ export function updateMeal(meals: Meals, meal: PlannedMeal, changes: Partial<Pla
   return meals.map(other => (other.id === meal.id ? { ...other, ...changes } : other));
 }
 
-/** Adds a meal that the user chose, locked. It replaces the same recipe on the same day. */
-export function addMeal(meals: Meals, meal: PlannedMeal): Meals {
+/** Returns the meal that adding `recipe` on `date` would take the place of. */
+export function findReplacedMeal(
+  meals: Meals,
+  recipe: PlannableRecipe,
+  date: CalendarDate,
+): PlannedMeal | undefined {
   const duplicate = meals.find(
-    other => other.date === meal.date && other.recipeId === meal.recipeId && needsCooking(other),
+    meal => meal.date === date && meal.recipeId === recipe.id && needsCooking(meal),
   );
-  if (!duplicate) return [...meals, { ...meal, isLocked: true }];
-  const servings = Math.min(meal.servings, getMaxServings(meals, duplicate));
-  return updateMeal(meals, duplicate, { servings, isLocked: true });
+  return duplicate ?? (isMainMeal(recipe) ? findDisplacedMeal(meals, date) : undefined);
+}
+
+/** Adds a meal that the user chose, locked. A breakfast, snack or dessert joins the day's meal. */
+export function addMeal(
+  meals: Meals,
+  recipe: PlannableRecipe,
+  { id, date, servings }: Pick<PlannedMeal, 'id' | 'date' | 'servings'>,
+): Meals {
+  const replacedMeal = findReplacedMeal(meals, recipe, date);
+  if (!replacedMeal)
+    return [...meals, { ...createMeal(id, recipe, date, servings), isLocked: true }];
+  return setServings(swapMeal(meals, replacedMeal, recipe), replacedMeal, servings);
+}
+
+export function setServings(meals: Meals, meal: PlannedMeal, servings: number): Meals {
+  return updateMeal(meals, meal, { servings: Math.min(servings, getMaxServings(meals, meal)) });
 }
 
 /** Removes `meal` with its leftovers. */
@@ -53,7 +72,7 @@ export function removeMeal(meals: Meals, meal: PlannedMeal): Meals {
 }
 
 /** Gives `meal` and its leftovers another recipe, and locks the choice. */
-export function swapMeal(meals: Meals, meal: PlannedMeal, recipe: RecipeName): Meals {
+export function swapMeal(meals: Meals, meal: PlannedMeal, recipe: PlannableRecipe): Meals {
   const changes = { recipeId: recipe.id, recipeTitle: recipe.title };
   return updateMeal(meals, meal, { ...changes, isLocked: true, sourceMealId: null }).map(other =>
     other.sourceMealId === meal.id ? { ...other, ...changes } : other,

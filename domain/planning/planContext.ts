@@ -4,6 +4,7 @@ import type { InventoryItem } from '../inventory/item';
 import { getUrgency } from '../inventory/urgency';
 import type { PreparedRecipe } from '../matching/preparedRecipe';
 import { buildStockIndex, type StockIndex } from '../matching/stockIndex';
+import { compareText } from '../ordering';
 import type { Preferences } from '../preferences';
 import type { Schedule } from './schedule';
 
@@ -27,6 +28,8 @@ export interface PlanContext extends PlanInput {
 export function createPlanContext(input: PlanInput): PlanContext {
   return {
     ...input,
+    // Scores are floating-point sums over the items, which would otherwise depend on their order.
+    items: [...input.items].sort((left, right) => compareText(left.id, right.id)),
     recipesById: new Map(input.recipes.map(prepared => [prepared.recipe.id, prepared])),
     isRestricted: createRestrictionCheck(input.preferences),
   };

@@ -1,4 +1,5 @@
-import { addDays } from '../../shared/dates';
+import { addDays, type CalendarDate } from '../../shared/dates';
+import { compareByScore } from '../matching/ranking';
 import { allocatePlan, recordMatch } from './allocatePlan';
 import { getAtRiskItems } from './atRisk';
 import { createMeal, MAX_LEFTOVER_DAYS } from './mealEdits';
@@ -7,47 +8,36 @@ import { getPlanDates, needsCooking, type PlannedMeal } from './plannedMeal';
 import { rankMeals } from './rankMeals';
 import { getScheduleDay } from './schedule';
 
-/**
- * Returns `meals` with every open cooking day filled, earliest first. Locked and cooked meals stay,
- * with their leftovers, and take their stock first. A day that no recipe fits stays empty.
- */
-export function planWeek(
-  context: PlanContext,
-  meals: readonly PlannedMeal[],
-  createId: () => string,
-): PlannedMeal[] {
-  const plannedMeals = getKeptMeals(context, meals);
-  const openDates = getPlanDates(context.today).filter(
-    date =>
-      getScheduleDay(context.schedule, date).isCookingDay &&
-      !plannedMeals.some(meal => meal.date === date),
-  );
-  const atRiskItems = getAtRiskItems(context);
-  let { ledger } = allocatePlan(context, plannedMeals);
+const BEAM_WIDTH = 4;
 
-  for (const [index, date] of openDates.entries()) {
-    // A replanned day keeps its row and its servings, which may have been changed for guests.
-    const previousMeal = meals.find(
-      meal => meal.date === date && needsCooking(meal) && !plannedMeals.includes(meal),
-    );
-    const servings = previousMeal?.servings ?? context.preferences.householdSize;
-    const [match] = rankMeals({
-      context,
-      atRiskItems,
-      ledger,
-      date,
-      openDates: openDates.slice(index),
-      servings,
-      usedRecipeIds: new Set(plannedMeals.map(({ recipeId }) => recipeId)),
-    });
-    if (!match) continue;
-    plannedMeals.push(createMeal(previousMeal?.id ?? createId(), match.recipe, date, servings));
-    ledger = recordMatch(ledger, match);
-  }
-  return plannedMeals;
+type Meals = readonly PlannedMeal[];
+
+interface OpenDay {
+  mealId: string;
+  date: CalendarDate;
+  servings: number;
 }
 
-function getKeptMeals(context: PlanContext, meals: readonly PlannedMeal[]): PlannedMeal[] {
+/**
+ * Returns `meals` with every open cooking day filled. Locked and cooked meals stay, with their
+ * leftovers, and take their stock first. A day that no recipe fits stays empty.
+ */
+export function planWeek(context: PlanContext, meals: Meals, createId: () => string): Meals {
+  const keptMeals = getKeptMeals(context, meals);
+  const openDays = getPlanDates(context.today)
+    .filter(date => getScheduleDay(context.schedule, date).isCookingDay)
+    .filter(date => !keptMeals.some(meal => meal.date === date))
+    .map(date => {
+      // A replanned day keeps its row and its servings, which may have been changed for guests.
+      const previousMeal = meals.find(meal => meal.date === date && needsCooking(meal));
+      const servings = previousMeal?.servings ?? context.preferences.householdSize;
+      return { mealId: previousMeal?.id ?? createId(), date, servings };
+    });
+
+  return fillDays(context, keptMeals, openDays);
+}
+
+function getKeptMeals(context: PlanContext, meals: Meals): Meals {
   // Recent meals stay, unseen, as the source of leftovers and so that they are not repeated.
   const oldestDate = addDays(context.today, -MAX_LEFTOVER_DAYS);
   const isAllowed = (meal: PlannedMeal) => context.recipesById.has(meal.recipeId);
@@ -61,4 +51,35 @@ function getKeptMeals(context: PlanContext, meals: readonly PlannedMeal[]): Plan
     meal => isAllowed(meal) && keptSources.some(({ id }) => id === meal.sourceMealId),
   );
   return [...keptSources, ...keptLeftovers];
+}
+
+/** A beam search: each day extends the best few partial plans, and keeps the best few results. */
+function fillDays(context: PlanContext, keptMeals: Meals, openDays: readonly OpenDay[]): Meals {
+  const atRiskItems = getAtRiskItems(context);
+  let plans = [{ meals: keptMeals, ledger: allocatePlan(context, keptMeals).ledger }];
+
+  for (const [index, { mealId, date, servings }] of openDays.entries()) {
+    const laterDates = openDays.slice(index + 1).map(day => day.date);
+    const extensions = plans.flatMap(({ meals, ledger }) => {
+      const usedRecipeIds = new Set(meals.map(({ recipeId }) => recipeId));
+      return rankMeals({
+        context,
+        atRiskItems,
+        ledger,
+        date,
+        laterDates,
+        servings,
+        usedRecipeIds,
+      }).map(match => ({ meals, ledger, match }));
+    });
+    if (extensions.length === 0) continue;
+    plans = extensions
+      .sort((left, right) => compareByScore(left.match, right.match))
+      .slice(0, BEAM_WIDTH)
+      .map(({ meals, ledger, match }) => ({
+        meals: [...meals, createMeal(mealId, match.recipe, date, servings)],
+        ledger: recordMatch(ledger, match),
+      }));
+  }
+  return plans[0]?.meals ?? keptMeals;
 }

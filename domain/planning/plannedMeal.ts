@@ -1,3 +1,4 @@
+import type { Recipe } from '../../shared/catalogue/types';
 import { addDays, type CalendarDate } from '../../shared/dates';
 import { compareText } from '../ordering';
 
@@ -21,6 +22,10 @@ export interface PlannedMeal {
 
 export function getPlanDates(today: CalendarDate): CalendarDate[] {
   return Array.from({ length: PLAN_DAY_COUNT }, (_, index) => addDays(today, index));
+}
+
+export function isMainMeal({ mealType }: Pick<Recipe, 'mealType'>): boolean {
+  return mealType === 'dinner' || mealType === 'lunch';
 }
 
 /** True for a meal that has yet to draw on stock. */

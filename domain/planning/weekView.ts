@@ -89,3 +89,12 @@ export function getRescuedFoods(
     .sort((left, right) => left.daysLeft - right.daysLeft)
     .map(({ name, useBy }) => ({ name, useBy }));
 }
+
+/** True when planning the week would fill a day and replace no meal. */
+export function isUnplanned(days: readonly DayView[]): boolean {
+  const isReplaceable = ({ meal, state }: MealView) => state.kind === 'toCook' && !meal.isLocked;
+  return (
+    days.some(day => day.isCookingDay && day.meals.length === 0) &&
+    !days.some(day => day.meals.some(isReplaceable))
+  );
+}

@@ -1,8 +1,25 @@
-import { MAX_NAME_LENGTH, MAX_QUANTITY, MIN_QUANTITY } from '../../shared/limits';
-import type { ParsedLine } from '../../shared/parsedLine';
+import { parseItemList, type ItemListOptions } from '../../shared/itemList';
+import { MAX_NAME_LENGTH, MAX_QUANTITY, MAX_REVIEW_ITEMS, MIN_QUANTITY } from '../../shared/limits';
+import { isIncludedByDefault, type ParsedLine } from '../../shared/parsedLine';
 import { sumNeeds } from './amounts';
 import type { FoodNeed } from './listEdits';
 import type { ShoppingEntry } from './shoppingEntry';
+
+/** Parses typed text into lines, or into the message to show beside the field. */
+export function parseTypedEntries(
+  text: string,
+  options: ItemListOptions,
+): { lines: ParsedLine[] } | { error: string } {
+  const lines = parseItemList(text, options);
+  if (lines.length === 0) return { error: 'Type what to buy, like “milk” or “6 eggs”.' };
+  if (lines.length > MAX_REVIEW_ITEMS)
+    return { error: `Add up to ${MAX_REVIEW_ITEMS} things at a time.` };
+  const invalidLine = lines.find(line => !isIncludedByDefault(line));
+  if (!invalidLine) return { lines };
+  return {
+    error: `Check “${invalidLine.name}”. Names go up to ${MAX_NAME_LENGTH} characters, and amounts from ${MIN_QUANTITY} to ${MAX_QUANTITY}.`,
+  };
+}
 
 /** A typed food with no amount parses as one pack, and is listed with no amount. */
 export function toTypedNeed({ name, quantity, unit, isPackCount }: ParsedLine): FoodNeed {

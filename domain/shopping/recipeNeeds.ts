@@ -1,19 +1,30 @@
-import { normalizeName } from '../../shared/foods';
+import type { CalendarDate } from '../../shared/dates';
+import { createRestrictionCheck, normalizeName, type Restrictions } from '../../shared/foods';
 import { fromBaseQuantity } from '../../shared/units';
 import type { InventoryItem } from '../inventory/item';
 import { isCovered } from '../matching/allocation';
 import { matchRecipe, type RecipeMatch } from '../matching/matchRecipe';
-import type { PreparedRecipe } from '../matching/preparedRecipe';
+import { prepareRecipe } from '../matching/preparedRecipe';
 import { subtractAllocations } from '../matching/remainingStock';
 import { buildStockIndex } from '../matching/stockIndex';
-import type { PlanContext } from '../planning/planContext';
+import type { StoredRecipe } from '../recipes/recipe';
 import { replaceNeeds, type FoodNeed } from './listEdits';
 import type { NeedSource, ShoppingEntry } from './shoppingEntry';
 
 type Entries = readonly ShoppingEntry[];
 
+interface RecipeListing {
+  recipe: StoredRecipe;
+  servings: number;
+  /** Where the list's other recipes are looked up. */
+  storedRecipes: readonly StoredRecipe[];
+  items: readonly InventoryItem[];
+  restrictions: Restrictions;
+  today: CalendarDate;
+}
+
 /** Returns what the required lines of `match` are short of or lack, in the recipe's units. */
-export function getNeeds(match: RecipeMatch, isPlanned: boolean): FoodNeed[] {
+function getNeeds(match: RecipeMatch, isPlanned: boolean): FoodNeed[] {
   const { recipe, servings } = match;
   const source = { recipeId: recipe.id, recipeTitle: recipe.title, servings, isPlanned };
   return match.lines
@@ -53,27 +64,26 @@ export function listPlanNeeds(
  */
 export function listRecipeNeeds(
   entries: Entries,
-  context: PlanContext,
-  { prepared, servings }: { prepared: PreparedRecipe; servings: number },
+  { recipe, servings, storedRecipes, items, restrictions, today }: RecipeListing,
   createId: () => string,
 ): Entries {
-  const recipeId = prepared.recipe.id;
-  const foodNames = new Set(prepared.demands.map(demand => demand.normalizedName));
+  const foodNames = new Set(recipe.ingredients.map(({ normalizedName }) => normalizedName));
   const isReplaced = ({ name, need: { source } }: FoodNeed) =>
     source !== null &&
-    (source.recipeId === recipeId || (!source.isPlanned && foodNames.has(normalizeName(name))));
+    (source.recipeId === recipe.id || (!source.isPlanned && foodNames.has(normalizeName(name))));
 
   const otherRecipes = getListedSources(entries).flatMap(source => {
-    const other = context.recipesById.get(source.recipeId);
-    return other && source.recipeId !== recipeId ? [{ ...source, prepared: other }] : [];
+    const other = storedRecipes.find(({ id }) => id === source.recipeId);
+    return other && other.id !== recipe.id ? [{ ...source, recipe: other }] : [];
   });
-  let items: readonly InventoryItem[] = context.items;
+  const isRestricted = createRestrictionCheck(restrictions);
+  let remainingItems = items;
   const foodNeeds: FoodNeed[] = [];
-  for (const listed of [...otherRecipes, { prepared, servings, isPlanned: false }]) {
-    const stock = buildStockIndex(items, context.today, context.isRestricted);
-    const match = matchRecipe(listed.prepared, listed.servings, stock);
+  for (const listed of [...otherRecipes, { recipe, servings, isPlanned: false }]) {
+    const stock = buildStockIndex(remainingItems, today, isRestricted);
+    const match = matchRecipe(prepareRecipe(listed.recipe), listed.servings, stock);
     foodNeeds.push(...getNeeds(match, listed.isPlanned));
-    items = subtractAllocations(items, match);
+    remainingItems = subtractAllocations(remainingItems, match);
   }
   return replaceNeeds(entries, foodNeeds.filter(isReplaced), isReplaced, createId);
 }

@@ -1,10 +1,59 @@
+import { useState } from 'react';
+import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
-import { ScreenTitle } from '../../components/ScreenTitle';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useWeekPlan } from '../../hooks/plan/useWeekPlan';
+import { useShoppingEntries } from '../../hooks/shopping/useShoppingEntries';
+import type { TabScreenProps } from '../../navigation/types';
+import { ShoppingSection } from '../shopping/ShoppingSection';
+import { WeekSection } from './WeekSection';
 
-export function PlanScreen() {
+const SECTION_OPTIONS = [
+  { value: 'week', label: 'This week' },
+  { value: 'shopping', label: 'Shopping list' },
+] as const;
+
+export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>) {
+  const plan = useWeekPlan();
+  const entries = useShoppingEntries();
+  // Held here, so that a look at the week does not lose it.
+  const [typedText, setTypedText] = useState('');
+  const section = route.params?.section ?? 'week';
+
+  if (!plan || !entries) {
+    return (
+      <Screen>
+        <LoadingState />
+      </Screen>
+    );
+  }
+
+  const sectionControl = (
+    <SegmentedControl
+      label="Section"
+      options={SECTION_OPTIONS}
+      value={section}
+      onChange={value => navigation.setParams({ section: value })}
+    />
+  );
   return (
     <Screen>
-      <ScreenTitle title="Plan" />
+      {section === 'week' ? (
+        <WeekSection
+          plan={plan}
+          entries={entries}
+          sectionControl={sectionControl}
+          onOpenList={() => navigation.setParams({ section: 'shopping' })}
+        />
+      ) : (
+        <ShoppingSection
+          plan={plan}
+          entries={entries}
+          sectionControl={sectionControl}
+          typedText={typedText}
+          onChangeTypedText={setTypedText}
+        />
+      )}
     </Screen>
   );
 }

@@ -37,10 +37,11 @@ export function clearPlan(services: Services) {
 
 export function addMeal(
   services: Services,
-  input: { recipe: mealEdits.RecipeName; date: CalendarDate; servings: number },
+  { recipe, ...meal }: { recipe: mealEdits.PlannableRecipe; date: CalendarDate; servings: number },
 ) {
-  const meal = mealEdits.createMeal(createId(), input.recipe, input.date, input.servings);
-  return editMeals(services, meals => mealEdits.addMeal(meals, meal));
+  return editMeals(services, meals =>
+    mealEdits.addMeal(meals, recipe, { ...meal, id: createId() }),
+  );
 }
 
 export function removeMeal(services: Services, mealId: string) {
@@ -49,7 +50,7 @@ export function removeMeal(services: Services, mealId: string) {
 
 export function swapMeal(
   services: Services,
-  { mealId, recipe }: { mealId: string; recipe: mealEdits.RecipeName },
+  { mealId, recipe }: { mealId: string; recipe: mealEdits.PlannableRecipe },
 ) {
   return editMeal(services, mealId, (meals, meal) => mealEdits.swapMeal(meals, meal, recipe));
 }
@@ -86,9 +87,5 @@ export function setMealServings(
   services: Services,
   { mealId, servings }: { mealId: string; servings: number },
 ) {
-  return editMeal(services, mealId, (meals, meal) =>
-    mealEdits.updateMeal(meals, meal, {
-      servings: Math.min(servings, mealEdits.getMaxServings(meals, meal)),
-    }),
-  );
+  return editMeal(services, mealId, (meals, meal) => mealEdits.setServings(meals, meal, servings));
 }

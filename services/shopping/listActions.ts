@@ -1,14 +1,16 @@
+import { inventoryItemsTable } from '../../database/inventoryItems';
+import { preferencesSetting } from '../../database/settings';
 import { shoppingEntriesTable } from '../../database/shoppingEntries';
-import { prepareRecipe } from '../../domain/matching/preparedRecipe';
 import type { RecipeMatch } from '../../domain/matching/matchRecipe';
-import type { PlanContext } from '../../domain/planning/planContext';
 import type { StoredRecipe } from '../../domain/recipes/recipe';
 import { addNeeds, toggleEntry } from '../../domain/shopping/listEdits';
-import { toTypedNeed } from '../../domain/shopping/parsedLines';
+import { toReviewLines, toTypedNeed } from '../../domain/shopping/parsedLines';
 import { listPlanNeeds, listRecipeNeeds } from '../../domain/shopping/recipeNeeds';
 import type { ShoppingEntry } from '../../domain/shopping/shoppingEntry';
+import { toCalendarDate } from '../../shared/dates';
 import type { ParsedLine } from '../../shared/parsedLine';
 import type { AppServices } from '../appServices';
+import { createShoppingReview } from '../capture/createReview';
 import { createId } from '../createId';
 import { editRows } from '../plan/rowEdits';
 
@@ -28,13 +30,28 @@ export function addPlanEntries(services: Services, matches: readonly RecipeMatch
 }
 
 export function addRecipeEntries(
-  services: Services,
-  { context, recipe, servings }: { context: PlanContext; recipe: StoredRecipe; servings: number },
+  { database, device }: Pick<AppServices, 'database' | 'device'>,
+  input: { recipe: StoredRecipe; servings: number; storedRecipes: readonly StoredRecipe[] },
 ) {
-  const prepared = prepareRecipe(recipe);
-  return editEntries(services, entries =>
-    listRecipeNeeds(entries, context, { prepared, servings }, createId),
-  );
+  return database.transact(async transaction => {
+    const listing = {
+      ...input,
+      items: await inventoryItemsTable.getAll(transaction),
+      restrictions: await preferencesSetting.get(transaction),
+      today: toCalendarDate(device.clock.now()),
+    };
+    return editRows(transaction, shoppingEntriesTable, entries =>
+      listRecipeNeeds(entries, listing, createId),
+    );
+  });
+}
+
+/** Starts a review of `entries`, which stay on the list until it adds them. Returns the capture id. */
+export function reviewEntries(
+  services: Pick<AppServices, 'database' | 'device'>,
+  entries: Entries,
+) {
+  return createShoppingReview(services, entries.flatMap(toReviewLines));
 }
 
 export function toggleTick(services: Services, entryId: string) {

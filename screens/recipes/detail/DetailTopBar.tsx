@@ -12,9 +12,16 @@ import { useFavouriteIds } from '../../../hooks/recipes/useFavouriteIds';
 import { useAction } from '../../../hooks/useAction';
 import { useStackNavigation } from '../../../navigation/stack';
 import { toggleFavourite } from '../../../services/catalogue/toggleFavourite';
+import { AddToPlanButton } from '../../plan/AddToPlanButton';
+
+interface DetailTopBarProps {
+  recipe: StoredRecipe;
+  servings: number;
+  isOpaque: boolean;
+}
 
 /** Floats over the cover, and turns opaque once the cover has scrolled away. */
-export function DetailTopBar({ recipe, isOpaque }: { recipe: StoredRecipe; isOpaque: boolean }) {
+export function DetailTopBar({ recipe, servings, isOpaque }: DetailTopBarProps) {
   const navigation = useStackNavigation();
   const { haptics } = useDevice();
   const isFavourite = useFavouriteIds()?.has(recipe.id) ?? false;
@@ -45,6 +52,7 @@ export function DetailTopBar({ recipe, isOpaque }: { recipe: StoredRecipe; isOpa
                 onPress={() => navigation.navigate('RecipeEditor', { recipeId: recipe.id })}
               />
             )}
+            <AddToPlanButton recipe={recipe} servings={servings} />
             <IconButton
               icon={Heart}
               label={isFavourite ? 'Remove from favourites' : 'Add to favourites'}

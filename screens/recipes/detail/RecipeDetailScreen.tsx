@@ -20,6 +20,7 @@ import type { StackScreenProps } from '../../../navigation/types';
 import { startCooking } from '../../../services/cooking/cookSession';
 import { MAX_SERVINGS } from '../../../shared/limits';
 import { formatCount } from '../../../utils/text';
+import { AddMissingButton } from '../../shopping/AddMissingButton';
 import { DetailTopBar } from './DetailTopBar';
 import { IngredientList } from './IngredientList';
 import { RecipeSummary } from './RecipeSummary';
@@ -85,14 +86,18 @@ function RecipeDetail({
     <Screen
       isFullBleed
       footer={
-        <Button
-          label="Make Recipe"
-          icon={CookingPot}
-          onPress={() => start.run({ recipe, servings })}
-        />
+        <View className="flex-row items-center gap-2.5">
+          <AddMissingButton match={match} />
+          <Button
+            label="Make Recipe"
+            icon={CookingPot}
+            className="flex-1"
+            onPress={() => start.run({ recipe, servings })}
+          />
+        </View>
       }
     >
-      <DetailTopBar recipe={recipe} isOpaque={isCoverHidden} />
+      <DetailTopBar recipe={recipe} servings={servings} isOpaque={isCoverHidden} />
       <ScrollView
         tabIndex={0}
         showsVerticalScrollIndicator={false}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Artwork } from '../../components/Artwork';
+import { RecipeCover } from '../../components/recipes/RecipeCover';
+import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
+import type { StoredRecipe } from '../../domain/recipes/recipe';
+
+const NARROW_WINDOW_WIDTH = 360;
+
+interface MealTileProps {
+  title: string;
+  /** Null draws an empty plate. */
+  recipe: StoredRecipe | null;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+/** A dish's cover, title and details. Large text takes the cover's room. */
+export function MealTile({ title, recipe, onPress, children }: MealTileProps) {
+  const isLargeText = useIsLargeText();
+  const size = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 60 : 80;
+  const cover = recipe ? (
+    <RecipeCover recipe={recipe} shape="square" height={size} />
+  ) : (
+    <View
+      className="items-center justify-center rounded-tile bg-surface-muted"
+      style={{ width: size, height: size }}
+    >
+      <Artwork name="fork-and-knife-with-plate" size={size * 0.62} />
+    </View>
+  );
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className="shrink grow flex-row items-start gap-3 py-3 pl-3 active:opacity-60"
+    >
+      {!isLargeText && cover}
+      <View className="flex-1 gap-1 self-center">
+        <Text variant="cardTitle">{title}</Text>
+        {children}
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+import { CardList } from '../../components/Card';
+import { Screen, ScreenScrollView } from '../../components/Screen';
+import { ScreenTitle } from '../../components/ScreenTitle';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { SwitchRow } from '../../components/SwitchRow';
+import { TopBar } from '../../components/TopBar';
+import { useFormatter } from '../../contexts/FormatterContext';
+import { useToday } from '../../contexts/TodayContext';
+import { getPlanDates } from '../../domain/planning/plannedMeal';
+import { getMaxMinutes, getScheduleDay } from '../../domain/planning/schedule';
+import { MAX_MINUTES_OPTIONS } from '../../domain/preferences';
+import { useSchedule, useUpdateScheduleDay } from '../../hooks/plan/useSchedule';
+import { usePreferences } from '../../hooks/useSetting';
+
+const TIME_OPTIONS = MAX_MINUTES_OPTIONS.map(value => ({
+  value,
+  label: value === null ? 'Any' : `${value} min`,
+}));
+
+export function ScheduleScreen() {
+  const { formatWeekday } = useFormatter();
+  const today = useToday();
+  const schedule = useSchedule();
+  const preferences = usePreferences();
+  const updateDay = useUpdateScheduleDay();
+
+  return (
+    <Screen>
+      <TopBar />
+      <ScreenScrollView>
+        <ScreenTitle
+          title="When do you cook?"
+          subtitle="The same every week. Your plan and the Recipes tab keep to each day’s time."
+        />
+        <CardList>
+          {getPlanDates(today).map(date => {
+            const { isCookingDay } = getScheduleDay(schedule, date);
+            return (
+              <View key={date}>
+                <SwitchRow
+                  title={formatWeekday(date)}
+                  subtitle={isCookingDay ? undefined : 'Day off'}
+                  value={isCookingDay}
+                  onChange={value => updateDay.run({ date, changes: { isCookingDay: value } })}
+                />
+                {isCookingDay && (
+                  <View className="px-3 pb-3">
+                    <SegmentedControl<number | null>
+                      label={`Time on ${formatWeekday(date)}`}
+                      options={TIME_OPTIONS}
+                      value={getMaxMinutes(schedule, date, preferences)}
+                      onChange={maxMinutes => updateDay.run({ date, changes: { maxMinutes } })}
+                    />
+                  </View>
+                )}
+              </View>
+            );
+          })}
+        </CardList>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { ScreenScrollView } from '../../components/Screen';
+import { ScreenTitle } from '../../components/ScreenTitle';
+import { Text } from '../../components/Text';
+import { useFormatter } from '../../contexts/FormatterContext';
+import { PLAN_DAY_COUNT } from '../../domain/planning/plannedMeal';
+import { isUnplanned } from '../../domain/planning/weekView';
+import type { ShoppingEntry } from '../../domain/shopping/shoppingEntry';
+import { useWeekActions } from '../../hooks/plan/useMealActions';
+import type { WeekPlan } from '../../hooks/plan/useWeekPlan';
+import { useStackNavigation } from '../../navigation/stack';
+import { addDays } from '../../shared/dates';
+import { formatCount } from '../../utils/text';
+import { PlanSummary } from './PlanSummary';
+import { WeekDays } from './WeekDays';
+
+interface WeekSectionProps {
+  plan: WeekPlan;
+  entries: readonly ShoppingEntry[];
+  sectionControl: ReactNode;
+  onOpenList: () => void;
+}
+
+export function WeekSection({ plan, entries, sectionControl, onOpenList }: WeekSectionProps) {
+  const navigation = useStackNavigation();
+  const { formatDate } = useFormatter();
+  const { context, days, outlook } = plan;
+  const hasMeals = days.some(day => day.meals.length > 0);
+  const { fill, clear } = useWeekActions(hasMeals);
+  const fillWeek = () => fill.run(context);
+  const openSchedule = () => navigation.navigate('Schedule');
+  const planButton = (
+    <Button
+      label="Plan my week"
+      icon={WandSparkles}
+      isLoading={fill.isPending}
+      onPress={fillWeek}
+    />
+  );
+
+  return (
+    <ScreenScrollView>
+      <ScreenTitle
+        title="Plan"
+        subtitle={`${formatDate(context.today)} to ${formatDate(addDays(context.today, PLAN_DAY_COUNT - 1))}`}
+        actions={
+          <IconButton icon={CalendarClock} label="Cooking schedule" onPress={openSchedule} />
+        }
+      />
+      {sectionControl}
+      {hasMeals ? (
+        <>
+          {isUnplanned(days) && <View className="mt-3">{planButton}</View>}
+          <PlanSummary plan={plan} entries={entries} onOpenList={onOpenList} />
+          <WeekDays plan={plan} />
+          <View className="mt-6 gap-2">
+            {!isUnplanned(days) && (
+              <>
+                <Button
+                  label="Plan again"
+                  variant="secondary"
+                  icon={RefreshCw}
+                  isLoading={fill.isPending}
+                  onPress={fillWeek}
+                />
+                <Text variant="caption" color="textMuted" className="text-center">
+                  Uses what you have now. Locked and cooked meals stay.
+                </Text>
+              </>
+            )}
+            <Button label="Clear plan" variant="plain" isCompact onPress={() => clear.run()} />
+          </View>
+        </>
+      ) : (
+        <EmptyState
+          artwork="shallow-pan-of-food"
+          accents={['carrot', 'spiral-calendar', 'brown-mushroom', 'tomato']}
+          title="What’s cooking this week?"
+          message={
+            outlook.length > 0
+              ? `You have ${formatCount(outlook.length, 'food')} to use within seven days. Get a meal a day that uses the most urgent first.`
+              : 'Get a meal a day that fits your time, uses what you have and keeps the shopping short.'
+          }
+        >
+          {planButton}
+          <Button label="Choose cooking days" variant="secondary" onPress={openSchedule} />
+        </EmptyState>
+      )}
+    </ScreenScrollView>
+  );
+}
