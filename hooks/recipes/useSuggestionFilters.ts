@@ -7,22 +7,22 @@ import type { RecipeFilters } from '../../domain/recipes/filters';
 import { getSeason } from '../../domain/seasons';
 import { usePreferences, useSetting } from '../useSetting';
 
-/** The chips of the Recipes tab. Each follows the preferences and the date until it is changed. */
+/** The chips of the Recipes tab. They start again whenever what preselects them changes. */
 export function useSuggestionFilters() {
   const today = useToday();
   const preferences = usePreferences();
   const { cuisines } = preferences;
   const maxMinutes = getMaxMinutes(useSetting(scheduleSetting), today, preferences);
   const season = getSeason(today, useDevice().localization.getLocale().region);
-  const [overrides, setOverrides] = useState<Partial<RecipeFilters>>({});
-
-  const filters = useMemo<RecipeFilters>(
-    () => ({ maxMinutes, season, mealType: null, cuisines, ...overrides }),
-    [maxMinutes, season, cuisines, overrides],
+  const defaults = useMemo<RecipeFilters>(
+    () => ({ maxMinutes, season, mealType: null, cuisines }),
+    [maxMinutes, season, cuisines],
   );
+  const [choice, setChoice] = useState({ defaults, filters: defaults });
+  const filters = choice.defaults === defaults ? choice.filters : defaults;
 
   function changeFilters(changes: Partial<RecipeFilters>) {
-    setOverrides(current => ({ ...current, ...changes }));
+    setChoice({ defaults, filters: { ...filters, ...changes } });
   }
 
   return { filters, changeFilters };
