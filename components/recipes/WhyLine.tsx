@@ -1,12 +1,10 @@
 import { Fragment } from 'react';
 import type { MatchExplanation } from '../../domain/matching/explanation';
-import { findFood } from '../../shared/foods';
-import { capitalize, formatCount, formatList } from '../../utils/text';
+import { toMidSentenceName } from '../../utils/foodName';
+import { formatCount, formatList } from '../../utils/text';
 import { Text } from '../Text';
 
 const MAX_NAMED_NEEDS = 3;
-const PROPER_ADJECTIVE =
-  /^(Greek|French|Italian|English|Swiss|Thai|Chinese|Brussels|Dijon|Worcester)/;
 
 /** "Uses spinach (2 days), 6/7 ingredients. Needs cream" */
 export function WhyLine({ explanation }: { explanation: MatchExplanation }) {
@@ -26,14 +24,6 @@ export function WhyLine({ explanation }: { explanation: MatchExplanation }) {
       {neededFoods.length > 0 && `. Needs ${describeNeeds(neededFoods)}`}
     </Text>
   );
-}
-
-/** Lower-cases a food that the keyboard capitalized. An unknown name may be a brand, so it stays. */
-export function toMidSentenceName(name: string): string {
-  const lowerCaseName = name.toLowerCase();
-  const isCapitalizedByKeyboard =
-    name === capitalize(lowerCaseName) && !PROPER_ADJECTIVE.test(name);
-  return isCapitalizedByKeyboard && findFood(name) ? lowerCaseName : name;
 }
 
 export function describeNeeds(neededFoods: MatchExplanation['neededFoods']): string {

@@ -4,7 +4,7 @@ import { capitalize } from '../../utils/text';
 
 /** The caption under an ingredient's name: "Optional · 3 cloves, sliced". Undefined if it has none. */
 export function describeIngredient(
-  { optional, note }: RecipeIngredient,
+  { optional, note }: Pick<RecipeIngredient, 'optional' | 'note'>,
   baseServings: number,
   servings: number,
 ): string | undefined {

@@ -47,6 +47,11 @@ test.each([
   expect(getExclusion({ tags: [tag] }, { diets: [diet] })).toBe(expected);
 });
 
+test("an allergen in the note of an own recipe's ingredient excludes", () => {
+  const ingredients = [buildIngredient('rice', 100, 'g', { note: 'tossed with peanuts' })];
+  expect(getExclusion({ sourceId: 'user', ingredients }, PEANUT_ALLERGY)).toBe('restricted');
+});
+
 describe('an own recipe with an unrecognized ingredient', () => {
   const ownRecipe = { sourceId: 'user', ingredients: [buildIngredient('zorbly')] };
 

@@ -40,7 +40,9 @@ export function createExclusionCheck(
     if (
       recipe.allergens.some(allergen => excludedSubstances.has(allergen)) ||
       restrictions.diets.some(diet => !satisfiesDiet(recipe.tags, diet)) ||
-      recipe.ingredients.some(ingredient => isRestricted(ingredient.name))
+      recipe.ingredients.some(ingredient => isRestricted(ingredient.name)) ||
+      // An imported note can name further foods, as in "or peanut oil".
+      (isOwnRecipe(recipe) && recipe.ingredients.some(({ note }) => note && isRestricted(note)))
     ) {
       return 'restricted';
     }

@@ -90,8 +90,11 @@ test('detail', async ({ app, device, page, captureScreen }) => {
 
 test('recipes for food that is about to expire', async ({ app, device, page, captureScreen }) => {
   await app.open({ items: SAMPLE_PANTRY });
-  await device.pressNotification('reminders');
-  await expect(page.getByRole('heading', { name: 'Use it up' })).toBeVisible();
+  // The app subscribes to notifications shortly after its first screen shows.
+  await expect(async () => {
+    await device.pressNotification('reminders');
+    await expect(page.getByRole('heading', { name: 'Use it up' })).toBeVisible({ timeout: 2000 });
+  }).toPass();
   await captureScreen('browser-use-soon');
   await clickButton(page, 'Add a recipe');
   await captureScreen('browser-add-recipe');

@@ -1,16 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import clsx from 'clsx';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import List from 'lucide-react-native/icons/list';
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, StatusBar, View } from 'react-native';
-import { Button } from '../../components/Button';
+import { AccessibilityInfo, StatusBar } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
+import { StepProgress } from '../../components/StepProgress';
 import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
-import { useIsLargeText } from '../../components/useIsLargeText';
 import { useDevice } from '../../contexts/ServicesContext';
 import type { CookSession } from '../../domain/cooking/cookEvent';
 import { useRetainedCookSession } from '../../hooks/cooking/useRetainedCookSession';
@@ -22,8 +19,8 @@ import { ThemeScope } from '../../theme/ThemeScope';
 import { CookIngredients } from './CookIngredients';
 import { LeaveCookingGuard } from './LeaveCookingGuard';
 import { OtherTimers } from './OtherTimers';
+import { StepButtons } from './StepButtons';
 import { StepPage } from './StepPage';
-import { StepProgress } from './StepProgress';
 
 export function CookModeScreen() {
   const { keepAwake } = useDevice();
@@ -52,7 +49,6 @@ export function CookModeScreen() {
 function CookMode({ session }: { session: CookSession }) {
   const navigation = useStackNavigation();
   const { haptics } = useDevice();
-  const isStacked = useIsLargeText();
   const { recipe, servings, timers } = session;
   // The page turns at once; the stored index only serves to resume.
   const [stepIndex, setStepIndex] = useState(session.stepIndex);
@@ -76,29 +72,12 @@ function CookMode({ session }: { session: CookSession }) {
             timers={timers.filter(timer => timer.stepIndex !== stepIndex)}
             onOpenStep={openStep}
           />
-          <View className={isStacked ? 'flex-col-reverse gap-2' : 'flex-row gap-3'}>
-            <Button
-              label="Back"
-              variant="secondary"
-              isDisabled={stepIndex === 0}
-              className="min-w-[31%]"
-              onPress={() => openStep(stepIndex - 1)}
-            />
-            {stepIndex < stepCount - 1 ? (
-              <Button
-                label="Next"
-                trailingIcon={ArrowRight}
-                className={clsx(!isStacked && 'flex-1')}
-                onPress={() => openStep(stepIndex + 1)}
-              />
-            ) : (
-              <Button
-                label="Finished Recipe"
-                className={clsx(!isStacked && 'flex-1')}
-                onPress={() => navigation.navigate('DeductionPreview')}
-              />
-            )}
-          </View>
+          <StepButtons
+            stepIndex={stepIndex}
+            stepCount={stepCount}
+            onOpenStep={openStep}
+            onFinish={() => navigation.navigate('DeductionPreview')}
+          />
         </>
       }
     >

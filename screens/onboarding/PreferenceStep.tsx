@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
 import { useCompleteOnboarding } from '../../hooks/account/useCompleteOnboarding';
-import { StepProgress } from '../cook/StepProgress';
+import { StepProgress } from '../../components/StepProgress';
 import type { OnboardingScreenProps } from './onboardingStack';
 
 export function PreferenceStep({ navigation, route }: OnboardingScreenProps<PreferenceTopicName>) {

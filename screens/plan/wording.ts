@@ -1,4 +1,4 @@
-import { toMidSentenceName } from '../../components/recipes/WhyLine';
+import { toMidSentenceName } from '../../utils/foodName';
 import { addDays, countDaysBetween, type CalendarDate } from '../../shared/dates';
 import { formatList } from '../../utils/text';
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { ScreenTitle } from '../../../components/ScreenTitle';
-import { toMidSentenceName } from '../../../components/recipes/WhyLine';
+import { toMidSentenceName } from '../../../utils/foodName';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useInventoryItems } from '../../../hooks/inventory/useInventoryItems';
 import type { Collection } from '../../../hooks/recipes/useCollection';

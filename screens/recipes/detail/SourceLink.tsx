@@ -2,12 +2,13 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import { Linking } from 'react-native';
 import { Button } from '../../../components/Button';
 import { useShowToast } from '../../../contexts/ToastContext';
+import { getHostName } from '../../../domain/recipeImport';
 
 /** Opens the page that a recipe was imported from. Shows nothing unless `url` is https. */
 export function SourceLink({ url }: { url: string | null }) {
   const showToast = useShowToast();
-  const hostName = /^https:\/\/(?:www\.)?([^/?#]+)/i.exec(url ?? '')?.[1];
-  if (url === null || hostName === undefined) return null;
+  const hostName = getHostName(url);
+  if (url === null || hostName === null) return null;
   return (
     <Button
       label={`From ${hostName}`}

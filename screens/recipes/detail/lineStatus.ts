@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
-import { toMidSentenceName } from '../../../components/recipes/WhyLine';
+import { toMidSentenceName } from '../../../utils/foodName';
 import { isCovered, type LineMatch } from '../../../domain/matching/allocation';
 import { getShortfall } from '../../../domain/matching/explanation';
 import type { Tone } from '../../../theme/tones';
