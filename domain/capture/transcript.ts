@@ -21,14 +21,9 @@ export function createTranscriptSchema(
         .min(1, 'Type or paste at least one item')
         .max(MAX_TRANSCRIPT_LENGTH, 'That’s too long for one list. Add it in parts.'),
     })
-    .transform(({ text }, context) => {
-      const lines = parseItemList(text, options);
-      if (lines.length > 0) return { transcript: text, lines };
-      context.addIssue({
-        code: 'custom',
-        path: ['text'],
-        message: 'We found no items in that. Try one on each line, such as “6 eggs”.',
-      });
-      return z.NEVER;
+    .transform(({ text }) => ({ transcript: text, lines: parseItemList(text, options) }))
+    .refine(({ lines }) => lines.length > 0, {
+      path: ['text'],
+      message: 'We found no items in that. Try one on each line, such as “6 eggs”.',
     });
 }

@@ -33,6 +33,14 @@ export function useVoiceRecording(onQueued: (captureId: string) => void) {
     if (!isAppActive) void recording.stop('interrupted');
   }, [isAppActive, recording]);
 
+  // The screen's auto-lock would interrupt a recording that was started with a tap.
+  useEffect(() => {
+    if (state.status !== 'recording') return;
+    const { keepAwake } = services.device;
+    keepAwake.activate();
+    return () => keepAwake.deactivate();
+  }, [state.status, services]);
+
   useEffect(() => () => void recording.cancel(), [recording]);
 
   return { state, start: () => recording.start(), stop: () => void recording.stop('finished') };

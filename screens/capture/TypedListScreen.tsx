@@ -11,7 +11,8 @@ import { useTranscriptForm } from '../../hooks/capture/useTranscriptForm';
 import type { StackScreenProps } from '../../navigation/types';
 import { ReceiptPhotoButton } from './ReceiptPhotoButton';
 
-const EXAMPLE_LIST = '2 L milk\n6 eggs\n500 g mince, use by Friday\nPeas in the freezer';
+const EXAMPLE_LIST =
+  'For example:\n2 L milk\n6 eggs\n500 g mince, use by Friday\nPeas in the freezer';
 /** Leaves the field, which scrolls by itself, in view above the keyboard. */
 const WINDOW_HEIGHT_SHARE = 0.27;
 

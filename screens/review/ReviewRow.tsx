@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { CardSegment } from '../../components/Card';
 import { Checkbox } from '../../components/Checkbox';
@@ -9,6 +9,9 @@ import { useIsLargeText } from '../../components/useIsLargeText';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { isAmountEstimated, type ReviewLine } from '../../domain/capture/reviewLine';
 import { LOCATION_LABELS } from '../../utils/labels';
+
+/** Below this width the price goes under the amount, to leave room for the name. */
+const NARROW_WINDOW_WIDTH = 360;
 
 const DOUBT_BADGES = {
   not_sure: { label: 'Not sure', tone: 'warning' },
@@ -32,12 +35,12 @@ export const ReviewRow = memo(function ReviewRow({
 }: ReviewRowProps) {
   const { formatAmount, formatMoney } = useFormatter();
   const isStacked = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const { draft } = line;
   const color = line.isIncluded ? 'text' : 'textMuted';
   const amount = `${isAmountEstimated(line) ? 'about ' : ''}${formatAmount(draft)}`;
   const price = draft.pricePaid === null ? null : formatMoney(draft.pricePaid);
   const badge = line.doubt && DOUBT_BADGES[line.doubt];
-  const rawText = line.parsed?.rawText ?? '';
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
@@ -65,10 +68,14 @@ export const ReviewRow = memo(function ReviewRow({
               {badge && <Badge {...badge} />}
             </View>
             <Text variant="caption" color="textMuted" numberOfLines={2}>
-              {rawText === '' ? LOCATION_LABELS[draft.location] : rawText}
+              {getCaption(line)}
             </Text>
           </View>
-          <View className="flex-row flex-wrap items-center gap-2">
+          <View
+            className={
+              isNarrow && !isStacked ? 'items-end gap-0.5' : 'flex-row flex-wrap items-center gap-2'
+            }
+          >
             <View className="rounded-[10px] bg-surface-muted px-2 py-1.5">
               <Text variant="badge" color={color}>
                 {amount}
@@ -85,3 +92,10 @@ export const ReviewRow = memo(function ReviewRow({
     </CardSegment>
   );
 });
+
+/** Returns the words that the line was read from, or its location if they only repeat the name. */
+function getCaption({ parsed, draft }: ReviewLine): string {
+  const rawText = parsed?.rawText ?? '';
+  const isRedundant = ['', draft.name, draft.name.toLowerCase()].includes(rawText);
+  return isRedundant ? LOCATION_LABELS[draft.location] : rawText;
+}

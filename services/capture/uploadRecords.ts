@@ -29,17 +29,15 @@ export function recordOutcome(
     const capture = await capturesTable.find(transaction, captureId);
     if (capture?.status !== 'parsing') return;
 
-    switch (outcome.status) {
-      case 'cancelled':
-        return capturesTable.update(transaction, [{ ...capture, status: 'queued' }]);
-      case 'failed':
-        return capturesTable.update(transaction, [applyUploadError(capture, outcome.error)]);
-      case 'parsed': {
-        // Tables refresh in the order written: the review must not open before its lines load.
-        const lines = await createReviewLines(transaction, outcome.capture, outcome.lines);
-        reviewLinesTable.insert(transaction, lines);
-        return capturesTable.update(transaction, [{ ...outcome.capture, status: 'review' }]);
-      }
+    if (outcome.status === 'parsed') {
+      // Tables refresh in the order written: the review must not open before its lines load.
+      const lines = await createReviewLines(transaction, outcome.capture, outcome.lines);
+      reviewLinesTable.insert(transaction, lines);
+      capturesTable.update(transaction, [{ ...outcome.capture, status: 'review' }]);
+    } else if (outcome.status === 'failed') {
+      capturesTable.update(transaction, [applyUploadError(capture, outcome.error)]);
+    } else {
+      capturesTable.update(transaction, [{ ...capture, status: 'queued' }]);
     }
   });
 }
