@@ -3,7 +3,7 @@ import type { ParsedReceipt } from '../../../../shared/parsedLine.js';
 import { decodeImage } from './decode/decode-image.js';
 import { getModels } from './models.js';
 import { parseRows } from './parse-rows.js';
-import { readRows } from './recognize/read-rows.js';
+import { readRows } from './read-rows.js';
 
 /**
  * Reads the purchases from a photo or screenshot of a receipt. `today` bounds the purchase date.

@@ -1,14 +1,17 @@
 import type { CalendarDate } from '../../../../shared/dates.js';
 import type { ParsedReceipt } from '../../../../shared/parsedLine.js';
 import { assembleItems } from './assemble/assemble-items.js';
-import { classifyRow } from './classify/classify-row.js';
+import { classifyRow, splitSummaryRow } from './classify/classify-row.js';
 import { findPurchaseDate } from './classify/find-purchase-date.js';
 import type { RecognizedText } from './recognize/decode-characters.js';
 import { isProductName, resolveLine } from './resolve/resolve-line.js';
 
 /** Turns the recognized rows of a receipt, top to bottom, into its purchases. */
 export function parseRows(rows: readonly RecognizedText[], today: CalendarDate): ParsedReceipt {
-  const { items, subtotalCents } = assembleItems(rows.map(classifyRow), isProductName);
+  const { items, subtotalCents } = assembleItems(
+    rows.flatMap(splitSummaryRow).map(classifyRow),
+    isProductName,
+  );
 
   // A poster or a label can show a price too.
   const isReceipt =

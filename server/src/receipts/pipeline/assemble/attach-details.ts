@@ -1,4 +1,4 @@
-import type { ReceiptRow } from '../classify/receipt-row.js';
+import { getExpectedCents, type ReceiptRow } from '../classify/receipt-row.js';
 import type { ReceiptItem } from './receipt-item.js';
 
 /** Tills round a weight times a rate in different ways. */
@@ -21,8 +21,12 @@ export function attachDetails(items: readonly ReceiptItem[], body: readonly Rece
     const nearbyItems = items.filter(
       item => Math.abs(item.rowIndex - rowIndex) <= MAX_ROW_DISTANCE,
     );
-    const previousItem = nearbyItems.filter(item => item.rowIndex < rowIndex).at(-1);
-    return [{ row, previousItem, nextItem: nearbyItems.find(item => item.rowIndex > rowIndex) }];
+    const previousItem = nearbyItems.findLast(item => item.rowIndex < rowIndex);
+    const nextItem = nearbyItems.find(item => item.rowIndex > rowIndex);
+    const repairedRow = listReadings(row).find(
+      reading => hasSamePrice(reading, previousItem) || hasSamePrice(reading, nextItem),
+    );
+    return [{ row: repairedRow ?? row, previousItem, nextItem }];
   });
   const isPrintedFirst =
     details.filter(({ row, nextItem }) => hasSamePrice(row, nextItem)).length >
@@ -37,7 +41,24 @@ export function attachDetails(items: readonly ReceiptItem[], body: readonly Rece
     item.measure ??= row.measure;
     item.cents ??= row.cents;
   }
-  for (const item of items) item.cents ??= item.measure?.expectedCents ?? null;
+  for (const item of items) item.cents ??= getExpectedCents(item.measure);
+}
+
+/** The "@" of "3 @ 4.29" is often lost or read as a digit, which gives "34.29" or "30 4.29". */
+function listReadings(row: ReceiptRow): ReceiptRow[] {
+  const { measure, cents } = row;
+  if (measure)
+    return [row, { ...row, measure: { ...measure, quantity: Math.floor(measure.quantity / 10) } }];
+  const digits = String(cents ?? '');
+  return [1, 2].map(rateIndex => ({
+    ...row,
+    cents: null,
+    measure: {
+      quantity: Number(digits.charAt(0)),
+      unit: 'pcs',
+      rateCents: Number(digits.slice(rateIndex)),
+    },
+  }));
 }
 
 function chooseItem(
@@ -51,7 +72,7 @@ function chooseItem(
 }
 
 function hasSamePrice(row: ReceiptRow, item: ReceiptItem | undefined): boolean {
-  const rowCents = row.cents ?? row.measure?.expectedCents;
-  if (!row.measure || typeof rowCents !== 'number' || typeof item?.cents !== 'number') return false;
+  const rowCents = row.cents ?? getExpectedCents(row.measure);
+  if (!row.measure || !rowCents || !item?.cents) return false;
   return Math.abs(rowCents - item.cents) <= MAX_ROUNDING_CENTS;
 }

@@ -47,16 +47,18 @@ function getDiscountKinds(body: readonly ReceiptRow[]): RowKind[][] {
 
 /** Returns the amounts that may be the sum of the items, the most likely first. */
 function getPrintedAmounts(rows: readonly ReceiptRow[]): number[] {
-  const getAmounts = (kind: RowKind, candidates = rows) =>
-    candidates.flatMap(row => (row.kind === kind ? (row.cents ?? []) : []));
-
-  // Tax printed after the total is a breakdown of prices that include it.
+  // A subtotal and tax after the total are a breakdown of prices that include the tax.
   const totalIndex = rows.findIndex(row => row.kind === 'total');
-  const addedTaxCents = getSum(getAmounts('tax', rows.slice(0, Math.max(totalIndex, 0))));
-  const totals = getAmounts('total');
+  const rowsBeforeTotal = totalIndex < 0 ? rows : rows.slice(0, totalIndex);
+  const addedTaxCents = getSum(getAmounts(rowsBeforeTotal, 'tax'));
+  const totals = getAmounts(rows, 'total');
   return [
-    ...getAmounts('subtotal'),
+    ...getAmounts(rowsBeforeTotal, 'subtotal'),
     ...totals.map(cents => cents - addedTaxCents),
     ...totals,
   ].filter(cents => cents > 0);
+}
+
+function getAmounts(rows: readonly ReceiptRow[], kind: RowKind): number[] {
+  return rows.flatMap(row => (row.kind === kind ? (row.cents ?? []) : []));
 }

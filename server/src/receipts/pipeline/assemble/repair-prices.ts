@@ -1,3 +1,4 @@
+import { getExpectedCents } from '../classify/receipt-row.js';
 import { getPaidTotal, type ReceiptItem } from './receipt-item.js';
 
 /** Pairs of digits that worn thermal print makes alike. */
@@ -27,7 +28,7 @@ export function repairPrices(
 }
 
 function isConfirmedByRate(item: ReceiptItem, cents: number): boolean {
-  return item.measure?.expectedCents === cents;
+  return getExpectedCents(item.measure) === cents || item.measure?.rateCents === cents;
 }
 
 /** "£1.20" read as "21.20". */

@@ -7,9 +7,14 @@ import { normalizeText } from './normalize-text.js';
 import type { ReceiptRow, RowKind } from './receipt-row.js';
 import { findKindByKeyword } from './row-keywords.js';
 
+/** The container's weight, printed after the food's or on a row of its own. */
+const TARE = /\btare\b[^\d]*[\d.]*(?: ?(?:lb|kg))?/i;
+
 /** Splits a recognized row into its fields, and decides what it is without regard to its neighbours. */
 export function classifyRow({ text, confidence }: RecognizedText): ReceiptRow {
-  const { remainingText: textWithoutMeasure, measure } = extractMeasure(normalizeText(text));
+  const { remainingText: textWithoutMeasure, measure } = extractMeasure(
+    normalizeText(text).replace(TARE, ''),
+  );
   const { remainingText, cents, isNegative } = extractPrice(textWithoutMeasure);
   const fields = { ...extractDescription(remainingText), cents, measure, confidence };
   return { ...fields, kind: getKind(fields, isNegative) };
@@ -17,11 +22,17 @@ export function classifyRow({ text, confidence }: RecognizedText): ReceiptRow {
 
 function getKind(row: Omit<ReceiptRow, 'kind'>, isNegative: boolean): RowKind {
   const keywordKind = findKindByKeyword(row.description);
-  if (isNegative && (keywordKind === null || keywordKind === 'saving')) return 'discount';
+  if (isNegative && [null, 'saving', 'detail'].includes(keywordKind)) return 'discount';
   if (keywordKind === 'other' && row.measure && !/gross/i.test(row.description)) return 'detail';
   if (keywordKind) return keywordKind;
 
   const hasWord = /\p{L}{3}|\p{L}{2}.*\p{L}{2}/u.test(row.description);
   if (!hasWord) return row.measure || row.cents !== null ? 'detail' : 'other';
   return row.cents === null && findDepartment(row.description) ? 'department' : 'item';
+}
+
+/** Some tills print the tax and the balance on one row: "TAX .93 BAL 45.44". */
+export function splitSummaryRow(row: RecognizedText): RecognizedText[] {
+  const [, taxText, balanceText] = /^(.{0,9}TAX {1,9}[\d. ]{3,9})(BAL.*)/.exec(row.text) ?? [];
+  return taxText && balanceText ? [taxText, balanceText].map(text => ({ ...row, text })) : [row];
 }

@@ -5,7 +5,7 @@ const CODE =
   /(?<![\d.])(\d[\dO]{4,}\d)(?:[A-Z]{1,2}\b)?|^(?:[A-Z] +)?(\d{4,5})(?![\d.]| ?(?:g|ml)\b)|^(?:[A-Z] +)?(\d{2,3}) {2}|\s(\d{4,5})$/i;
 const LEADING_MARKS = /^(?:[^\p{L}\d(]+|(?:WT|SC|[EFT]) +|[A-Z] {2}|[A-Z]-(?=[A-Z]{3})(?!BONE))+/u;
 const TRAILING_FLAGS =
-  /(?: +(?:[FTNXABSEHJDW*<#^$@-]|[NTK]F|F[TSABCW]|[HG]?P?M?RJ|[HG]?MRQ?|RQ))+$/;
+  /(?: +(?:[FTNXABSEHJDW*<#^$@-]|[NTK]F|PC|F[TSABCW]|[HG]?P?M?RJ|[HG]?MRQ?|RQ))+$/;
 const UNIT_PRICE = new RegExp(
   String.raw`(?:@ *)?${AMOUNT_PATTERN}(?: *\/? *(?:ea|each)\b| *\/ *(?:lb|kg)\b|(?! ?[a-z\d%#]))`,
   'gi',

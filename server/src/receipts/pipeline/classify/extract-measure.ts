@@ -5,12 +5,12 @@ import type { Measure } from './receipt-row.js';
 const WEIGHT = String.raw`(?<![\d.])(?<quantity>\d{0,3}\.\d{1,3}|\d{1,4}) ?(?<unit>lb|kg|oz|g)s?\.?(?: *net)?`;
 const COUNT = String.raw`(?<![\d./])(?<quantity>[1-9]\d?)(?:\.0+)?(?: *(?:ea\.?|each|qty|pcs?|units?))?`;
 /** "1.99", "2 for 5.00" or "1 lb /0.54". */
-const RATE = String.raw`(?:(?<divisor>[1-9]\d?) *(?:lb|kg)? *(?:\/|for) *)?(?<rate>${AMOUNT_PATTERN})`;
-const PER_UNIT = String.raw` *(?:\/|per) *(?<rateUnit>lb|kg|100 ?g|oz)\b\.?`;
+const RATE = String.raw`(?:(?:(?<divisor>[1-9]\d?) *)?(?:lb|kg)? *(?:\/|for) *)?(?<rate>${AMOUNT_PATTERN})`;
+const PER_UNIT = String.raw`[ .$R]*(?:\/|per) *(?<rateUnit>lb|kg|100 ?g|oz)\b\.?`;
 const PER_PIECE = String.raw`(?: *\/? *(?:each|ea)\b\.?)`;
 const AT = String.raw` *(?:@|x|at|\*) *`;
 /** The "@" sign is often dropped, or read as one of these. */
-const MISREAD_AT = String.raw` *(?:[@&©aeqgc]|[0689] )? *`;
+const MISREAD_AT = String.raw` *(?:[@&aeqgc/]|\d(?=[ $]))? *`;
 const ROW_START = String.raw`^[^a-z\d]*(?:\d{4,} +)?(?:\(?(?:n|net|wt|weight|manual weight)\)?:? *)?`;
 
 /** In order of certainty. */
@@ -25,11 +25,12 @@ const MEASURE_PATTERNS = [
   `(?:qty|quantity):? *${COUNT}(?:${MISREAD_AT}${RATE}${PER_PIECE}|(?![\\d.]))`,
   `${ROW_START}${COUNT}(?![\\d.])${MISREAD_AT}${RATE}${PER_PIECE}?`,
   `${ROW_START}${COUNT} *[x@]$`,
+  // The count is missing, and follows from the line total.
+  `^@ *${RATE}${PER_PIECE}?`,
+  `^${RATE}${PER_PIECE}`,
 ].map(pattern => new RegExp(pattern, 'i'));
 
 const WEIGHT_UNITS: readonly InputUnit[] = ['lb', 'kg', 'oz', 'g'];
-/** Weights in grams are priced per kilogram unless the rate says otherwise. */
-const GRAMS_PER_RATE_UNIT: Record<string, number> = { kg: 1000, '100g': 100 };
 
 export interface ExtractedMeasure {
   remainingText: string;
@@ -40,7 +41,7 @@ export interface ExtractedMeasure {
 export function extractMeasure(text: string): ExtractedMeasure {
   for (const pattern of MEASURE_PATTERNS) {
     const groups = pattern.exec(text)?.groups;
-    if (groups && Number(groups.quantity) > 0) {
+    if (groups && Number(groups.quantity) !== 0) {
       return { remainingText: text.replace(pattern, '  ').trim(), measure: toMeasure(groups) };
     }
   }
@@ -48,17 +49,14 @@ export function extractMeasure(text: string): ExtractedMeasure {
 }
 
 function toMeasure(groups: Record<string, string | undefined>): Measure {
-  const quantity = Number(groups.quantity);
+  const quantity = Number(groups.quantity ?? 1);
   const rateUnit = groups.rateUnit?.toLowerCase().replace(' ', '');
   const unitText = groups.unit?.toLowerCase() ?? rateUnit;
   const unit = WEIGHT_UNITS.find(candidate => candidate === unitText) ?? 'pcs';
-  if (!groups.rate) return { quantity, unit, expectedCents: null };
+  if (!groups.rate) return { quantity, unit, rateCents: null };
 
-  const gramsPerUnit = unit === 'kg' ? 1000 : 1;
-  const isMetric = unit === 'kg' || unit === 'g';
-  const rateUnitCount = isMetric
-    ? (quantity * gramsPerUnit) / (GRAMS_PER_RATE_UNIT[rateUnit ?? 'kg'] ?? 1000)
-    : quantity;
-  const expectedCents = (rateUnitCount * toCents(groups.rate)) / Number(groups.divisor ?? 1);
-  return { quantity, unit, expectedCents: Math.round(expectedCents) };
+  const rateCents = toCents(groups.rate) / Number(groups.divisor ?? 1);
+  // A metric weight is priced per kilogram unless the rate says otherwise.
+  const kilogramRateCents = rateUnit === '100g' ? 10 * rateCents : rateCents;
+  return { quantity, unit, rateCents: unit === 'g' ? kilogramRateCents / 1000 : kilogramRateCents };
 }

@@ -2,8 +2,8 @@
 export const AMOUNT_PATTERN = String.raw`\$?(?<![\d.])\d{0,4}\.\d\d`;
 
 const UNIT_SUFFIX = String.raw` ?(?:\/|%|(?:lbs?|kg|oz|l|ltr|ml|g|ea|each|am|pm)\b)`;
-/** Tax codes. "O" and "I" are often read as digits. */
-const FLAGS = String.raw`[01]?(?: *[*#^<+=.:'"|$]| *[A-Z]{1,2}\b| +[A-Z]{3,4}\b| +\d\b){0,3}`;
+/** Tax codes, of which "O" and "I" are often read as digits, and marks beyond the paper's edge. */
+const FLAGS = String.raw`\d?(?: *[^\w ]| *[A-Z]{1,4}\b| +\d\b| {2,}\w{1,4}\b){0,3}`;
 const TRAILING_PRICE = new RegExp(
   String.raw`(?<prefix>(?<![A-Z])- ?\$?|\$-|\(|-(?=\$))?(?<amount>${AMOUNT_PATTERN})(?!${UNIT_SUFFIX})(?<suffix> ?-|\)| ?CR\b)?${FLAGS}$`,
   'i',

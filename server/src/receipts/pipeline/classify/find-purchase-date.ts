@@ -51,6 +51,17 @@ export function findPurchaseDate(
   return date && otherDates.length === 0 ? date : null;
 }
 
+/** Returns true if `text` holds a date that could be that of a purchase, in any year. */
+export function containsDate(text: string): boolean {
+  const upperCaseText = text.toUpperCase();
+  return (
+    !OTHER_DATE_KEYWORD.test(upperCaseText) &&
+    [...UNAMBIGUOUS_FORMATS, MONTH_FIRST, DAY_FIRST].some(format =>
+      parseDate(upperCaseText, format),
+    )
+  );
+}
+
 function getNumericFormats(receiptText: string): RegExp[] {
   if (UK_OR_AUSTRALIAN_TEXT.test(receiptText)) return [DAY_FIRST];
   if (CANADIAN_TEXT.test(receiptText)) return [MONTH_FIRST, DAY_FIRST, YEAR_FIRST];

@@ -21,8 +21,12 @@ export type RowKind =
 export interface Measure {
   quantity: number;
   unit: InputUnit;
-  /** `quantity` times the rate, or null when the rate was not read. */
-  expectedCents: number | null;
+  /** The price of one `unit`, or null when it was not read. */
+  rateCents: number | null;
+}
+
+export function getExpectedCents(measure: Measure | null): number | null {
+  return measure?.rateCents ? Math.round(measure.quantity * measure.rateCents) : null;
 }
 
 export interface ReceiptRow {

@@ -24,6 +24,7 @@ const LABEL_PATTERNS: readonly [RowKind, RegExp][] = [
     ),
   ],
   ['payment', new RegExp(`^${CARD}+(?:DUE|BACK|PURCHASE|SALE|CHIP|X*)$`)],
+  ['detail', /^(?:REDUCED|REDUCEDPRICE|REDUCEDTO|NOW|NEWPRICE|NETPRICE|YOURPRICE)$/],
   [
     'regular_price',
     /^(?:REG|REGULAR|ORIG|ORIGINAL|RETAIL|NORMAL|LIST|FULL)(?:PRICE|PRC)?(?:EA|EACH)?$|^WAS(?:NOW)?$/,
@@ -35,15 +36,15 @@ const KEYWORD_PATTERNS: readonly [RowKind, RegExp][] = [
   ['void', /\b(?:VOID(?:ED)?|CANCEL+ED|ITEM CANCEL|CORRECTION|ITEM REMOVED)\b/],
   [
     'other',
-    /\bTARE|^\(?[GT]\)|\bGROSS\b|TOTAL ?(?:SAV|DISC|COUPON|PROMO|NUMBER)|(?:SAVINGS?|DISCOUNTS?) ?TOTAL|ITEMS? ?(?:SOLD|COUNT|PURCHASED)|(?:NUMBER|NO) OF ITEMS|\b(?:POINTS|PTS|CASHIER|OPEN|HOURS|TEL|PHONE|FAX|BOB COUNT|OF BASKET|AGE VERIF\w*|OUT OF STOCK|UNAVAILABLE|RETURN BY|THANK YOU)\b|^(?:ITEM|PLU|UPC|SKU|QTY|EA|EACH|LB|KG|NET|WT|FOR|(?:EA )?OR|LMT|LIMIT|PRICE|YOU PAY|PRICE YOU PAY|AUD|USD|CAD|GBP|EUR)$|DESCRIPTION/,
+    /^\(?[GT]\)|\bGROSS\b|TOTAL ?(?:SAV|DISC|COUPON|PROMO|NUMBER)|(?:SAVINGS?|DISCOUNTS?) ?TOTAL|ITEMS? ?(?:SOLD|COUNT|PURCHASED)|(?:NUMBER|NO) OF ITEMS|\b(?:POINTS|PTS|CASHIER|OPEN|HOURS|TEL|PHONE|FAX|BOB COUNT|OF BASKET|AGE VERIF\w*|OUT OF STOCK|UNAVAILABLE|RETURN BY|THANK YOU|TRANSACTION)\b|^(?:ITEM|PLU|UPC|SKU|QTY|EA|EACH|LB|KG|NET|WT|FOR|(?:EA )?OR|LMT|LIMIT|PRICE|YOU PAY|PRICE YOU PAY|AUD|USD|CAD|GBP|EUR)$|DESCRIPTION/,
   ],
   [
     'saving',
-    /SAVINGS?\b|YOU ?SAVED?|\bSAVED?\b|^(?:ON )?SALE(?: PRICE)?$|PRICE REDUCED|^ROLLBACK$/,
+    /S ?A ?V ?I ?N ?G ?S?\b|YOU ?SAVED?|\bSAVED?\b|^(?:ON )?SALE(?: PRICE)?$|PRICE REDUCED|^ROLLBACK$/,
   ],
   [
     'discount',
-    /COUPON|\bCPN\b|DISCOUNT|\bDISC\b|\bPROMO(?:TION)?S?\b|MULTI ?(?:BUY|SAVE)|\bBOGO\b|(?:%|\d) ?OFF\b|MARKDOWN|PRICE CUT|\bTPD\b|MEAL DEAL|LIDL PLUS|(?:CLUBCARD|NECTAR|MEMBER) PRICE/,
+    /COUPON|CPNS?\b|DISCOUNT|\bDISC\b|\bPROMO(?:TION)?S?\b|MULTI ?(?:BUY|SAVE)|\bBOGO\b|(?:%|\d) ?OFF\b|MARKDOWN|PRICE CUT|\bTPD\b|MEAL DEAL|LIDL PLUS|(?:CLUBCARD|NECTAR|MEMBER) PRICE/,
   ],
 ];
 
@@ -56,7 +57,7 @@ const MISREADABLE_LABELS: readonly { kind: RowKind; label: string; maxDistance: 
 
 /** Returns the kind of row that the words of `description` announce, or null for a product. */
 export function findKindByKeyword(description: string): RowKind | null {
-  const text = description.toUpperCase().replace(/(?<=[A-Z])0|0(?=[A-Z]{2})/g, 'O');
+  const text = description.toUpperCase();
   const letters = text.replace(/[^A-Z]/g, '');
   const words = text.replace(/[^A-Z]+/g, ' ').trim();
   return (

@@ -2,7 +2,7 @@ import { getMean, getSum } from '../statistics.js';
 import { getDominantAngle, rotatePoint, type Point, type TextBox } from './text-box.js';
 
 /** The detector marks a shrunken core of each text run; this ratio restores the margin. */
-const UNCLIP_RATIO = Number(process.env.U ?? 1.7);
+const UNCLIP_RATIO = 1.8;
 const MIN_ASPECT_RATIO_FOR_ANGLE = 2.5;
 const MIN_ASPECT_RATIO_FOR_CURVATURE = 5;
 const MAX_ANGLE_DEVIATION = Math.PI / 6;

@@ -31,6 +31,11 @@ export function toImagePoint(rectangle: OrientedRectangle, offset: Point): Point
   return { x: rectangle.center.x + x, y: rectangle.center.y + y };
 }
 
+/** True for a box of three characters or more, whose size and angle are those of the print. */
+export function isElongated(box: OrientedRectangle): boolean {
+  return box.width >= 1.7 * box.height;
+}
+
 /** Returns the same box for text that reads in the opposite direction. */
 export function flipBox(box: TextBox): TextBox {
   return { ...box, angle: box.angle + Math.PI, curvature: -box.curvature };

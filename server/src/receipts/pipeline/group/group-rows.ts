@@ -1,90 +1,87 @@
-import { rotatePoint, type Point, type TextBox } from '../detect/text-box.js';
-import { getMedian, getSum } from '../statistics.js';
+import { isElongated, toImagePoint, type TextBox } from '../detect/text-box.js';
+import { getMean, getMedian } from '../statistics.js';
+import { alignPriceColumn } from './align-price-column.js';
+import { levelBoxes, type LevelledBox } from './level-boxes.js';
 
-/** In box heights: how far two boxes of one row may be out of line, and may overlap. */
+/** In box heights. */
 const MAX_VERTICAL_OFFSET = 0.6;
-const MAX_OVERLAP = 1;
-/** The distances, in box heights, over which a box influences the slope around it. */
-const SLOPE_RADIUS = { x: 6, y: 3 };
-const TRACE_STEP_COUNT = 6;
-
-/** A box in the frame of the page, where text reads left to right. */
-interface PlacedBox {
-  box: TextBox;
-  center: Point;
-  left: number;
-  right: number;
-  slope: number;
-}
+const MAX_OVERLAP = 1.2;
+const MAX_DISTANCE_FROM_TEXT = 3;
+const MAX_FRAGMENT_WIDTH = 3;
 
 /** Groups boxes into printed rows, top to bottom and each left to right. */
 export function groupRows(boxes: readonly TextBox[]): TextBox[][] {
-  const pageAngle = Math.atan2(
-    getSum(boxes.map(box => box.width * Math.sin(box.angle))),
-    getSum(boxes.map(box => box.width * Math.cos(box.angle))),
-  );
-  const placedBoxes = boxes.map(box => placeBox(box, pageAngle));
-  const boxHeight = getMedian(boxes.map(box => box.height));
+  const boxHeight = getMedian(boxes.filter(isElongated).map(box => box.height));
+  if (boxHeight === 0) return [];
+  const rows = alignPriceColumn(removeSpecks(levelBoxes(boxes, boxHeight), boxHeight), boxHeight)
+    .sort((a, b) => a.level - b.level)
+    .map(box => [box]);
 
-  // Each box is followed along the paper's curve to one vertical line, where rows are comparable.
-  const middleX = getMedian(placedBoxes.map(({ center }) => center.x));
-  const levelledBoxes = placedBoxes
-    .map(placed => ({ ...placed, level: traceRow(placed.center, middleX, placedBoxes, boxHeight) }))
-    .sort((a, b) => a.level - b.level);
-
-  const rows = levelledBoxes.map(box => [box]);
-  for (;;) {
-    let best = { index: -1, offset: MAX_VERTICAL_OFFSET * boxHeight };
-    rows.forEach((row, index) => {
-      const nextRow = rows[index + 1];
-      if (!nextRow || row.some(a => nextRow.some(b => getOverlap(a, b) > MAX_OVERLAP * boxHeight)))
-        return;
-      const offset =
-        getSum(nextRow.map(b => b.level)) / nextRow.length -
-        getSum(row.map(b => b.level)) / row.length;
-      if (offset < best.offset) best = { index, offset };
-    });
-    if (best.index < 0) break;
-    rows.splice(best.index, 2, rows.slice(best.index, best.index + 2).flat());
+  // Neighbouring rows merge, the closest pair first.
+  while (rows.length > 1) {
+    const offsets = rows.slice(1).map((row, index) => getOffset(rows[index] ?? [], row, boxHeight));
+    const minOffset = Math.min(...offsets);
+    if (minOffset > MAX_VERTICAL_OFFSET * boxHeight) break;
+    const index = offsets.indexOf(minOffset);
+    rows.splice(index, 2, rows.slice(index, index + 2).flat());
   }
-  return rows.map(row => row.sort((a, b) => a.center.x - b.center.x).map(({ box }) => box));
+  return rows.map(row => joinFragments(row.sort((a, b) => a.center.x - b.center.x)));
 }
 
-function placeBox(box: TextBox, pageAngle: number): PlacedBox {
-  const center = rotatePoint(box.center, -pageAngle);
-  const slope = Math.tan(box.angle - pageAngle);
-  return { box, center, slope, left: center.x - box.width / 2, right: center.x + box.width / 2 };
+/** Removes the short boxes beside the text, which come from the background. */
+function removeSpecks(boxes: readonly LevelledBox[], boxHeight: number): LevelledBox[] {
+  const wordBoxes = boxes.filter(({ box }) => isElongated(box));
+  const left = Math.min(...wordBoxes.map(box => box.left)) - MAX_DISTANCE_FROM_TEXT * boxHeight;
+  const right = Math.max(...wordBoxes.map(box => box.right)) + MAX_DISTANCE_FROM_TEXT * boxHeight;
+  return boxes.filter(
+    ({ box, center }) => box.width > 1.3 * box.height || (center.x > left && center.x < right),
+  );
 }
 
-function getOverlap(a: PlacedBox, b: PlacedBox): number {
-  return Math.min(a.right, b.right) - Math.max(a.left, b.left);
-}
-
-function traceRow(
-  start: Point,
-  endX: number,
-  boxes: readonly PlacedBox[],
+/** Returns Infinity for rows with boxes above one another, which cannot be one row. */
+function getOffset(
+  upperRow: readonly LevelledBox[],
+  lowerRow: readonly LevelledBox[],
   boxHeight: number,
 ): number {
-  const stepX = (endX - start.x) / TRACE_STEP_COUNT;
-  let y = start.y;
-  for (let step = 0.5; step < TRACE_STEP_COUNT; step++) {
-    y += stepX * getLocalSlope({ x: start.x + step * stepX, y }, boxes, boxHeight);
-  }
-  return y;
+  const hasOverlap = upperRow.some(a =>
+    lowerRow.some(
+      b => Math.min(a.right, b.right) - Math.max(a.left, b.left) > MAX_OVERLAP * boxHeight,
+    ),
+  );
+  return hasOverlap
+    ? Infinity
+    : getMean(lowerRow.map(box => box.level)) - getMean(upperRow.map(box => box.level));
 }
 
-function getLocalSlope(point: Point, boxes: readonly PlacedBox[], boxHeight: number): number {
-  let weightSum = Number.MIN_VALUE;
-  let slopeSum = 0;
-  for (const { box, center, left, right, slope } of boxes) {
-    const nearestX = Math.max(left, Math.min(right, point.x));
-    const distanceX = (point.x - nearestX) / (SLOPE_RADIUS.x * boxHeight);
-    const distanceY = (point.y - center.y) / (SLOPE_RADIUS.y * boxHeight);
-    const weight =
-      Math.min(box.width / box.height, 10) ** 2 / (1 + distanceX ** 2 + distanceY ** 2) ** 2;
-    weightSum += weight;
-    slopeSum += weight * (slope + 2 * box.curvature * (nearestX - center.x));
-  }
-  return slopeSum / weightSum;
+/** The detector can cut a word or a price in two, and the halves read worse than the whole. */
+function joinFragments(row: readonly LevelledBox[]): TextBox[] {
+  const boxes: TextBox[] = [];
+  row.forEach(({ box, left }, index) => {
+    const previousBox = boxes.at(-1);
+    const isTouching = left < (row[index - 1]?.right ?? -Infinity);
+    if (
+      previousBox &&
+      isTouching &&
+      Math.min(previousBox.width, box.width) < MAX_FRAGMENT_WIDTH * box.height
+    ) {
+      boxes.splice(-1, 1, joinBoxes(previousBox, box));
+    } else {
+      boxes.push(box);
+    }
+  });
+  return boxes;
+}
+
+/** Extends the wider box along its own axis to cover the other. */
+function joinBoxes(leftBox: TextBox, rightBox: TextBox): TextBox {
+  const isLeftWider = leftBox.width >= rightBox.width;
+  const widerBox = isLeftWider ? leftBox : rightBox;
+  const centerDistance = Math.hypot(
+    rightBox.center.x - leftBox.center.x,
+    rightBox.center.y - leftBox.center.y,
+  );
+  const width = Math.max(widerBox.width, centerDistance + (leftBox.width + rightBox.width) / 2);
+  const shift = ((isLeftWider ? 1 : -1) * (width - widerBox.width)) / 2;
+  return { ...widerBox, width, center: toImagePoint(widerBox, { x: shift, y: 0 }) };
 }

@@ -18,7 +18,7 @@ let latinClasses: number[] | undefined;
 export async function recognizeBox(
   image: GrayImage,
   box: TextBox,
-  widthScale = Number(process.env.W ?? 1),
+  widthScale: number,
 ): Promise<RecognizedText> {
   const { recognizer, characters } = await getModels();
   latinClasses ??= characters.flatMap((character, index) =>

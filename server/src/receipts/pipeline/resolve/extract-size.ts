@@ -19,7 +19,7 @@ const UNIT_SPELLINGS: readonly [spelling: string, unit: InputUnit, factor?: numb
   ['cl', 'ml', 10],
   ['l|lt|ltr|litres?|liters?', 'l'],
   ['fl\\.? ?oz|fz|fo', 'fl oz'],
-  ['oz|z|ounces?', 'oz'],
+  ['oz?|z|ounces?', 'oz'],
   ['lbs?|#|pounds?', 'lb'],
   ['pts?|pints?|pnt', 'pint'],
   ['qt|quarts?', 'quart'],

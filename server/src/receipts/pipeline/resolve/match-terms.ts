@@ -1,6 +1,5 @@
-import { splitWords } from '../../../../../shared/foods/words.js';
 import type { Department } from '../classify/departments.js';
-import { getMean, getSum } from '../statistics.js';
+import { getMean } from '../statistics.js';
 import type { Token } from './split-tokens.js';
 import { TERMS_BY_FIRST_WORD, type Term } from './vocabulary.js';
 
@@ -65,10 +64,10 @@ function matchTerm(
     const wordLikelihoods = tokens.map((token, index) =>
       tokenIndexes.includes(index) ? 0 : (token.expansions.get(word) ?? 0),
     );
-    const likelihood = Math.max(...wordLikelihoods);
-    if (likelihood === 0) return null;
-    tokenIndexes.push(wordLikelihoods.indexOf(likelihood));
-    likelihoods.push(likelihood);
+    const bestLikelihood = Math.max(...wordLikelihoods);
+    if (bestLikelihood === 0) return null;
+    tokenIndexes.push(wordLikelihoods.indexOf(bestLikelihood));
+    likelihoods.push(bestLikelihood);
   }
 
   const isReordered = tokenIndexes.some(
@@ -77,12 +76,15 @@ function matchTerm(
   const gapCount = Math.max(...tokenIndexes) - Math.min(...tokenIndexes) + 1 - tokenIndexes.length;
   if (term.kind !== 'food' && (isReordered || gapCount > 0)) return null;
 
-  const hasSameNumber = tokens[tokenIndexes.at(-1) ?? 0]?.text === splitWords(term.name).at(-1);
+  // "REDUCED FAT CHOCOLATE MILK" is chocolate milk: an interrupted phrase gains nothing by its length.
+  const wordCount = gapCount > 0 && !isReordered ? 2 : term.words.length;
+  const likelihood = getMean(likelihoods);
+  const hasSameNumber = tokens[tokenIndexes.at(-1) ?? 0]?.text === term.lastWord;
   const score =
-    getSum(likelihoods.map(likelihood => likelihood - WORD_COST)) -
+    wordCount * (likelihood - WORD_COST) -
     (isReordered ? REORDERING_COST : 0) -
     GAP_COST * gapCount +
     (term.food?.category === department ? DEPARTMENT_BONUS : 0) +
     (hasSameNumber ? SAME_NUMBER_BONUS : 0);
-  return { term, tokenIndexes, likelihood: getMean(likelihoods), score, isAmbiguous: false };
+  return { term, tokenIndexes, likelihood, score, isAmbiguous: false };
 }

@@ -1,5 +1,6 @@
 import { splitWords, toSingular } from '../../../../../shared/foods/words.js';
-import { expandToken, isKnownToken, type Expansions } from './expand-token.js';
+import { expandToken, isEnglishWord, isKnownToken, type Expansions } from './expand-token.js';
+import { getMisreadingLikelihood } from './rate-spelling.js';
 import { KNOWN_WORDS, MEANINGS_BY_ABBREVIATION } from './vocabulary.js';
 
 export interface Token {
@@ -9,9 +10,11 @@ export interface Token {
 
 const MAX_TOKEN_COUNT = 14;
 const MAX_TOKEN_LENGTH = 32;
+const MIN_MISREAD_BROKEN_LENGTH = 7;
 /** A token that reads this well as one word is not split. */
 const MIN_WHOLE_WORD_LIKELIHOOD = 0.8;
-const LETTER_BY_DIGIT: Record<string, string> = { 0: 'o', 1: 'i', 5: 's', 8: 'b' };
+const LETTER_BY_DIGIT: Record<string, string> = { 0: 'o', 1: 'i', 5: 's' };
+const MILK_FAT = /(?<![\d.])(?:[12]|3\.25) ?%/g;
 
 /** Splits a description into words, repairing spaces that were lost or added. */
 export function splitTokens(description: string): Token[] {
@@ -20,9 +23,12 @@ export function splitTokens(description: string): Token[] {
     .replace(/\b([a-z]{1,2})[/&]([a-z]+)\b/gi, joinIfAbbreviation)
     .replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2')
     .replace(
-      /(?<=[a-z]{2})[0158](?=[a-z])|(?<=[a-z])[0158](?=[a-z]{2})|\b0(?=[a-z]{3})|(?<=[a-z]{3})0\b/gi,
+      /(?<=[a-z]{2})[015](?=[a-z])|(?<=[a-z]|\b)[015](?=[a-z]{3})/gi,
       digit => LETTER_BY_DIGIT[digit] ?? digit,
     )
+    .replace(MILK_FAT, ' percent ')
+    // With a fat content, "MILK CHOC" is a milk.
+    .replace(/\b(milk) +(choc\w*)(?=.* percent )/i, '$2 $1')
     .replace(/\d+/g, ' ');
   return joinBrokenWords(splitWords(text).slice(0, MAX_TOKEN_COUNT))
     .flatMap(word => splitJoinedWords(word.slice(0, MAX_TOKEN_LENGTH)))
@@ -40,14 +46,29 @@ function joinBrokenWords(words: readonly string[]): string[] {
   const joinedWords: string[] = [];
   for (const word of words) {
     const previousWord = joinedWords.at(-1) ?? '';
-    const isBroken =
-      previousWord !== '' &&
-      KNOWN_WORDS.has(toSingular(previousWord + word)) &&
-      ![previousWord, word].every(part => part.length > 1 && KNOWN_WORDS.has(toSingular(part)));
-    if (isBroken) joinedWords.splice(-1, 1, previousWord + word);
+    if (previousWord !== '' && isBrokenWord(previousWord, word))
+      joinedWords.splice(-1, 1, previousWord + word);
     else joinedWords.push(word);
   }
   return joinedWords;
+}
+
+function isBrokenWord(first: string, second: string): boolean {
+  const wordCount = [first, second].filter(
+    part => part.length > 1 && KNOWN_WORDS.has(toSingular(part)),
+  ).length;
+  if (KNOWN_WORDS.has(toSingular(first + second))) return wordCount < 2;
+  // A broken word may also be misread.
+  return (
+    wordCount === 0 &&
+    !isKnownToken(second) &&
+    (first + second).length >= MIN_MISREAD_BROKEN_LENGTH &&
+    Math.max(
+      ...[...expandToken(first + second).keys()].map(word =>
+        getMisreadingLikelihood(first + second, word),
+      ),
+    ) >= 0.75
+  );
 }
 
 function getBestLikelihood(word: string): number {
@@ -56,7 +77,12 @@ function getBestLikelihood(word: string): number {
 
 /** Splits "GRNONIONS" into known tokens, of which the last may be cut short. */
 function splitJoinedWords(word: string): string[] {
-  if (word.length < 5 || getBestLikelihood(word) >= MIN_WHOLE_WORD_LIKELIHOOD) return [word];
+  if (
+    word.length < 5 ||
+    isEnglishWord(word) ||
+    getBestLikelihood(word) >= MIN_WHOLE_WORD_LIKELIHOOD
+  )
+    return [word];
 
   // The fewest known tokens that spell each prefix of the word.
   const splits: (string[] | undefined)[] = [[]];

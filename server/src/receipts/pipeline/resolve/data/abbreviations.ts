@@ -47,7 +47,7 @@ export const ABBREVIATIONS = `
   chicken: chkn chk ckn chick chic chix chx chik chckn ck; breast: brst brs bst bre brsts; thigh: thgh thi thg
   drumstick: drum drums drmstk drmstck dstick; wing: wng; tender: tndr tend; tenderloin: tndrln tloin; rotisserie: rotis rot
   beef: bf bef; steak: stk; sirloin: srln sirl; ribeye: rbeye; chuck: chk chck; pork: prk; chop: chp; loin: ln
-  shoulder: shldr shld; turkey: trky tky turk trk tur; bacon: bcn bac; sausage: saus ssg sausg sau sge ssge
+  shoulder: shldr shld; turkey: trky tky turk trk tur; bacon: bcn bac; sausage: ssg sausg sge ssge saus sau
   pepperoni: pepp pproni; prosciutto: prosc; bratwurst: brat brats; frank: frnk; burger: brgr bgr; hamburger: hmbrgr hamb hambrg
   meatball: mtball mtbl; patty: pty; fillet: flt fil fill flts; salmon: slmn salm sal; shrimp: shrmp shr; tilapia: tilap
   albacore: alb albcr; bread: brd bre; bagel: bgl; baguette: bag bagu; sourdough: srdgh sdough srdough sourdo; muffin: muf mfn muff
@@ -55,7 +55,7 @@ export const ABBREVIATIONS = `
   cracker: crkr crckr crack crk crax; cookie: cky cki ckie cook ckies cke; cake: ck cke; chip: chp; pretzel: prtzl pretz
   popcorn: ppcrn pcorn; cereal: crl cer; granola: gran grnla; oatmeal: otml oatml; pancake: pnck pncke; waffle: wfl
   spaghetti: spag spgt spagh; macaroni: mac; fettuccine: fett; linguine: ling; noodle: ndl nood ndls; pasta: pst psta
-  rice: rce; basmati: bas basm; jasmine: jas jasm; grain: grn gr; long: lng; flour: flr; sugar: sug sgr sugr; granulated: gran
+  rice: rce; basmati: bas basm; jasmine: jas jasm; grinder: grndr grindr; grain: grn gr; long: lng; flour: flr; sugar: sug sgr sugr; granulated: gran
   powder: pwdr pwd pdr powd; baking: bkg bkng bak; vanilla: van vnla vnl vanl; extract: ext extr; cinnamon: cinn cin
   chocolate: chc choco chclt cho; caramel: crml; honey: hny hon; syrup: syr syrp; maple: mpl; preserves: pres prsrv
   peanut: pnt pnut; peanut butter: pb pbutter pbtr; almond: alm almd almnd; walnut: wlnt wal; cashew: cshw; pistachio: pist
@@ -64,7 +64,7 @@ export const ABBREVIATIONS = `
   extra virgin olive oil: evoo xvoo; worcestershire: worc worcs; seasoning: seas ssng ssn seasng; marinara: mrnra; pickle: pkl pckl
   garbanzo: garb; kidney: kid kdny; refried: refr rfrd; hummus: humm hmms houmous; guacamole: guac; pizza: pza piz pzza
   juice: jce jc jui; orange juice: oj; water: wtr wat h2o; sparkling: spk sprk spklg sprklng spark; coffee: cof coff cffe cfe
-  lemonade: lmnd lmnade; drink: drk drnk; beverage: bev; sauvignon: sauv; cabernet: cab; chardonnay: chard; snack: snk; protein: prot prtn
+  lemonade: lmnd lmnade; drink: drk drnk bev beverage; sauvignon: sauv; cabernet: cab; chardonnay: chard; snack: snk; protein: prot prtn
   paper: ppr pap; towel: twl twls tow; tissue: tiss tis tssu; toilet paper: tp; toilet: tlt; detergent: det dtrgnt deterg
   laundry: lndry laun; cleaner: clnr cln; liquid: liq lqd; shampoo: shmp shamp shmpoo; conditioner: cond; deodorant: deod deo
   toothpaste: tpaste tthpst; toothbrush: tbrush; body wash: bw; battery: batt btry; aluminum: alum; napkin: npkn nap

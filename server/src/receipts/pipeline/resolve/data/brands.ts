@@ -16,10 +16,10 @@ export const NEUTRAL_BRANDS = `
   creamfields, ms mollys, eastmans, redmere farms, rosedene farms, suntrail farms, nightingale farms, woodside farms,
   boswell farms, willow farms, hw nevills, sainsburys, js, ttd, taste the difference, sso, so organic, stamford street,
   hubbards, asda, extra special, just essentials, smart price, morrisons, the best, savers, waitrose, wr, ess, duchy,
-  marks and spencer, m and s, co op, coop, cp, iceland, ocado, dunnes, supervalu, presidents choice, pc, pco, pcbm,
+  marks and spencer, co op, coop, cp, iceland, ocado, dunnes, supervalu, presidents choice, pc, pco, pcbm,
   blue menu, no name, nn, farmers market, compliments, comp, sensations, selection, irresistibles, western family, wf,
   your fresh market, yfm, our finest, coles, woolworths, ww, macro, odd bunch, black and gold, community co, farmdale,
-  remano, westacre, heinz, hnz, kraft, krft, hunts, del monte, dole, chiquita, driscolls, sunkist, green giant, birds eye,
+  remano, westacre, pams, watties, spar, heinz, hnz, kraft, krft, hunts, del monte, dole, chiquita, driscolls, sunkist, green giant, birds eye,
   birdseye, goya, bushs, libbys, swanson, barilla, ronzoni, de cecco, muellers, san remo, napolina, cirio, mutti, cento,
   bertolli, filippo berio, pompeian, crisco, mazola, wesson, mccormick, schwartz, club house, masterfoods, morton, domino,
   tate and lyle, silver spoon, redpath, csr, king arthur, gold medal, robin hood, bobs red mill, pillsbury, betty crocker,
@@ -38,7 +38,7 @@ export const NEUTRAL_BRANDS = `
   leggos, sharwoods, pataks, blue dragon, branston, batchelors, unico, aylmer, sanitarium, uncle tobys, arm and hammer
 `;
 
-/** Each entry is a product, a colon, and the brands that stand for it when a row names no other product. */
+/** Each entry is a product, a colon, and the brands and trade names that stand for it. */
 export const PRODUCT_BRANDS = `
   cereal: cheerios, frosted flakes, froot loops, lucky charms, special k, rice krispies, raisin bran, chex, mini wheats,
     cinnamon toast crunch, honey bunches, capn crunch, weetabix, weet bix, shreddies, coco pops, crunchy nut, nutri grain, kashi;
@@ -48,7 +48,7 @@ export const PRODUCT_BRANDS = `
   crackers: ritz, triscuit, wheat thins, cheez it, goldfish, jacobs, ryvita, jatz, vita weat;
   cookies: oreo, chips ahoy, milano, keebler, biscoff; biscuits: mcvities, hobnobs, tim tam, arnotts, jaffa cakes, belvita;
   chocolate: hersheys, cadbury, lindt, lindor, ghirardelli, galaxy, toblerone, milka, ferrero, dairy milk, maltesers,
-    kit kat, kitkat, snickers, twix, reeses, kinder, m and ms;
+    kit kat, kitkat, snickers, twix, reeses, kinder, m and ms, m and m, aero, crunchie, milky way, milky bar, mars, butterfinger, wispa, twirl, smarties;
   candy: skittles, starburst, twizzlers, haribo, sour patch, jolly rancher, werthers, mentos, tic tac;
   chewing gum: trident, orbit, wrigleys; granola bars: nature valley, clif, larabar, kind bar, rxbar;
   yogurt: yoplait, dannon, danone, activia, stonyfield, noosa, siggis, muller, onken, liberte, iogo, astro, jalna, gogurt;
@@ -74,7 +74,12 @@ export const PRODUCT_BRANDS = `
   stock cubes: oxo; gravy: bisto; instant noodles: maruchan, nissin, pot noodle, indomie; waffles: eggo;
   pizza: digiorno, red baron, totinos, tombstone, goodfellas, delissio; popcorn: orville, skinny pop, skinnypop, smartfood, butterkist;
   ready meal: lean cuisine, stouffers, healthy choice, marie callenders, hot pockets, lunchables, banquet;
-  mandarins: cuties, halos; bread: daves killer; baby food: gerber, ellas kitchen; cooking spray: pam, frylight
+  mandarins: cuties, halos; bread: daves killer; baby food: gerber, ellas kitchen; cooking spray: frylight;
+  cakes: little debbie, lil debbie, hostess, entenmanns, mr kipling, tastykake; hard seltzer: white claw;
+  macaroni and cheese: kraft dinner, kd, kraft mac; sandwiches: uncrustables; frozen yogurt bars: yasso;
+  mushroom soup: cream of mushroom; bread: honey wheat; goat cheese: goat log; bell peppers: mixed pepper;
+  ice cream: butter pecan, mint chocolate chip, rocky road, neapolitan, klondike, turkey hill;
+  tortilla chips: tortilla strips, tortilla rounds; orange juice: simply orange
 `;
 
 /** Brands that make no food. */
@@ -83,7 +88,7 @@ export const NON_FOOD_BRANDS = `
   finish, clorox, lysol, dettol, domestos, harpic, cif, windex, pledge, febreze, glade, air wick, airwick, swiffer,
   mr clean, mr muscle, pine sol, fabuloso, ajax, comet, drano, scotch brite, brillo, chux, morning fresh, mrs meyers,
   seventh generation, bounty paper, charmin, cottonelle, quilted northern, angel soft, scott, scotties, brawny, viva, andrex, cushelle,
-  quilton, sorbent, purex, royale, cashmere, kleenex, dixie, chinet, hefty, glad, ziploc, reynolds, saran, bacofoil,
+  quilton, sorbent, royale, cashmere, kleenex, dixie, chinet, hefty, glad, ziploc, reynolds, saran, bacofoil,
   colgate, crest, sensodyne, oral b, listerine, aquafresh, pantene, head and shoulders, tresemme, herbal essences, garnier,
   loreal, suave, dove, olay, nivea, aveeno, cetaphil, cerave, neutrogena, vaseline, jergens, softsoap, dial, irish spring,
   radox, carex, old spice, axe, lynx, rexona, degree, gillette, schick, bic, maybelline, revlon, covergirl, chapstick,

@@ -5,15 +5,15 @@
 export const PRODUCT_FORMS = `
   sauce, soup, stock, bouillon, gravy, dressing, vinaigrette, marinade, dip, spread, paste, puree, pesto, salsa, hummus,
   chutney, relish, jam, jelly, preserves, marmalade, syrup, vinegar, oil, mayonnaise, ketchup, seasoning, extract, powder,
-  juice, drink, beverage, smoothie, shake, soda, cola, lemonade, cordial, water, seltzer, tonic, kombucha, tea, coffee,
+  juice, drink, smoothie, shake, soda, cola, lemonade, cordial, water, seltzer, tonic, kombucha, tea, coffee,
   latte, creamer, beer, ale, lager, cider, wine, vodka, gin, rum, liqueur, yogurt, kefir, ice cream, gelato, sorbet,
   pudding, custard, mousse, dessert, trifle, cheesecake, cake, cupcakes, pie, tart, pastry, strudel, danish, donuts,
   doughnuts, muffins, scones, brownies, cookies, biscuits, shortbread, wafers, crackers, chips, crisps, puffs, pretzels,
   popcorn, bar, candy, sweets, gummies, gum, lollies, cereal, granola, muesli, oatmeal, porridge, waffles, pancakes,
   bread, loaf, bagels, buns, rolls, baguette, croissants, tortillas, wraps, naan, flatbread, focaccia, pizza, sandwich,
   burrito, quiche, lasagna, lasagne, ravioli, tortellini, tortelloni, noodles, ramen, risotto, dumplings, gyoza,
-  potstickers, samosas, sushi, curry, stew, casserole, ready meal, salad, slaw, sausages, burgers, patties, meatballs,
-  nuggets, kiev, jerky, pate, fries, stuffing, croutons, frosting, icing
+  potstickers, samosas, sushi, curry, stew, casserole, ready meal, slaw, sausages, burgers, patties, meatballs,
+  nuggets, kiev, jerky, pate, fries, filling, stuffing, croutons, frosting, icing
 `;
 
 /** Foods that more often flavour another food in their row than name the product. */
@@ -52,5 +52,26 @@ export const FILLER_WORDS = `
   whole wheat, whole grain, multigrain, wholemeal, seeded, virgin, extra virgin, vine, hothouse, greenhouse, field, cluster,
   pack, package, packet, family pack, multipack, prepacked, loose, bunch, bunched, head, stalk, crown, heart, floret, leaf, root,
   bagged, carton, jar, jug, tub, pot, pouch, punnet, clamshell, block, stick, piece, chunk, strip, wedge, halves, portion, fillet, links,
-  breakfast, lunch, dinner, cooking, baking, eating, table, chilled, cold, cool, pulp, kids, plus, more, count, weight, item
+  wafer thin, bicolor, cotton candy, salt and vinegar, cookies and cream, sea salted, breakfast, lunch, dinner, cooking, baking, eating, table, chilled, cold, cool, pulp, kids, plus, more, count, weight, item
+`;
+
+/** Each entry is a food, a colon, and words that imply it in a row that names no food: "BNLS BREAST". */
+export const IMPLIED_FOODS = `
+  eggs: cage free, free range, grade a, grade aa, egglands best, egglands, happy egg, burnbrae, goldhen;
+  milk: percent, homogenized, skim, skimmed, semi skimmed, vitamin d, fairlife, lactaid, cravendale, natrel;
+  cheese: sargento, tillamook, black diamond, bega, singles, shreds, marble, mexican blend, fiesta blend, italian blend;
+  vegan cheese: daiya, violife, chao, follow your heart; butter: kerrygold, land o lakes, anchor, sweet cream;
+  margarine: imperial, blue bonnet, parkay; yogurt: greek, yeo valley, kite hill; sour cream: daisy;
+  chicken breasts: breast; chicken thighs: thigh; chicken legs: leg quarters; chicken: roaster, fryer, rotisserie;
+  ground beef: ground chuck, ground round, ground sirloin; beef: angus; pork ribs: baby back; pork: butt, loin;
+  sausages: viennas, bangers, wieners, franks, links, johnsonville, jimmy dean; turkey: butterball, ovengold;
+  plant-based meat: beyond meat, beyond, impossible, gardein, morningstar; tuna: starkist, bumble bee, chunk light;
+  pasta: barilla, ronzoni, de cecco, san remo; rice: tilda, mahatma, sunrice, uncle bens, bens original;
+  bread: warburtons, hovis, kingsmill, dempsters, natures own, oroweat, tip top, helgas, sunbeam, toastie, wholemeal,
+    multigrain, whole wheat, whole grain, sprouted, ezekiel, dkb;
+  oats: quaker; barbecue sauce: sweet baby rays, stubbs; mayonnaise: hellmanns, best foods, dukes; cooking spray: pam;
+  apples: gala, fuji, honeycrisp, braeburn, mcintosh, envy, ambrosia, jazz, cosmic crisp, granny smith;
+  oranges: navel, valencia; pears: bartlett, anjou, bosc, conference; potatoes: russets, yukon, maris piper, king edward;
+  tomatoes: roma, campari, truss; avocados: hass; bananas: chiquita, cavendish; blueberries: blues;
+  mushrooms: bella, baby bella, closed cup; soup: bisque, chowder; black pepper: pepper grinder
 `;

@@ -1,0 +1,45 @@
+import { findFood } from '../../../../../shared/foods/index.js';
+import type { TermMatch } from './match-terms.js';
+import { BRAND_WORDS, toTermWords, type Term } from './vocabulary.js';
+
+const MAX_ALIAS_WORD_COUNT = 2;
+
+/** Returns the name that a cook would write for the product that `head` names. */
+export function getProductName(
+  head: TermMatch,
+  matches: readonly TermMatch[],
+  isFrozen: boolean,
+): string {
+  const { term } = head;
+  const qualifiers = matches
+    .filter(match => match.term.kind === 'qualifier')
+    .map(match => match.term.name);
+  if (isFrozen && term.food?.category === 'produce') qualifiers.push('frozen');
+
+  // A product that the lexicon lacks is named with its flavour: "cherry strudel".
+  const flavor =
+    term.food || term.kind !== 'food'
+      ? undefined
+      : matches.findLast(match => match !== head && match.term.kind === 'food');
+  return [...new Set(qualifiers), ...(flavor?.term.words ?? []), chooseName(term)].join(' ');
+}
+
+/** Keeps the shop's word for a food ("courgettes"), unless the lexicon's own name reads better. */
+function chooseName({ kind, name, words, food }: Term): string {
+  if (!food || kind !== 'food' || name === food.name) return name;
+  const foodWords = toTermWords(food.name);
+  // "iceberg" and "veg oil" are short forms, but "chips" need not be potato chips.
+  const isHeadNoun = words.join(' ') === foodWords.at(-1);
+  const isShortForm =
+    !isHeadNoun && words.every(word => foodWords.some(foodWord => foodWord.startsWith(word)));
+  const namesPlantPart =
+    food.category === 'produce' &&
+    foodWords.includes(words.at(-2) ?? '') &&
+    !foodWords.includes(words.at(-1) ?? '');
+  if (isShortForm || namesPlantPart || words.some(word => BRAND_WORDS.has(word))) return food.name;
+  if (words.length <= MAX_ALIAS_WORD_COUNT) return name;
+
+  const ending = name.split(' ').slice(-MAX_ALIAS_WORD_COUNT).join(' ');
+  if (findFood(ending) === food) return ending;
+  return food.name.length < name.length ? food.name : name;
+}
