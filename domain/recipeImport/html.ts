@@ -1,4 +1,5 @@
 import { Tokenizer } from 'htmlparser2';
+import { removeControlCharacters } from './controlCharacters';
 
 interface HtmlListener {
   onTag: (name: string, isOpening: boolean) => void;
@@ -62,5 +63,5 @@ function stripMarkup(html: string): string {
 
 /** Removes tags and decodes entities, twice because many sites escape their text twice. */
 export function toPlainText(html: string): string {
-  return stripMarkup(stripMarkup(html));
+  return removeControlCharacters(stripMarkup(stripMarkup(html)));
 }

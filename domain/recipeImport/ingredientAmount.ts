@@ -20,6 +20,7 @@ export interface ResolvedAmount {
   remark: string;
 }
 
+const EACH = /\beach\b/i;
 const CAN_NOUNS = ['can', 'tin'];
 
 function multiplyAmount({ quantity, unit }: Amount, count: number): Amount {
@@ -57,7 +58,7 @@ function getTypicalAmount(name: string, noun: string, count: number): Amount | n
 /** A bracketed amount is the size of each can, but the total of sticks, slices or heads. */
 function isSizeOfEach({ text, followsCount }: BracketedAmount, noun: string): boolean {
   if (/\btotal\b/i.test(text)) return false;
-  return followsCount || /\beach\b/i.test(text) || !(PART_NOUNS.has(noun) || WHOLE_NOUNS.has(noun));
+  return followsCount || EACH.test(text) || !(PART_NOUNS.has(noun) || WHOLE_NOUNS.has(noun));
 }
 
 function resolveNounMeasure(
@@ -116,10 +117,11 @@ export function resolveAmount(
   }
   if (count === null) return { name, amount, remark: '' };
 
-  const size = amount ?? (bracketed?.followsCount ? bracketed.amount : null);
-  if (size && findFood(name)?.unit !== 'pcs') {
+  const statedAmount = amount ?? bracketed?.amount;
+  const isEach = !bracketed || bracketed.followsCount || EACH.test(bracketed.text);
+  if (statedAmount && isInStockKind(name, statedAmount)) {
     const remark = count === 1 ? '' : `${count} pieces`;
-    return { name, amount: multiplyAmount(size, count), remark };
+    return { name, amount: multiplyAmount(statedAmount, isEach ? count : 1), remark };
   }
   return (
     resolveCountedParts(name, measure, count) ?? {

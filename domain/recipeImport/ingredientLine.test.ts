@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { parseIngredientLine, parseIngredientList } from '.';
+import { isStaple } from '../../shared/foods';
 
 function parseAmount(line) {
   const { name, quantity, unit } = parseIngredientLine(line);
@@ -64,6 +65,7 @@ describe('packs give their total', () => {
     ['400 g can tomatoes', 'canned tomatoes', 400, 'g'],
     ['2 sticks (226 g) butter', 'butter', 226, 'g'],
     ['2 (150 g) salmon fillets', 'salmon fillets', 300, 'g'],
+    ['2 chicken breasts (400 g)', 'chicken breasts', 400, 'g'],
     ['1 packet tortillas', 'tortillas', null, null],
   ])('%s', (line, ...expected) => {
     expect(parseAmount(line)).toEqual(expected);
@@ -110,6 +112,13 @@ test('the juice of a lemon asks for the lemon', () => {
     quantity: 1,
     note: 'juice',
   });
+});
+
+test.each([
+  'Salt & freshly ground black pepper',
+  'flaky sea salt and cracked white pepper, to taste',
+])('"%s" needs no stock', line => {
+  expect(isStaple(parseIngredientLine(line).name)).toBe(true);
 });
 
 test('"optional" sets the flag and leaves no note', () => {

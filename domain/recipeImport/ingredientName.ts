@@ -1,4 +1,4 @@
-import { findFood } from '../../shared/foods';
+import { findFood, isStaple } from '../../shared/foods';
 import { groupTerms, isDescriptor } from '../../shared/foods/descriptors';
 import { splitWords } from '../../shared/foods/words';
 import { PREPARATION_WORDS, SIZE_WORDS } from './ingredientWords';
@@ -57,6 +57,15 @@ function splitAlternative(text: string): DescribedName {
   return name ? { name, remarks: [`or ${others.join(' or ')}`] } : { name: text, remarks: [] };
 }
 
+/** "Sea salt and black pepper" is no one food, but as the first of them it needs no stock. */
+function splitStaples(text: string): DescribedName {
+  const [first = '', ...others] = text.split(/ (?:and|&) /i);
+  const isList = others.length > 0 && findFood(text) === null && [first, ...others].every(isStaple);
+  return isList
+    ? { name: first, remarks: [`and ${others.join(' and ')}`] }
+    : { name: text, remarks: [] };
+}
+
 function isPreparationOrSize(word: string): boolean {
   return word
     .toLowerCase()
@@ -92,10 +101,11 @@ function splitLeadingRemark(text: string, isCounted: boolean): DescribedName {
 export function splitName(text: string, isCounted: boolean): DescribedName {
   const clauses = splitClauses(text);
   const trailing = splitTrailingRemark(clauses.name);
-  const alternative = splitAlternative(trailing.name);
+  const staples = splitStaples(trailing.name);
+  const alternative = splitAlternative(staples.name);
   const leading = splitLeadingRemark(alternative.name, isCounted);
   return {
     name: leading.name.replace(/[.!\s]+$/, ''),
-    remarks: [leading, alternative, trailing, clauses].flatMap(({ remarks }) => remarks),
+    remarks: [leading, alternative, staples, trailing, clauses].flatMap(({ remarks }) => remarks),
   };
 }

@@ -5,6 +5,9 @@ import { isJsonObject, listRecipeNodes, MAX_DEPTH, toList, type JsonObject } fro
 import { splitSoleParagraph, splitSteps } from './steps';
 import type { ImportedRecipe } from './types';
 
+/** Bounds the time for a hostile page. It is far more than a recipe may hold, so none is cut short. */
+const MAX_PARSED_LINE_COUNT = 1000;
+
 /** Returns the plain text of each string or number in `value`, or of its `name` if it is an object. */
 function listTexts(value: unknown): string[] {
   return toList(value)
@@ -57,7 +60,7 @@ function readRecipe(node: JsonObject): ImportedRecipe {
       readMinutes(node.totalTime),
       [node.prepTime, node.cookTime].map(readMinutes),
     ),
-    ingredients: listIngredientLines(node).map(parseIngredientLine),
+    ingredients: listIngredientLines(node).slice(0, MAX_PARSED_LINE_COUNT).map(parseIngredientLine),
     steps: splitSoleParagraph(listSteps(node.recipeInstructions, 0)),
     cuisine: findCuisine(listTexts(node.recipeCuisine).join(' ')),
     mealType: findMealType(listTexts(node.recipeCategory).join(' ')) ?? findMealType(title),

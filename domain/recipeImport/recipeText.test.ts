@@ -40,6 +40,22 @@ test.each([
     'a description',
     PASTED_RECIPE.replace('Serves', 'Makes a fine supper with 2 eggs on top.\nServes'),
   ],
+  [
+    'emoji',
+    PASTED_RECIPE.replace('Serves', '🍽 Serves')
+      .replace('Method', '👩‍🍳 METHOD:')
+      .replace(/^(\d)\./gm, '$1️⃣'),
+  ],
+  [
+    'a site’s controls',
+    PASTED_RECIPE.replace('Ingredients', 'Ingredients\n1x 2x 3x').replace(/^- /gm, '▢\n'),
+  ],
+  ['amounts on rows of their own', PASTED_RECIPE.replace('- 200 g rice', '200\ng\nrice')],
+  [
+    'unseparated times',
+    PASTED_RECIPE.replace('Total time: 25 minutes', 'Prep 10 mins Cook 15 mins'),
+  ],
+  ['a NUL', PASTED_RECIPE.replace('rice', 'rice\0')],
   ['a subheading', PASTED_RECIPE.replace('- Juice', 'To finish:\n- Juice')],
   ['notes', `${PASTED_RECIPE}\nNotes\nKeeps for 2 days.`],
 ])('the same recipe is read with %s', (_, text) => {

@@ -3,7 +3,8 @@ import { splitRows, type Row } from '../../shared/itemList/rows';
 import { findMealType } from './details';
 import { isLikelyIngredient, isSubheading, parseIngredientLine } from './ingredientLine';
 import { joinStepRows, splitSoleParagraph } from './steps';
-import { isDetailLabel, isDetailRow, readDetails } from './textDetails';
+import { isDetailRow, readDetails } from './textDetails';
+import { splitRecipeRows } from './textRows';
 import type { ImportedRecipe } from './types';
 
 type Section = 'introduction' | 'ingredients' | 'steps' | 'notes';
@@ -30,16 +31,15 @@ const HEADINGS: readonly [Section, RegExp][] = [
     ),
   ],
 ];
-const DECORATION = /^[^\w(À-\u1fff\u3040-\ud7ff]+/;
 const COOKING_VERB =
   /^(?:step ?\d|(?:add|bake|beat|blend|boil|bring|chop|combine|cook|cut|drain|fry|grill|heat|melt|mix|place|pour|preheat|put|roast|rinse|season|serve|simmer|stir|toss|whisk|in a)\b(?! (?:in the bag|fry)))/i;
-const RULE = /^[\s=_*#~.▢-]*$/;
 const MIN_SENTENCE_WORD_COUNT = 5;
+const MIN_UNPUNCTUATED_WORD_COUNT = 7;
 const MAX_INGREDIENT_WORD_COUNT = 12;
 
 function findHeading(text: string): { section: Section; inlineText: string } | null {
   for (const [section, pattern] of HEADINGS) {
-    const match = pattern.exec(text.replace(DECORATION, ''));
+    const match = pattern.exec(text.replace(/^#+ ?/, ''));
     if (match) return { section, inlineText: match[1] ?? '' };
   }
   return null;
@@ -47,7 +47,8 @@ function findHeading(text: string): { section: Section; inlineText: string } | n
 
 function isInstruction(text: string): boolean {
   if (COOKING_VERB.test(text)) return true;
-  const isSentence = text.split(' ').length >= MIN_SENTENCE_WORD_COUNT && /[.!]$/.test(text);
+  const minWordCount = /[.!]$/.test(text) ? MIN_SENTENCE_WORD_COUNT : MIN_UNPUNCTUATED_WORD_COUNT;
+  const isSentence = text.split(' ').length >= minWordCount;
   return isSentence && !isLikelyIngredient(parseIngredientLine(text));
 }
 
@@ -60,13 +61,9 @@ function splitInlineIngredients(text: string): string {
     .replace(/^, /, '');
 }
 
-/** Puts a label and its value on one row, and what follows "Ingredients:" on rows of its own. */
-function normalizeRows(rows: readonly Row[]): Row[] {
-  return rows.flatMap((row, index) => {
-    if (isDetailLabel(rows[index - 1]?.text ?? '')) return [];
-    if (isDetailLabel(row.text)) {
-      return [{ ...row, text: `${row.text} ${rows[index + 1]?.text ?? ''}` }];
-    }
+/** Puts what follows "Ingredients:" or "Method:" on rows of its own. */
+function splitInlineSections(rows: readonly Row[]): Row[] {
+  return rows.flatMap(row => {
     const heading = isDetailRow(row.text) ? null : findHeading(row.text);
     if (!heading?.inlineText) return [row];
     const { section, inlineText } = heading;
@@ -119,7 +116,7 @@ function groupRows(rows: readonly Row[]): Record<Section | 'details', Row[]> {
 
 /** Parses a recipe as people paste or type it, with or without headings. Null if it has no ingredient. */
 export function parseRecipeText(text: string): ImportedRecipe | null {
-  const groups = groupRows(normalizeRows(splitRows(text)).filter(row => !RULE.test(row.text)));
+  const groups = groupRows(splitInlineSections(splitRecipeRows(text)));
   const ingredients = groups.ingredients
     .filter(row => !isSubheading(row.text))
     .map(row => parseIngredientLine(row.text));

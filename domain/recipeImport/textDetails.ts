@@ -8,7 +8,10 @@ const PART_TIME_LABEL = 'prep|preparation|cook|cooking|bake|baking|rest|resting|
 const SERVINGS = /\b(?:serves|servings?|yields?|makes|portions?|feeds)\b:? ?([^|·•,;]*)/i;
 const TOTAL_TIME =
   /(?:^|[|·•,;.] ?|\b(?=total|ready|takes))(?:total time|total|ready in|takes|time):? ?([^|·•;]*)/i;
-const PART_TIME = new RegExp(`\\b(?:${PART_TIME_LABEL})(?: time)?:? ?(\\d[^|·•,;:]*)`, 'gi');
+const PART_TIME = new RegExp(
+  `\\b(?:${PART_TIME_LABEL})(?: time)?:? ?(\\d(?:(?!${PART_TIME_LABEL})[^|·•,;:])*)`,
+  'gi',
+);
 const DETAIL_ROW = new RegExp(
   '^(?:(?:serves|servings?|yields?|makes|portions?|feeds|total time|total|ready in|takes|time)\\b:? ?(?:about |approx\\.? )?(?:\\d|[a-z]+$)' +
     `|(?:${PART_TIME_LABEL})(?: time\\b|: ?\\d)|prep \\d|\\d+(?: ?(?:-|–|to) ?\\d+)? (?:servings|portions)$)`,

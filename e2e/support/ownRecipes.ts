@@ -37,7 +37,8 @@ export async function servePage(page: Page, body: string, status = 200) {
 
 export async function openMyRecipes(page: Page) {
   await openTab(page, 'Recipes');
-  await clickButton(page, /^My recipes/);
+  await clickButton(page, 'Favourites');
+  await page.getByRole('radio', { name: 'Mine' }).click();
 }
 
 export async function importLink(page: Page, link = RECIPE_URL) {

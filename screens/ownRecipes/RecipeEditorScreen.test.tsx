@@ -3,7 +3,8 @@ import { inventoryItemsTable } from '../../database/inventoryItems';
 import { recipesTable } from '../../database/recipes';
 import { buildIngredient } from '../../test-utils/matching';
 import { PILAF } from '../../test-utils/recipes';
-import { pressButton, renderRecipesTab } from '../../test-utils/recipeScreens';
+import { pressButton } from '../../test-utils/recipeScreens';
+import { renderOwnRecipes } from '../../test-utils/renderOwnRecipes';
 
 const OWN_PILAF = {
   ...PILAF,
@@ -13,15 +14,13 @@ const OWN_PILAF = {
 };
 
 async function renderBlankEditor(kitchen) {
-  const app = await renderRecipesTab({ recipes: [PILAF], ...kitchen });
-  await pressButton(/^My recipes/);
+  const app = await renderOwnRecipes({ recipes: [PILAF], ...kitchen });
   await pressButton('Write a recipe');
   return app;
 }
 
 async function renderStoredRecipe(kitchen) {
-  const app = await renderRecipesTab({ recipes: [OWN_PILAF], ...kitchen });
-  await pressButton(/^My recipes/);
+  const app = await renderOwnRecipes({ recipes: [OWN_PILAF], ...kitchen });
   await pressButton(/^Pilaf/);
   await pressButton('Edit recipe');
   return app;
@@ -142,6 +141,6 @@ test('deleting asks first, then leads back to the list', async () => {
   await pressButton('Delete recipe');
   expect(await recipesTable.getAll(database)).toHaveLength(1);
   await pressButton('Delete');
-  await screen.findByRole('heading', { name: 'My recipes' });
+  await screen.findByRole('radio', { name: 'Mine' });
   expect(await recipesTable.getAll(database)).toEqual([]);
 });

@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { recipesTable } from '../../database/recipes';
 import { PILAF } from '../../test-utils/recipes';
-import { pressButton, renderRecipesTab } from '../../test-utils/recipeScreens';
+import { pressButton } from '../../test-utils/recipeScreens';
+import { renderOwnRecipes } from '../../test-utils/renderOwnRecipes';
 import { buildRecipePage, PASTED_RECIPE } from '../../test-utils/recipeSources';
 
 let getPage;
@@ -13,8 +14,7 @@ beforeEach(() => {
 afterEach(() => getPage.mockRestore());
 
 async function renderImport() {
-  const app = await renderRecipesTab({ recipes: [PILAF] });
-  await pressButton(/^My recipes/);
+  const app = await renderOwnRecipes({ recipes: [PILAF] });
   await pressButton('Import a recipe');
   return app;
 }
@@ -38,12 +38,12 @@ test('a link opens in the editor, and nothing is stored yet', async () => {
   expect(await getOwnRecipes(app)).toEqual([]);
 });
 
-test('saving an import opens it with its source, and back leads to My recipes', async () => {
+test('saving an import opens it with its source, and back leads to the list', async () => {
   await importLink(await renderImport());
   await pressButton('Save recipe');
   expect(await screen.findByRole('button', { name: 'From food.example' })).toBeOnTheScreen();
   await pressButton('Go back');
-  expect(await screen.findByRole('heading', { name: 'My recipes' })).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'Mine' })).toBeOnTheScreen();
 });
 
 test('leaving an unsaved import asks first', async () => {

@@ -1,4 +1,5 @@
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
+import { StepNumber } from '../../components/recipes/StepNumber';
 import { Text } from '../../components/Text';
 
 interface StepRowProps {
@@ -17,11 +18,7 @@ export function StepRow({ number, text, onPress }: StepRowProps) {
       onPress={() => onPress?.()}
       className="min-h-[54px] flex-row items-start gap-3 p-3.5 active:bg-surface-muted"
     >
-      <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-primary-subtle px-1">
-        <Text variant="caption" font="bold" color="primary">
-          {number}
-        </Text>
-      </View>
+      <StepNumber number={number} />
       <Text numberOfLines={onPress ? undefined : 2} className="flex-1 pt-0.5">
         {text}
       </Text>

@@ -58,6 +58,12 @@ test('pasted text that is only a link is fetched', async () => {
   expect(recipe.title).toBe('Chickpea and spinach curry');
 });
 
+test('the pasted source of a page is read as a page', async () => {
+  const request = { kind: 'text', text: buildRecipePage() };
+  const { recipe } = await importRecipe(await createTestServices(), request);
+  expect(recipe.title).toBe('Chickpea and spinach curry');
+});
+
 test('text over the length limit is refused', async () => {
   const request = { kind: 'text', text: PASTED_RECIPE.repeat(100) };
   expect(await importRecipe(await createTestServices(), request)).toEqual({

@@ -56,6 +56,6 @@ export async function importRecipe(
   if (kind === 'link' || /^https?:\/\/\S+$/i.test(text.trim()))
     return importLink(services, request);
 
-  const recipe = parseRecipeText(text);
+  const recipe = parseRecipePage(text) ?? parseRecipeText(text);
   return recipe ? checkLength(recipe) : { failure: 'noRecipeInText' };
 }
