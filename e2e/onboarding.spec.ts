@@ -4,7 +4,7 @@ test('choices made before skipping are in Settings after a restart', async ({ ap
   const continueButton = page.getByRole('button', { name: 'Continue' });
   await app.launch();
   await page.getByRole('button', { name: 'Get started' }).click();
-  await page.getByRole('button', { name: 'More people' }).click();
+  await page.getByRole('radio', { name: '3 people' }).click();
   await continueButton.click();
   await continueButton.click();
   await page.getByRole('checkbox', { name: 'Peanuts' }).click();

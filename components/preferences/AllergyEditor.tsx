@@ -4,7 +4,8 @@ import { ALLERGENS, INTOLERANCES, type Allergen, type Intolerance } from '../../
 import { ALLERGEN_LABELS, INTOLERANCE_LABELS } from '../../utils/labels';
 import { SectionHeading } from '../SectionHeading';
 import { AvoidedFoodsEditor } from './AvoidedFoodsEditor';
-import { ChoiceCard, ChoiceGrid } from './ChoiceCard';
+import { ChoiceCard } from './ChoiceCard';
+import { ChoiceGrid } from './ChoiceGrid';
 import { useListChoice } from './useListChoice';
 
 const ALLERGEN_ARTWORK: Record<Allergen, ArtworkName> = {

@@ -1,6 +1,6 @@
 import type { ArtworkName } from '../../shared/artwork';
 import { CUISINES, type Cuisine } from '../../shared/enums';
-import { ChoiceGrid } from './ChoiceCard';
+import { ChoiceGrid } from './ChoiceGrid';
 import { useListChoice } from './useListChoice';
 
 const CUISINE_ARTWORK: Record<Cuisine, ArtworkName> = {

@@ -7,12 +7,12 @@ import Users from 'lucide-react-native/icons/users';
 import type { ComponentType } from 'react';
 import type { Preferences } from '../../domain/preferences';
 import { ALLERGEN_LABELS, DIET_LABELS, INTOLERANCE_LABELS } from '../../utils/labels';
-import { capitalize, formatCount } from '../../utils/text';
+import { capitalize } from '../../utils/text';
 import { AllergyEditor } from './AllergyEditor';
 import { CookingTimeEditor, formatCookingTime } from './CookingTimeEditor';
 import { CuisineEditor } from './CuisineEditor';
 import { DietEditor } from './DietEditor';
-import { HouseholdEditor } from './HouseholdEditor';
+import { formatHouseholdSize, HouseholdEditor } from './HouseholdEditor';
 
 /** In the order of onboarding's steps and of the rows in Settings. */
 export const PREFERENCE_TOPIC_NAMES = [
@@ -45,7 +45,7 @@ export const PREFERENCE_TOPICS: Record<PreferenceTopicName, PreferenceTopic> = {
     explanation: 'Recipes are sized for the number of people you usually cook for.',
     icon: Users,
     Editor: HouseholdEditor,
-    summarize: ({ householdSize }) => formatCount(householdSize, 'person', 'people'),
+    summarize: ({ householdSize }) => formatHouseholdSize(householdSize),
   },
   diets: {
     title: 'Diet',

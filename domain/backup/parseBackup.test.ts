@@ -33,6 +33,7 @@ test.each([
   ['with a byte order mark', `\uFEFF${TEXT}`],
   ['minified and unescaped', JSON.stringify(JSON.parse(TEXT))],
   ['with tabs and reordered keys', JSON.stringify(JSON.parse(TEXT), reverseKeys, '\t')],
+  ['with local times', TEXT.replaceAll('T17:30:00.000Z', ' 23:00:00+05:30')],
   ['read as Latin-1', Buffer.from(TEXT).toString('latin1')],
 ])('a backup parses the same %s', (_description, text) => {
   expect(parseBackup(text)).toEqual({ status: 'valid', backup: BACKUP });

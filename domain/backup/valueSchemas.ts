@@ -18,7 +18,13 @@ export const quantitySchema = z.number().positive().max(MAX_DERIVED_NUMBER);
 export const countSchema = z.int().positive().max(MAX_DERIVED_NUMBER);
 export const moneySchema = z.int().nonnegative().max(MAX_DERIVED_NUMBER);
 export const unitSchema = z.enum(UNITS);
-export const timestampSchema = z.iso.datetime();
+/** JSON tools may rewrite a time with an offset. The app sorts times as text, so it stores UTC. */
+export const timestampSchema = z
+  .string()
+  .transform(text => text.replace(' ', 'T'))
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform(text => new Date(text).toISOString())
+  .pipe(z.iso.datetime());
 export const dateSchema = z.string().refine(date => isCalendarDate(date) && date <= LAST_DATE);
 /** The app opens or fetches these, so no other scheme may come in through a file. */
 export const webUrlSchema = textSchema.regex(/^https?:\/\//i);

@@ -38,7 +38,7 @@ test('deleting data', async ({ app, page, captureScreen }) => {
   await captureScreen('delete-data-failed');
   await page.route('**/api/account', route => route.fulfill({ status: 401 }));
   await page.getByRole('button', { name: 'Retry' }).click();
-  await page.getByRole('button', { name: 'Delete from this phone only' }).waitFor();
+  await page.getByRole('button', { name: 'Delete from phone only' }).waitFor();
   await captureScreen('delete-data-expired');
   await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('heading', { name: 'Settings' }).scrollIntoViewIfNeeded();

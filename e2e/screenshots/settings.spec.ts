@@ -10,7 +10,7 @@ test.beforeEach(async ({ app, page }) => {
 test('settings', async ({ device, page, captureScreen }) => {
   await captureScreen('settings');
   await page.getByRole('button', { name: /^Household/ }).click();
-  await page.getByRole('button', { name: 'More people' }).click({ clickCount: 10, delay: 100 });
+  await page.getByRole('radio', { name: '12 people' }).click();
   await captureScreen('settings-household');
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: /^Licences/ }).scrollIntoViewIfNeeded();
@@ -44,12 +44,10 @@ test('reminders', async ({ device, page, captureScreen }) => {
 test('backup', async ({ device, page, captureScreen }) => {
   await page.getByRole('button', { name: /^Backup/ }).click();
   await captureScreen('backup');
-  await device.chooseFile(page.getByRole('button', { name: 'Restore a backup' }), 'app.json');
+  const restoreButton = page.getByRole('button', { name: 'Restore a backup' });
+  await device.chooseFile(restoreButton, 'app.json');
   await captureScreen('backup-refused');
-  await device.chooseFile(
-    page.getByRole('button', { name: 'Choose another file' }),
-    BACKUP_FIXTURE_PATH,
-  );
+  await device.chooseFile(restoreButton, BACKUP_FIXTURE_PATH);
   await captureScreen('backup-restore');
   await device.setControls({ hasLargeText: true });
   await captureScreen('backup-restore-large-text');

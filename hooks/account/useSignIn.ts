@@ -1,15 +1,17 @@
+import { Keyboard } from 'react-native';
 import { useDevice } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { requestCode, verifyCode } from '../../services/account/signIn';
 import { signOut } from '../../services/account/signOut';
 import { useAction } from '../useAction';
 
-/** The screen shows `error` inline. */
+// The screens show a failure below their field, where the keyboard would cover it on a small phone.
+
 export function useRequestCode(onSent: (email: string) => void) {
   return useAction(requestCode, {
     isExclusive: true,
     onSuccess: (_result, email) => onSent(email),
-    onError: () => undefined,
+    onError: () => Keyboard.dismiss(),
   });
 }
 
@@ -28,6 +30,7 @@ export function useVerifyCode(onError: (error: Error) => void) {
     },
     onError: error => {
       haptics.play('warning');
+      Keyboard.dismiss();
       onError(error);
     },
   });

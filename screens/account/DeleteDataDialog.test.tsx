@@ -36,7 +36,7 @@ test('the app starts over with none of the old data', async () => {
   await pressButton('Delete everything');
 
   await pressButton('Get started');
-  expect(screen.getByText('2 people')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: '2 people' })).toBeChecked();
   await pressButton('Skip');
   expect(await screen.findByText('Your pantry is empty')).toBeOnTheScreen();
 });
@@ -74,7 +74,7 @@ test('with an expired session, a wipe does not claim to delete the account', asy
   await openDialog({ statuses: [401] });
   await pressButton('Delete everything');
 
-  await pressButton('Delete from this phone only');
+  await pressButton('Delete from phone only');
 
   expect(await screen.findByText('Your data is deleted from this phone.')).toBeOnTheScreen();
 });

@@ -51,7 +51,7 @@ export function DeleteDataDialog({ onClose }: { onClose: () => void }) {
       >
         {failureBanner}
         <Button
-          label="Delete from this phone only"
+          label="Delete from phone only"
           variant="danger"
           className="-mb-3 mt-3"
           isDisabled={deletion.isPending}

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { Artwork } from '../../components/Artwork';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen, ScreenScrollView } from '../../components/Screen';
@@ -70,12 +71,12 @@ export function SignInCodeScreen({ navigation, route }: StackScreenProps<'SignIn
         <ScreenTitle title="Check your email" />
         <View className="gap-4">
           <Text color="textMuted">
-            We sent a {SIGN_IN_CODE_LENGTH}-digit code to <Text font="semibold">{email}</Text>. It
-            works for {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
+            We sent a code to <Text font="semibold">{email}</Text>
           </Text>
           {/* `maxLength` would cut off a pasted code that has spaces. */}
           <TextField
             label="Code"
+            hint={`${SIGN_IN_CODE_LENGTH} digits, good for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes`}
             value={code}
             error={isIncomplete ? `Enter all ${SIGN_IN_CODE_LENGTH} digits` : undefined}
             placeholder={'·'.repeat(SIGN_IN_CODE_LENGTH)}
@@ -90,7 +91,7 @@ export function SignInCodeScreen({ navigation, route }: StackScreenProps<'SignIn
           {hasErrorCode(verify.error, 'invalid_code') ? (
             <Banner
               tone="danger"
-              message="That code is wrong or has expired. Check it, or get a new one."
+              message="That code is wrong or has expired."
               action={{ label: 'Sign in again', onPress: resendCode }}
             />
           ) : (
@@ -102,8 +103,9 @@ export function SignInCodeScreen({ navigation, route }: StackScreenProps<'SignIn
           {resend.isSuccess && (
             <Banner tone="success" message="We’ve sent a new code. Use the latest email." />
           )}
-          <View className="items-center">
-            <Text variant="caption" color="textMuted" className="text-center">
+          <View className="items-center pt-2">
+            <Artwork name="envelope" size={56} rotation={-6} />
+            <Text variant="caption" color="textMuted" className="mt-1 text-center">
               No email? Look in your spam folder.
             </Text>
             <Button

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
+import { Artwork } from '../../components/Artwork';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormTextField } from '../../components/FormTextField';
@@ -74,6 +75,11 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>) 
             onRetry={sendCode}
           />
           <Card className="gap-3 p-4">
+            <View className="mb-1 flex-row items-center justify-center gap-6 rounded-tile bg-primary-subtle py-4">
+              <Artwork name="receipt" size={52} rotation={-8} />
+              <Artwork name="studio-microphone" size={52} />
+              <Artwork name="pot-of-food" size={52} rotation={6} />
+            </View>
             {ASSURANCES.map(assurance => (
               <View key={assurance} className="flex-row gap-2.5">
                 <Icon icon={CircleCheck} color="success" size={18} />

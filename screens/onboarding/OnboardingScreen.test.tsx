@@ -42,7 +42,7 @@ test('every answer is saved', async () => {
   const choose = (role, name) => app.user.press(screen.getByRole(role, { name }));
 
   await pressButton('Get started');
-  await pressButton('More people');
+  await choose('radio', '3 people');
   await pressButton('Continue');
   await choose('checkbox', 'Vegetarian');
   await pressButton('Continue');

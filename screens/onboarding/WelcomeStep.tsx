@@ -9,9 +9,12 @@ import { IconTile } from '../../components/IconTile';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useCompleteOnboarding } from '../../hooks/account/useCompleteOnboarding';
+import { COLORS } from '../../theme/colors';
 import type { OnboardingScreenProps } from './onboardingStack';
 
 const SHORT_WINDOW_HEIGHT = 700;
+/** The logo has one set of colours, which needs a light background in both themes. */
+const LOGO_BACKGROUND = COLORS.light.primarySubtle;
 
 const ACCENTS = [
   { name: 'carrot', rotation: -12, className: 'left-[4%] top-[4%]' },
@@ -22,7 +25,7 @@ const ACCENTS = [
 
 const BENEFITS = [
   { icon: ScanLine, title: 'Add a shop in seconds', detail: 'Scan the receipt, or just say it' },
-  { icon: ChefHat, title: 'See what’s for dinner', detail: 'Recipes from food you already have' },
+  { icon: ChefHat, title: 'See what’s for dinner', detail: 'Recipes from the food you have' },
   { icon: PiggyBank, title: 'Throw away less', detail: 'What needs using comes first' },
 ];
 
@@ -40,8 +43,8 @@ export function WelcomeStep({ navigation }: OnboardingScreenProps<'welcome'>) {
       <ScreenScrollView className="justify-center">
         <View className="items-center self-center" style={{ width: diameter * 1.8 }}>
           <View
-            className="items-center justify-center rounded-full bg-primary-subtle"
-            style={{ width: diameter, height: diameter }}
+            className="items-center justify-center rounded-full"
+            style={{ width: diameter, height: diameter, backgroundColor: LOGO_BACKGROUND }}
           >
             <Image
               aria-hidden
@@ -60,7 +63,7 @@ export function WelcomeStep({ navigation }: OnboardingScreenProps<'welcome'>) {
           Stillgood
         </Text>
         <Text color="textMuted" className="text-center">
-          Cook what you have, while it’s still good.
+          Cook it while it’s still good.
         </Text>
         <View className="mt-6 max-w-full gap-3.5 self-center">
           {BENEFITS.map(({ icon, title, detail }) => (

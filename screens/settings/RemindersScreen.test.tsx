@@ -86,5 +86,5 @@ test('a reminder that launches the app opens the recipes for food to use soon', 
 
   await renderApp(services);
 
-  expect(await screen.findByRole('heading', { name: /use soon/i })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Use it up' })).toBeOnTheScreen();
 });

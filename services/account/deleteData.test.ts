@@ -28,6 +28,15 @@ test('after a 204 nothing is left on the phone', async () => {
   expect([...state.flags.keys()]).toEqual(['hasLaunched']);
 });
 
+test('delivered notifications and the last export are removed too', async () => {
+  const services = await createUsedPhone();
+
+  await wipeLocalData(services);
+
+  expect(services.device.notifications.dismissDelivered).toHaveBeenCalled();
+  expect(services.device.sharing.deleteExports).toHaveBeenCalled();
+});
+
 test.each([
   ['a 503', (_request, response) => sendJson(response, 503)],
   ['a 401', (_request, response) => sendJson(response, 401)],

@@ -12,13 +12,15 @@ export async function deleteAccountAndData(services: Services): Promise<void> {
 
 /** Every step can be repeated. The flags go last, so that a failure leaves the user able to retry. */
 export async function wipeLocalData({ session, database, device }: Services): Promise<void> {
-  const { mediaFiles, notifications, flags } = device;
+  const { mediaFiles, notifications, sharing, flags } = device;
   // Ending the session cancels the uploads, which would otherwise write their results.
   await session.end();
   await wipeDatabase(database);
   for (const fileName of await mediaFiles.listFileNames()) await mediaFiles.delete(fileName);
   await notifications.replaceScheduled('reminders', []);
   await notifications.replaceScheduled('timers', []);
+  await notifications.dismissDelivered();
+  await sharing.deleteExports();
   await flags.clear();
   // Without this flag the next launch would clear the keychain and end a later session.
   await flags.set(HAS_LAUNCHED_FLAG, 'true');

@@ -4,7 +4,6 @@ import Share from 'lucide-react-native/icons/share';
 import { View } from 'react-native';
 import { ActionCard } from '../../../components/ActionCard';
 import { Banner } from '../../../components/Banner';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { useExports, useRestore } from '../../../hooks/backup/useBackup';
 import { SettingsPage } from '../SettingsPage';
 import { describeRefusal } from './backupText';
@@ -33,6 +32,9 @@ export function BackupScreen() {
           description="You’ll see what changes first"
           onPress={pick.run}
         />
+        {pickedFile && pickedFile.status !== 'valid' && (
+          <Banner tone="danger" message={`Nothing was restored. ${describeRefusal(pickedFile)}`} />
+        )}
         <ActionCard
           icon={FileSpreadsheet}
           title="Export inventory"
@@ -51,16 +53,6 @@ export function BackupScreen() {
           hasFailed={restore.error !== null}
           onRestore={() => restore.run(pickedFile.backup)}
           onClose={dismiss}
-        />
-      )}
-      {pickedFile && pickedFile.status !== 'valid' && (
-        <ConfirmDialog
-          title="Nothing was restored"
-          message={describeRefusal(pickedFile)}
-          confirmLabel="Choose another file"
-          isPending={pick.isPending}
-          onConfirm={pick.run}
-          onCancel={dismiss}
         />
       )}
     </SettingsPage>
