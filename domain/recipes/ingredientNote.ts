@@ -8,15 +8,16 @@ const WORD_COUNTS = new Map([
 ]);
 const PART_NOUNS =
   'clove|slice|stick|stalk|can|tin|jar|rasher|sprig|fillet|sheet|head|bunch|handful|nest|block|' +
-  'ball|breast|thigh|chop|steak|pod|cube|pack|bag|wedge|fruit|cup';
+  'ball|breast|thigh|chop|steak|pod|cube|pack|bag|wedge|fruit|cup|piece|package|packet|bottle|' +
+  'box|carton|tub|bar|bulb|ear|rib|strip|knob|pinch|dash|drop|glass|sachet|tablespoon|teaspoon';
 const QUARTER_GLYPHS = ['', '¼', '½', '¾'];
 
-const COUNT = `\\d+[¼½¾]?|[¼½¾]|${[...WORD_COUNTS.keys()].join('|')}`;
+const COUNT = `(?:\\d+ )?\\d+/\\d+|\\d+(?:\\.\\d+|[¼½¾])?|[¼½¾]|${[...WORD_COUNTS.keys()].join('|')}`;
 const NOUN_PHRASE = `((?:[a-z]+ ){0,2})((?:${PART_NOUNS})(?:e?s)?)\\b`;
 const UNINFLECTED_WORD = '(?=(?:small|medium|large|tbsp|tsp)(?:,|$))';
-// A length such as "2 cm cubes" describes the cut, not a count.
+// A length such as "2 cm cubes" describes the cut, and "a few" is no count of one.
 const LEADING_COUNT = new RegExp(
-  `^(${COUNT}) (?!cm|mm|inch)(?:${NOUN_PHRASE}|${UNINFLECTED_WORD})`,
+  `^(${COUNT}) (?!(?:cm|mm|in|inch|few|couple)\\b)(?:${NOUN_PHRASE}|${UNINFLECTED_WORD})`,
 );
 
 /** Scales the count that starts a note, as in "3 cloves, sliced". Other notes are returned as is. */

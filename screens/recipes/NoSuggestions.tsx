@@ -43,6 +43,12 @@ export function NoSuggestions({ hiddenCount, onClearFilters }: NoSuggestionsProp
           className="grow"
           onPress={() => navigation.navigate('RecipeBrowser', { isSearching: true })}
         />
+        <Button
+          label="My recipes"
+          variant="secondary"
+          className="grow"
+          onPress={() => navigation.navigate('RecipeBrowser', { collection: 'own' })}
+        />
       </View>
     </EmptyState>
   );
