@@ -33,7 +33,10 @@ export function ConfirmDialog({
   return (
     <Overlay label={title} onClose={onCancel} className="justify-center px-6">
       <SlideIn distance={24} style={{ maxHeight: '85%' }}>
-        <ScrollView className="rounded-sheet bg-background" contentContainerClassName="gap-2 p-5">
+        <ScrollView
+          className="rounded-sheet border border-border bg-background"
+          contentContainerClassName="gap-2 p-5"
+        >
           <Text role="heading" variant="heading">
             {title}
           </Text>

@@ -21,7 +21,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
     <Overlay label={title} onClose={onClose} className="justify-end">
       <SlideIn distance={240} style={{ flexShrink: 1, marginTop: insets.top + 16 }}>
         <View
-          className="shrink rounded-t-sheet bg-background"
+          className="-mx-px shrink rounded-t-sheet border border-b-0 border-border bg-background"
           style={{ paddingBottom: Math.max(insets.bottom, 12) }}
         >
           <View className="flex-row items-center gap-2 pb-1 pl-5 pr-3 pt-3">

@@ -1,4 +1,4 @@
-import SQL from 'sql.js-android-8';
+import SQL from 'sql.js-android-8/js/sql-memory-growth';
 import type { Sqlite, SqliteConnection, SqlRow, SqlStatement } from '../platform/sqlite';
 
 /**
