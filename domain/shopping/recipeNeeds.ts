@@ -67,12 +67,17 @@ export function listRecipeNeeds(
   { recipe, servings, storedRecipes, items, restrictions, today }: RecipeListing,
   createId: () => string,
 ): Entries {
+  const listedSources = getListedSources(entries);
+  const ownSource = listedSources.find(({ recipeId }) => recipeId === recipe.id);
+  // The plan's needs know the day of the meal, so they are the more exact.
+  if (ownSource?.isPlanned && ownSource.servings >= servings) return entries;
+
   const foodNames = new Set(recipe.ingredients.map(({ normalizedName }) => normalizedName));
   const isReplaced = ({ name, need: { source } }: FoodNeed) =>
     source !== null &&
     (source.recipeId === recipe.id || (!source.isPlanned && foodNames.has(normalizeName(name))));
 
-  const otherRecipes = getListedSources(entries).flatMap(source => {
+  const otherRecipes = listedSources.flatMap(source => {
     const other = storedRecipes.find(({ id }) => id === source.recipeId);
     return other && other.id !== recipe.id ? [{ ...source, recipe: other }] : [];
   });

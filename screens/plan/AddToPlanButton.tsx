@@ -51,6 +51,7 @@ function AddToPlanSheet({ recipe, servings, onClose }: AddToPlanProps & { onClos
             {recipe.title}, {formatCount(servings, 'serving')}
           </Text>
           <DayPicker
+            recipeId={recipe.id}
             dates={getPlanDates(today)}
             meals={meals}
             findAffectedMeal={date => findReplacedMeal(meals, recipe, date)}

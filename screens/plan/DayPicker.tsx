@@ -8,6 +8,7 @@ import type { CalendarDate } from '../../shared/dates';
 import { formatList } from '../../utils/text';
 
 interface DayPickerProps {
+  recipeId: string;
   dates: readonly CalendarDate[];
   meals: readonly PlannedMeal[];
   /** Returns the meal that choosing `date` would affect. */
@@ -18,6 +19,7 @@ interface DayPickerProps {
 }
 
 export function DayPicker({
+  recipeId,
   dates,
   meals,
   findAffectedMeal,
@@ -27,9 +29,11 @@ export function DayPicker({
   const { formatRelativeDate } = useFormatter();
 
   function describeChoice(date: CalendarDate): string {
+    const dayMeals = meals.filter(meal => meal.date === date);
+    if (dayMeals.some(meal => meal.recipeId === recipeId)) return 'Already has this dish';
     const affectedMeal = findAffectedMeal(date);
     if (affectedMeal) return `${effectLabel} ${affectedMeal.recipeTitle}`;
-    const titles = meals.filter(meal => meal.date === date).map(meal => meal.recipeTitle);
+    const titles = dayMeals.map(meal => meal.recipeTitle);
     return titles.length > 0 ? `As well as ${formatList(titles)}` : 'Nothing planned';
   }
 

@@ -33,11 +33,11 @@ export function MealCard({ view, onOpenOptions }: { view: MealView; onOpenOption
   }
 
   return (
-    <Card className="flex-row items-start">
+    <Card>
       <MealTile title={recipe?.title ?? meal.recipeTitle} recipe={recipe} onPress={openMeal}>
         <MealDetails view={view} />
       </MealTile>
-      <View className="pt-1">
+      <View className="absolute right-0 top-0.5">
         <IconButton
           icon={Ellipsis}
           label={`Options for ${meal.recipeTitle} on ${formatWeekday(meal.date)}`}

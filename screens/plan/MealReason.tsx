@@ -25,7 +25,7 @@ export function MealReason({ match }: { match: RecipeMatch }) {
           {'. '}
         </>
       )}
-      {neededFoods.length > 0 ? `Needs ${describeNeeds(neededFoods)}` : 'You have everything'}
+      {neededFoods.length > 0 ? `Needs ${describeNeeds(neededFoods)}` : 'Nothing to buy'}
     </Text>
   );
 }

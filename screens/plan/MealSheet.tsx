@@ -56,6 +56,7 @@ export function MealSheet({ plan, view, onClose }: MealSheetProps) {
       )}
       {(page === 'move' || page === 'cookExtra') && (
         <DayPicker
+          recipeId={meal.recipeId}
           dates={(page === 'move' ? getMoveDates : getLeftoverDates)(meals, meal, context.today)}
           meals={meals}
           findAffectedMeal={date => findDisplacedMeal(meals, date)}

@@ -1,6 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
@@ -43,23 +42,22 @@ export function MealSuggestions({
       {matches.length === 0 && <Banner message="No other lunch or dinner fits this day’s time." />}
       <CardList>
         {matches.map(match => (
-          <View key={match.recipe.id} className="flex-row pr-3">
-            <MealTile
-              title={match.recipe.title}
-              recipe={match.recipe}
-              onPress={() => {
-                onChoose(match);
-                onClose();
-              }}
-            >
-              <Text variant="caption" color="textMuted">
-                {[formatMinutes(match.recipe.totalMinutes), match.recipe.cuisine]
-                  .filter(Boolean)
-                  .join(' · ')}
-              </Text>
-              <MealReason match={match} />
-            </MealTile>
-          </View>
+          <MealTile
+            key={match.recipe.id}
+            title={match.recipe.title}
+            recipe={match.recipe}
+            onPress={() => {
+              onChoose(match);
+              onClose();
+            }}
+          >
+            <Text variant="caption" color="textMuted">
+              {[formatMinutes(match.recipe.totalMinutes), match.recipe.cuisine]
+                .filter(Boolean)
+                .join(' · ')}
+            </Text>
+            <MealReason match={match} />
+          </MealTile>
         ))}
       </CardList>
       <Button

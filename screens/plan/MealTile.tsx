@@ -35,11 +35,14 @@ export function MealTile({ title, recipe, onPress, children }: MealTileProps) {
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className="shrink grow flex-row items-start gap-3 py-3 pl-3 active:opacity-60"
+      className="flex-row items-start gap-3 p-3 active:opacity-60"
     >
       {!isLargeText && cover}
       <View className="flex-1 gap-1 self-center">
-        <Text variant="cardTitle">{title}</Text>
+        {/* The padding leaves room for a button in the corner. */}
+        <Text variant="cardTitle" className="pr-7">
+          {title}
+        </Text>
         {children}
       </View>
     </Pressable>

@@ -21,9 +21,11 @@ export function OutlookSheet({ title, items, onClose }: OutlookSheetProps) {
   const { formatAmount, formatDate } = useFormatter();
 
   function describeOutcome({ item, outcome, remainder }: ItemOutlook): string {
-    if (outcome === 'usedUp') return formatAmount(item);
+    if (outcome === 'usedUp') return `${formatAmount(item)}, used up`;
     if (outcome === 'unused') return `${formatAmount(item)}, in no meal`;
-    return remainder ? `${formatAmount(remainder)} left over` : 'Some may be left over';
+    return remainder
+      ? `${formatAmount(remainder)} left of ${formatAmount(item)}`
+      : 'Some may be left over';
   }
 
   function openRecipes(itemId: string) {

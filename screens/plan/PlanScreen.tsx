@@ -4,7 +4,7 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useWeekPlan } from '../../hooks/plan/useWeekPlan';
 import { useShoppingEntries } from '../../hooks/shopping/useShoppingEntries';
-import type { TabScreenProps } from '../../navigation/types';
+import type { TabParamList, TabScreenProps } from '../../navigation/types';
 import { ShoppingSection } from '../shopping/ShoppingSection';
 import { WeekSection } from './WeekSection';
 
@@ -13,12 +13,12 @@ const SECTION_OPTIONS = [
   { value: 'shopping', label: 'Shopping list' },
 ] as const;
 
-export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>) {
+export function PlanScreen({ route }: TabScreenProps<'Plan'>) {
   const plan = useWeekPlan();
   const entries = useShoppingEntries();
   // Held here, so that a look at the week does not lose it.
   const [typedText, setTypedText] = useState('');
-  const section = route.params?.section ?? 'week';
+  const [section, setSection] = useSection(route.params);
 
   if (!plan || !entries) {
     return (
@@ -33,7 +33,7 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>) {
       label="Section"
       options={SECTION_OPTIONS}
       value={section}
-      onChange={value => navigation.setParams({ section: value })}
+      onChange={setSection}
     />
   );
   return (
@@ -43,7 +43,7 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>) {
           plan={plan}
           entries={entries}
           sectionControl={sectionControl}
-          onOpenList={() => navigation.setParams({ section: 'shopping' })}
+          onOpenList={() => setSection('shopping')}
         />
       ) : (
         <ShoppingSection
@@ -56,4 +56,15 @@ export function PlanScreen({ navigation, route }: TabScreenProps<'Plan'>) {
       )}
     </Screen>
   );
+}
+
+/** Follows each link to a section, and outlasts a tab press, which clears the route's params. */
+function useSection(params: TabParamList['Plan']) {
+  const [section, setSection] = useState(params?.section ?? 'week');
+  const [previousParams, setPreviousParams] = useState(params);
+  if (params !== previousParams) {
+    setPreviousParams(params);
+    if (params) setSection(params.section);
+  }
+  return [section, setSection] as const;
 }

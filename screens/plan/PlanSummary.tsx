@@ -15,8 +15,6 @@ import { capitalize, formatCount } from '../../utils/text';
 import { OutlookSheet } from './OutlookSheet';
 import { describeFoods } from './wording';
 
-const MAX_NAME_COUNT = 4;
-
 interface PlanSummaryProps {
   plan: WeekPlan;
   entries: readonly ShoppingEntry[];
@@ -26,8 +24,8 @@ interface PlanSummaryProps {
 /** What the plan uses up, what it leaves at risk and what it needs from the shops. */
 export function PlanSummary({ plan: { outlook, matches }, entries, onOpenList }: PlanSummaryProps) {
   const addPlanEntries = useAddPlanEntries();
-  const [openSheet, setOpenSheet] = useState<'usedUp' | 'atRisk' | null>(null);
-  const usedUpItems = outlook.filter(({ outcome }) => outcome === 'usedUp');
+  const [openSheet, setOpenSheet] = useState<'used' | 'atRisk' | null>(null);
+  const usedItems = outlook.filter(({ outcome }) => outcome !== 'unused');
   const atRiskItems = outlook.filter(({ outcome }) => outcome !== 'usedUp');
   const missingCount = new Set(matches.flatMap(getMissingNames)).size;
   const isListBehind = isListBehindPlan(entries, matches);
@@ -35,17 +33,17 @@ export function PlanSummary({ plan: { outlook, matches }, entries, onOpenList }:
   return (
     <>
       <CardList className="mt-3">
-        {usedUpItems.length > 0 && (
+        {usedItems.length > 0 && (
           <ListRow
-            title={`Uses up ${formatCount(usedUpItems.length, 'food')} in time`}
-            subtitle={capitalize(describeItems(usedUpItems))}
+            title={`Uses ${usedItems.length} of ${formatCount(outlook.length, 'expiring food')}`}
+            subtitle={describeUses(usedItems)}
             leading={<IconTile icon={Leaf} tone="success" />}
-            onPress={() => setOpenSheet('usedUp')}
+            onPress={() => setOpenSheet('used')}
           />
         )}
         {atRiskItems.length > 0 && (
           <ListRow
-            title={`${atRiskItems.length} still at risk`}
+            title="Still at risk"
             subtitle={describeRisks(atRiskItems)}
             leading={<IconTile icon={Clock} tone="warning" />}
             onPress={() => setOpenSheet('atRisk')}
@@ -72,8 +70,8 @@ export function PlanSummary({ plan: { outlook, matches }, entries, onOpenList }:
       </CardList>
       {openSheet !== null && (
         <OutlookSheet
-          title={openSheet === 'usedUp' ? 'Used up in time' : 'Still at risk'}
-          items={openSheet === 'usedUp' ? usedUpItems : atRiskItems}
+          title={openSheet === 'used' ? 'Used in time' : 'Still at risk'}
+          items={openSheet === 'used' ? usedItems : atRiskItems}
           onClose={() => setOpenSheet(null)}
         />
       )}
@@ -81,21 +79,23 @@ export function PlanSummary({ plan: { outlook, matches }, entries, onOpenList }:
   );
 }
 
-function describeItems(items: readonly ItemOutlook[], maxNameCount = MAX_NAME_COUNT): string {
-  return describeFoods(
-    items.map(({ item }) => item.name),
-    maxNameCount,
-  );
+function describeItems(items: readonly ItemOutlook[]): string {
+  return describeFoods(items.map(({ item }) => item.name));
 }
 
-/** "Bananas. Some of the milk and bread". */
-function describeRisks(items: readonly ItemOutlook[]): string {
-  const unusedItems = items.filter(({ outcome }) => outcome === 'unused');
-  const partlyUsedItems = items.filter(({ outcome }) => outcome === 'partlyUsed');
-  return [
-    capitalize(describeItems(unusedItems)),
-    partlyUsedItems.length > 0 ? `Some of the ${describeItems(partlyUsedItems, 3)}` : '',
-  ]
-    .filter(Boolean)
-    .join('. ');
+/** "Uses up spinach and milk", or "Part of the bread" when nothing is finished. */
+function describeUses(usedItems: readonly ItemOutlook[]): string {
+  const usedUpItems = usedItems.filter(({ outcome }) => outcome === 'usedUp');
+  return usedUpItems.length > 0
+    ? `Uses up ${describeItems(usedUpItems)}`
+    : `Part of the ${describeItems(usedItems)}`;
+}
+
+/** "Bananas, and the rest of the milk". */
+function describeRisks(atRiskItems: readonly ItemOutlook[]): string {
+  const unusedItems = atRiskItems.filter(({ outcome }) => outcome === 'unused');
+  const partlyUsedItems = atRiskItems.filter(({ outcome }) => outcome === 'partlyUsed');
+  const restText =
+    partlyUsedItems.length > 0 ? `the rest of the ${describeItems(partlyUsedItems)}` : '';
+  return capitalize([describeItems(unusedItems), restText].filter(Boolean).join(', and '));
 }

@@ -46,7 +46,8 @@ export function WeekSection({ plan, entries, sectionControl, onOpenList }: WeekS
   );
 
   return (
-    <ScreenScrollView>
+    // The key returns a new plan to the top of the screen.
+    <ScreenScrollView key={hasMeals ? 'planned' : 'empty'}>
       <ScreenTitle
         title="Plan"
         subtitle={`${formatDate(context.today)} to ${formatDate(addDays(context.today, PLAN_DAY_COUNT - 1))}`}
@@ -85,7 +86,7 @@ export function WeekSection({ plan, entries, sectionControl, onOpenList }: WeekS
           title="What’s cooking this week?"
           message={
             outlook.length > 0
-              ? `You have ${formatCount(outlook.length, 'food')} to use within seven days. Get a meal a day that uses the most urgent first.`
+              ? `You have ${formatCount(outlook.length, 'food')} to use within seven days. Plan your meals around the most urgent.`
               : 'Get a meal a day that fits your time, uses what you have and keeps the shopping short.'
           }
         >

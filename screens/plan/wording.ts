@@ -2,11 +2,13 @@ import { toMidSentenceName } from '../../utils/foodName';
 import { addDays, countDaysBetween, type CalendarDate } from '../../shared/dates';
 import { formatList } from '../../utils/text';
 
+const MAX_NAME_COUNT = 3;
+
 /** "spinach, milk and 3 more". */
-export function describeFoods(names: readonly string[], maxNameCount: number): string {
+export function describeFoods(names: readonly string[]): string {
   const uniqueNames = [...new Set(names.map(toMidSentenceName))];
-  if (uniqueNames.length <= maxNameCount) return formatList(uniqueNames);
-  const namedCount = maxNameCount - 1;
+  if (uniqueNames.length <= MAX_NAME_COUNT) return formatList(uniqueNames);
+  const namedCount = MAX_NAME_COUNT - 1;
   return formatList([
     ...uniqueNames.slice(0, namedCount),
     `${uniqueNames.length - namedCount} more`,
@@ -24,9 +26,7 @@ export function describeRescuedFoods(
     foods.filter(food => (food.useBy === useBy) === isSoonest).map(({ name }) => name);
   const expiredDate = addDays(useBy, 1);
   const prefix = countDaysBetween(today, expiredDate) < 7 ? '' : 'next ';
-  const soonestText = `${describeFoods(getNames(true), 3)} before ${prefix}${formatWeekday(expiredDate)}`;
+  const soonestText = `${describeFoods(getNames(true))} before ${prefix}${formatWeekday(expiredDate)}`;
   const laterNames = getNames(false);
-  return laterNames.length > 0
-    ? `${soonestText}, plus ${describeFoods(laterNames, 3)}`
-    : soonestText;
+  return laterNames.length > 0 ? `${soonestText}, plus ${describeFoods(laterNames)}` : soonestText;
 }

@@ -44,8 +44,8 @@ export function ShoppingList({ view, isRestricted, header }: ShoppingListProps) 
         <EmptyState
           artwork="shopping-cart"
           accents={['lemon', 'milk-carton', 'baguette-bread', 'avocado']}
-          title="Nothing to buy"
-          message="Type above, plan your week, or tap the basket on a recipe to add what’s missing."
+          title="Your list is empty"
+          message="Type what you need, or tap the basket on a recipe to add what it’s missing."
         />
       }
       ListFooterComponent={

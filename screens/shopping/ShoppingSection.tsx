@@ -9,6 +9,7 @@ import { buildShoppingView, isListBehindPlan } from '../../domain/shopping/listV
 import type { ShoppingEntry } from '../../domain/shopping/shoppingEntry';
 import type { WeekPlan } from '../../hooks/plan/useWeekPlan';
 import { useAddPlanEntries, useShareText } from '../../hooks/shopping/useListActions';
+import { formatCount } from '../../utils/text';
 import { AddEntryField } from './AddEntryField';
 import { ShoppingList } from './ShoppingList';
 import { formatShoppingList } from './wording';
@@ -35,12 +36,13 @@ export function ShoppingSection({
   const isListBehind = useMemo(() => isListBehindPlan(entries, matches), [entries, matches]);
   const hasPlanNeeds = entries.some(({ needs }) => needs.some(({ source }) => source?.isPlanned));
   const neededCount = entries.length - view.boughtEntries.length;
+  const doneText = entries.length > 0 ? 'All bought' : 'Nothing on the list';
 
   const header = (
     <>
       <ScreenTitle
         title="Plan"
-        subtitle={`${neededCount} to buy · ${view.boughtEntries.length} bought`}
+        subtitle={neededCount > 0 ? `${formatCount(neededCount, 'thing')} to buy` : doneText}
         actions={
           <IconButton
             icon={Share}

@@ -1,0 +1,153 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { plannedMealsTable } from '../../database/plannedMeals';
+import { addDays } from '../../shared/dates';
+import { TODAY } from '../../test-utils/fakeDevice';
+import { planMeal, renderPlanTab, SAAG, SATAY } from '../../test-utils/planScreens';
+import { pressButton, renderRecipeDetail } from '../../test-utils/recipeScreens';
+
+const SPINACH = { name: 'Spinach', quantity: 200, useBy: addDays(TODAY, 1) };
+const BANANAS = { name: 'Bananas', quantity: 3, unit: 'pcs', useBy: addDays(TODAY, 2) };
+
+async function renderMealOptions() {
+  const app = await renderPlanTab({ meals: [planMeal(SAAG, 0)] });
+  await pressButton('Options for Saag on Wednesday');
+  return app;
+}
+
+function findMeal(title, weekday) {
+  return screen.findByRole('button', { name: `Options for ${title} on ${weekday}` });
+}
+
+describe('planning the week', () => {
+  test('gives each meal its reason', async () => {
+    await renderPlanTab({ items: [SPINACH] });
+    await pressButton('Plan my week');
+    expect(await screen.findByText('Uses spinach before Friday. Needs onions')).toBeOnTheScreen();
+  });
+
+  test('says what it uses up and what is still at risk', async () => {
+    await renderPlanTab({ items: [SPINACH, BANANAS], meals: [planMeal(SAAG, 0)] });
+    expect(screen.getByText('Uses up spinach')).toBeOnTheScreen();
+    await pressButton(/Still at risk/);
+    expect(screen.getByText('3 pcs, in no meal')).toBeOnTheScreen();
+  });
+
+  test('follows the stock when an item is used up', async () => {
+    const { user } = await renderPlanTab({ items: [SPINACH], meals: [planMeal(SAAG, 0)] });
+    await user.press(screen.getByRole('tab', { name: 'Inventory' }));
+    fireEvent(screen.getByRole('button', { name: /^Spinach, / }), 'accessibilityAction');
+    await user.press(screen.getByRole('tab', { name: 'Plan' }));
+    expect(await screen.findByText('Needs spinach and onions')).toBeOnTheScreen();
+  });
+
+  test('says so when no recipe fits', async () => {
+    await renderPlanTab({ preferences: { defaultMaxMinutes: 15 } });
+    await pressButton('Plan my week');
+    expect(await screen.findByText(/No recipe fits/)).toBeOnTheScreen();
+  });
+
+  test('shows a failed save and no plan', async () => {
+    const { device } = await renderPlanTab();
+    device.sqlite.failWriteAfter(0);
+    await pressButton('Plan my week');
+    expect(await screen.findByText(/wasn’t saved/)).toBeOnTheScreen();
+    expect(screen.queryByText('Saag')).toBeNull();
+  });
+});
+
+describe('a meal', () => {
+  test('can be swapped', async () => {
+    await renderMealOptions();
+    await pressButton('Swap');
+    await pressButton(/Satay/);
+    expect(await findMeal('Satay', 'Wednesday')).toBeOnTheScreen();
+  });
+
+  test('can be moved', async () => {
+    await renderMealOptions();
+    await pressButton('Move to another day');
+    await pressButton(/^Friday/);
+    expect(await findMeal('Saag', 'Friday')).toBeOnTheScreen();
+  });
+
+  test('can be locked', async () => {
+    await renderMealOptions();
+    fireEvent(screen.getByRole('switch', { name: 'Lock' }), 'valueChange', true);
+    await pressButton('Close');
+    expect(await screen.findByText('Locked')).toBeOnTheScreen();
+  });
+
+  test('can serve more', async () => {
+    await renderMealOptions();
+    await pressButton('More servings');
+    await pressButton('Close');
+    expect(await screen.findByText('20 min · 3 servings')).toBeOnTheScreen();
+  });
+
+  test('with leftovers opens its recipe at the servings of both days', async () => {
+    await renderMealOptions();
+    await pressButton('Cook extra for another day');
+    await pressButton(/^Tomorrow/);
+    await pressButton(/2 servings, plus 2 for Thursday/);
+    expect(await screen.findByText('4 servings')).toBeOnTheScreen();
+  });
+
+  test('can be removed and restored', async () => {
+    await renderMealOptions();
+    await pressButton('Remove from plan');
+    await screen.findByText('What’s cooking this week?');
+    await pressButton('Undo');
+    expect(await findMeal('Saag', 'Wednesday')).toBeOnTheScreen();
+  });
+
+  test('can be added to an empty day', async () => {
+    await renderPlanTab({ meals: [planMeal(SAAG, 0)] });
+    await pressButton('Add a meal on Sunday');
+    await pressButton(/Satay/);
+    expect(await findMeal('Satay', 'Sunday')).toBeOnTheScreen();
+  });
+
+  test('that an allergy excludes offers a swap instead of its recipe', async () => {
+    await renderPlanTab({ meals: [planMeal(SATAY, 0)], preferences: { allergens: ['peanut'] } });
+    await pressButton(/no longer fits your diet or allergies/);
+    expect(screen.getByRole('button', { name: 'Swap' })).toBeOnTheScreen();
+  });
+
+  test('whose recipe is deleted says so', async () => {
+    await renderPlanTab({ recipes: [SAAG], meals: [planMeal(SATAY, 0)] });
+    expect(screen.getByText('Recipe gone')).toBeOnTheScreen();
+  });
+});
+
+test('Recipe Detail adds its recipe to the plan at the chosen servings', async () => {
+  const { database } = await renderRecipeDetail({ recipes: [SAAG] });
+  await pressButton('More servings');
+  await pressButton('Add to plan');
+  await pressButton(/^Tomorrow/);
+  await screen.findByText('Saag planned for Thursday');
+  expect(await plannedMealsTable.getAll(database)).toMatchObject([
+    { recipeId: 'Saag', date: addDays(TODAY, 1), servings: 3 },
+  ]);
+});
+
+describe('the schedule', () => {
+  test('leaves a day off unplanned', async () => {
+    await renderPlanTab({ recipes: [SAAG] });
+    await pressButton('Choose cooking days');
+    fireEvent(await screen.findByRole('switch', { name: 'Wednesday' }), 'valueChange', false);
+    await screen.findByText('Day off');
+    await pressButton('Go back');
+    await pressButton('Plan my week');
+    expect(await findMeal('Saag', 'Thursday')).toBeOnTheScreen();
+  });
+
+  test('sets today’s time chip in Recipes', async () => {
+    const { user } = await renderPlanTab({ items: [SPINACH] });
+    await pressButton('Cooking schedule');
+    await user.press((await screen.findAllByRole('radio', { name: '30 min' }))[0]);
+    await waitFor(() => expect(screen.getAllByRole('radio', { name: '30 min' })[0]).toBeChecked());
+    await pressButton('Go back');
+    await user.press(screen.getByRole('tab', { name: 'Recipes' }));
+    expect(await screen.findByRole('button', { name: 'Time: ≤ 30 min' })).toBeOnTheScreen();
+  });
+});
