@@ -92,7 +92,12 @@ export function useItemForm(
 
 function getUserSetFields(initialDraft: ItemDraft | null, isStored: boolean): FilledField[] {
   if (isStored) return ['amount', 'category', 'location'];
-  return initialDraft ? ['amount'] : [];
+  if (!initialDraft) return [];
+  const proposal = proposeStorage(initialDraft.name);
+  const statedFields = (['category', 'location'] as const).filter(
+    field => initialDraft[field] !== proposal[field],
+  );
+  return ['amount', ...statedFields];
 }
 
 function createBlankDraft(purchasedAt: CalendarDate): ItemDraft {
