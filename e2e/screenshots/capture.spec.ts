@@ -165,6 +165,8 @@ test('large text', async ({ app, device, page, captureScreen }) => {
   await captureScreen('capture-large-pending');
   await page.getByRole('button', { name: 'Voice add' }).click();
   await captureScreen('capture-large-voice');
+  await page.getByRole('button', { name: 'Start recording' }).click();
+  await captureScreen('capture-large-recording');
   await page.getByRole('button', { name: 'Close' }).click();
   await openTypedList(page);
   await captureScreen('capture-large-list');

@@ -68,7 +68,7 @@ export function ReceiptCamera({ isBusy, onTakePhoto, onPickPhoto, onError }: Rec
           <FramingGuide />
         </View>
         <Text variant="caption" color="textMuted" className="px-5 py-3 text-center">
-          Lay it flat and fit every line in the frame.
+          Fit every line in the frame.
         </Text>
         <View
           className="flex-row items-center justify-between px-8"

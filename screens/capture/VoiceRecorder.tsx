@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useVoiceRecording, type RecordingProblem } from '../../hooks/capture/useVoiceRecording';
 import { MAX_RECORDING_SECONDS } from '../../shared/limits';
 import { formatDuration } from '../../utils/text';
@@ -22,18 +23,14 @@ export function VoiceRecorder({ onQueued }: { onQueued: (captureId: string) => v
   const { elapsedMilliseconds, levels } =
     'levels' in state ? state : { elapsedMilliseconds: 0, levels: [] };
   const problem = state.status === 'idle' ? state.problem : null;
+  const isLargeText = useIsLargeText();
+  // Large text leaves no room for both the prompt and the timer.
+  const showsPrompt = !isLargeText || state.status === 'idle';
 
   return (
     <View className="flex-1" style={{ paddingBottom: Math.max(insets.bottom, 12) }}>
       <ScrollView tabIndex={0} contentContainerClassName="grow px-5">
-        <ScreenTitle title="What did you buy?" />
-        {problem ? (
-          <Banner tone="warning" message={PROBLEM_MESSAGES[problem]} />
-        ) : (
-          <Text color="textMuted" className="-mt-2">
-            Try “two litres of milk, a dozen eggs, and some peas in the freezer”.
-          </Text>
-        )}
+        {showsPrompt && <Prompt problem={problem} />}
         <View className="grow items-center justify-center gap-3 py-2">
           <LevelMeter levels={levels} />
           <View role="timer" className="flex-row items-baseline gap-1.5">
@@ -53,5 +50,20 @@ export function VoiceRecorder({ onQueued }: { onQueued: (captureId: string) => v
         onStop={stop}
       />
     </View>
+  );
+}
+
+function Prompt({ problem }: { problem: RecordingProblem | null }) {
+  return (
+    <>
+      <ScreenTitle title="What did you buy?" />
+      {problem ? (
+        <Banner tone="warning" message={PROBLEM_MESSAGES[problem]} />
+      ) : (
+        <Text color="textMuted" className="-mt-2">
+          Try “two litres of milk, a dozen eggs, and some peas in the freezer”.
+        </Text>
+      )}
+    </>
   );
 }
