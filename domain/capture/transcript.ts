@@ -24,6 +24,6 @@ export function createTranscriptSchema(
     .transform(({ text }) => ({ transcript: text, lines: parseItemList(text, options) }))
     .refine(({ lines }) => lines.length > 0, {
       path: ['text'],
-      message: 'We found no items in that. Try one on each line, such as “6 eggs”.',
+      error: 'We found no items in that. Try one on each line, such as “6 eggs”.',
     });
 }
