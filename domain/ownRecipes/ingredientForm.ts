@@ -45,13 +45,13 @@ export function createIngredientFormSchema(
       isConfirmed: z.boolean(),
     })
     .transform(({ quantity, unit, ...fields }, context) => {
-      if (quantity === '') return { ...fields, quantity: null, unit: null };
       const amount = parseTypedAmount(quantity, unit, decimalSeparator);
-      if (amount && isQuantityInRange(amount.quantity)) return { ...fields, ...amount };
-      const message = amount
-        ? QUANTITY_RANGE_MESSAGE
-        : `Enter an amount such as 2, 1${decimalSeparator}5 or 1/2`;
-      context.addIssue({ code: 'custom', path: ['quantity'], message });
-      return z.NEVER;
+      if (quantity !== '' && !(amount && isQuantityInRange(amount.quantity))) {
+        const message = amount
+          ? QUANTITY_RANGE_MESSAGE
+          : `Enter an amount such as 2, 1${decimalSeparator}5 or 1/2`;
+        context.addIssue({ code: 'custom', path: ['quantity'], message });
+      }
+      return { ...fields, quantity: amount?.quantity ?? null, unit: amount?.unit ?? null };
     });
 }

@@ -119,7 +119,8 @@ export function resolveAmount(
 
   const statedAmount = amount ?? bracketed?.amount;
   const isEach = !bracketed || bracketed.followsCount || EACH.test(bracketed.text);
-  if (statedAmount && isInStockKind(name, statedAmount)) {
+  const isBoughtByPiece = findFood(name)?.unit === 'pcs';
+  if (statedAmount && (isEach ? !isBoughtByPiece : isInStockKind(name, statedAmount))) {
     const remark = count === 1 ? '' : `${count} pieces`;
     return { name, amount: multiplyAmount(statedAmount, isEach ? count : 1), remark };
   }

@@ -66,6 +66,7 @@ describe('packs give their total', () => {
     ['2 sticks (226 g) butter', 'butter', 226, 'g'],
     ['2 (150 g) salmon fillets', 'salmon fillets', 300, 'g'],
     ['2 chicken breasts (400 g)', 'chicken breasts', 400, 'g'],
+    ['2 x 50 g house blend', 'house blend', 100, 'g'],
     ['1 packet tortillas', 'tortillas', null, null],
   ])('%s', (line, ...expected) => {
     expect(parseAmount(line)).toEqual(expected);

@@ -5,7 +5,7 @@ import { removeControlCharacters } from './controlCharacters';
 import { isDetailLabel } from './textDetails';
 
 /** Bullets and emoji that `splitRows` leaves at the start of a row. */
-const DECORATION = /^[\u2190-\u2bff\ud800-\udfff\ufe0f ]+/;
+const DECORATION = /^(?:[\u2190-\u2bff\ud800-\udfff ]|\ufe0f)+/;
 const KEYCAP_NUMBER = /(\d)\ufe0f?\u20e3/g;
 /** Rules, hashtags, and the controls of a recipe site that are copied with its text. */
 const NOISE =

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { describeAllergens } from '../../components/recipes/describeAllergens';
 import {
   deriveDraftProperties,
   needsConfirmation,
@@ -7,8 +8,7 @@ import {
 } from '../../domain/ownRecipes/ownRecipe';
 import { hasRestrictions } from '../../domain/recipes/exclusions';
 import { usePreferences } from '../../hooks/useSetting';
-import { ALLERGEN_LABELS } from '../../utils/labels';
-import { formatCount, formatList } from '../../utils/text';
+import { formatCount } from '../../utils/text';
 
 interface AllergenSummaryProps {
   ingredients: readonly DraftIngredient[];
@@ -18,13 +18,6 @@ interface AllergenSummaryProps {
 
 export function AllergenSummary({ ingredients, onReview }: AllergenSummaryProps) {
   const isRestricted = hasRestrictions(usePreferences());
-  const allergenNames = deriveDraftProperties(ingredients).allergens.map(allergen =>
-    ALLERGEN_LABELS[allergen].toLowerCase(),
-  );
-  const finding =
-    allergenNames.length > 0
-      ? `Contains ${formatList(allergenNames)}.`
-      : 'No major allergens found.';
   const unconfirmedCount = ingredients.filter(needsConfirmation).length;
   const countText = formatCount(unconfirmedCount, 'ingredient');
 
@@ -44,7 +37,7 @@ export function AllergenSummary({ ingredients, onReview }: AllergenSummaryProps)
           }}
         />
       )}
-      <Banner message={`${finding} Always check product labels.`} />
+      <Banner message={describeAllergens(deriveDraftProperties(ingredients).allergens)} />
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
-import { DiscardChangesDialog } from '../../components/UnsavedChangesGuard';
+import { Text } from '../../components/Text';
 
 interface EntryEditorSheetProps {
   title: string;
@@ -26,11 +26,30 @@ export function EntryEditorSheet({
   onClose,
   children,
 }: EntryEditorSheetProps) {
-  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  // Not a nested dialog: iOS cannot close a dialog and its sheet at once.
+  if (isConfirmingDiscard) {
+    const keepEditing = () => setIsConfirmingDiscard(false);
+    return (
+      <Sheet
+        title="Discard your changes?"
+        onClose={keepEditing}
+        footer={
+          <>
+            <Button label="Discard" variant="danger" onPress={onClose} />
+            <Button label="Keep editing" variant="secondary" onPress={keepEditing} />
+          </>
+        }
+      >
+        <Text color="textMuted">They haven’t been saved yet.</Text>
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       title={title}
-      onClose={() => (hasChanges ? setIsDiscardDialogOpen(true) : onClose())}
+      onClose={() => (hasChanges ? setIsConfirmingDiscard(true) : onClose())}
       footer={
         <View className="flex-row items-center gap-2.5">
           <IconButton
@@ -45,9 +64,6 @@ export function EntryEditorSheet({
       }
     >
       {children}
-      {isDiscardDialogOpen && (
-        <DiscardChangesDialog onDiscard={onClose} onCancel={() => setIsDiscardDialogOpen(false)} />
-      )}
     </Sheet>
   );
 }

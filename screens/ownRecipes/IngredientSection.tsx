@@ -55,7 +55,7 @@ export function IngredientSection({ form }: { form: RecipeForm }) {
         <LineEntrySheet
           title="Add ingredients"
           label="Ingredient"
-          placeholder="2 cloves garlic, crushed"
+          placeholder="e.g. 2 cloves garlic, crushed"
           autoCapitalize="none"
           onAdd={text => form.setField('ingredients', [...ingredients, ...parseLines(text)])}
           onClose={() => setIsAdding(false)}

@@ -65,7 +65,7 @@ export function IngredientSheet({ ingredient, onReplace, onClose }: IngredientSh
           onChange={value => setField('unit', value)}
         />
       </FieldPair>
-      <FormTextField control={control} name="note" label="Note" placeholder="Finely chopped" />
+      <FormTextField control={control} name="note" label="Note" placeholder="e.g. finely chopped" />
       <Card className="mt-1.5">
         <SwitchRow
           title="Optional"

@@ -87,6 +87,11 @@ test('confirming an unknown ingredient clears the notice on the recipe', async (
   expect(screen.queryByText(/We can’t check/)).toBeNull();
 });
 
+test('a recipe with an unchecked ingredient claims no diet', async () => {
+  await saveRecipe(await renderStoredRecipe());
+  expect(screen.queryByText('Vegan')).toBeNull();
+});
+
 test('renaming a confirmed ingredient needs a new confirmation', async () => {
   const { user } = await renderStoredRecipe();
   await pressButton('Review');

@@ -24,7 +24,7 @@ const KIND_OPTIONS: Option<ImportKind>[] = [
   { value: 'text', label: 'From text' },
 ];
 const TEXT_EXAMPLE =
-  'Tomato rice\nServes 2\n\n200 g rice\n4 tomatoes, chopped\n\nSimmer for 15 minutes.';
+  'For example:\n\nTomato rice\nServes 2\n200 g rice\n4 tomatoes, chopped\nSimmer for 15 minutes.';
 
 export function RecipeImportScreen({ navigation }: StackScreenProps<'RecipeImport'>) {
   const [kind, setKind] = useState<ImportKind>('link');
@@ -115,7 +115,7 @@ export function RecipeImportScreen({ navigation }: StackScreenProps<'RecipeImpor
               placeholder={TEXT_EXAMPLE}
               hint="Paste it from a note, a message or a page. You’ll check it before it’s saved."
               multiline
-              style={{ height: 220 }}
+              style={{ height: 200 }}
               {...fieldProps}
             />
           )}
@@ -126,7 +126,7 @@ export function RecipeImportScreen({ navigation }: StackScreenProps<'RecipeImpor
               onPasteText={() => changeKind('text', findLink(texts[kind]))}
             />
           )}
-          {kind === 'link' && failureTitle === undefined && <ImportIntroduction />}
+          {kind === 'link' && failure === null && <ImportIntroduction />}
         </View>
       </ScreenScrollView>
       {/* Unfocused, this screen is removed only by a save in the editor above it. */}

@@ -38,7 +38,7 @@ export function StepSection({ form }: { form: RecipeForm }) {
         <LineEntrySheet
           title="Add steps"
           label={`Step ${steps.length + 1}`}
-          placeholder="Simmer for 10 minutes."
+          placeholder="e.g. Simmer for 10 minutes"
           autoCapitalize="sentences"
           onAdd={text => form.setField('steps', [...steps, ...splitSteps(text)])}
           onClose={() => setIsAdding(false)}

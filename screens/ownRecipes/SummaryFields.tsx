@@ -8,14 +8,19 @@ export function SummaryFields({ form }: { form: RecipeForm }) {
   const { control } = form;
   return (
     <View className="gap-4">
-      <CoverPicker form={form} />
-      <FormTextField
-        control={control}
-        name="title"
-        label="Title"
-        placeholder="Sunday tomato soup"
-        enterKeyHint="done"
-      />
+      <View className="flex-row items-start gap-3.5">
+        <CoverPicker form={form} />
+        <FormTextField
+          control={control}
+          name="title"
+          label="Title"
+          placeholder="What’s it called?"
+          multiline
+          submitBehavior="blurAndSubmit"
+          enterKeyHint="done"
+          className="flex-1"
+        />
+      </View>
       <FieldPair>
         <FormTextField
           control={control}

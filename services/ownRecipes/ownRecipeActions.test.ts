@@ -59,7 +59,7 @@ test('a saved recipe scales and matches against stock', async () => {
 });
 
 test('a saved recipe survives a catalogue refresh that names its id', async () => {
-  let deletedRecipeIds;
+  const deletedRecipeIds = [];
   const apiUrl = await startHttpServer((_request, response) =>
     sendJson(response, 200, {
       recipes: [PILAF],
@@ -69,7 +69,7 @@ test('a saved recipe survives a catalogue refresh that names its id', async () =
     }),
   );
   const { services, recipe } = await createServicesWithRecipe({ apiUrl, isSignedIn: true });
-  deletedRecipeIds = [recipe.id];
+  deletedRecipeIds.push(recipe.id);
   await seedCatalogue(services, []);
   await refreshCatalogue(services);
   expect(await recipesTable.getAll(services.database)).toMatchObject([recipe, { id: 'pilaf' }]);

@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Banner } from '../../../components/Banner';
+import { describeAllergens } from '../../../components/recipes/describeAllergens';
 import { Text } from '../../../components/Text';
 import {
   createExclusionCheck,
@@ -10,12 +11,14 @@ import {
 import type { StoredRecipe } from '../../../domain/recipes/recipe';
 import { usePreferences } from '../../../hooks/useSetting';
 import { useStackNavigation } from '../../../navigation/stack';
-import { ALLERGENS, type Diet } from '../../../shared/enums';
+import { ALLERGENS, type Allergen, type Diet } from '../../../shared/enums';
 import { getAllergens } from '../../../shared/foods';
-import { ALLERGEN_LABELS, DIET_LABELS } from '../../../utils/labels';
+import { DIET_LABELS } from '../../../utils/labels';
 import { formatList, formatMinutes } from '../../../utils/text';
 
 export function RecipeSummary({ recipe }: { recipe: StoredRecipe }) {
+  // A diet cannot be claimed for an ingredient that nobody has checked.
+  const diets = getUnconfirmedIngredients(recipe).length === 0 ? getNotableDiets(recipe.tags) : [];
   return (
     <View className="gap-2.5">
       <Text role="heading" variant="subtitle">
@@ -24,13 +27,13 @@ export function RecipeSummary({ recipe }: { recipe: StoredRecipe }) {
       <View className="flex-row flex-wrap gap-2">
         <Badge icon={Clock} label={formatMinutes(recipe.totalMinutes)} />
         {recipe.cuisine !== '' && <Badge label={recipe.cuisine} />}
-        {getNotableDiets(recipe.tags).map(diet => (
+        {diets.map(diet => (
           <Badge key={diet} label={DIET_LABELS[diet]} tone="success" />
         ))}
         {recipe.isBatchFriendly && <Badge label="Good for batch cooking" />}
       </View>
       <Text variant="caption" color="textMuted">
-        {describeAllergens(recipe)} Always check product labels.
+        {describeAllergens(listAllergens(recipe))}
       </Text>
       <ExclusionBanner recipe={recipe} />
     </View>
@@ -64,10 +67,7 @@ function getNotableDiets(tags: readonly Diet[]): Diet[] {
   return tags.filter(diet => diet === strictestDiet || diet === 'gluten_free');
 }
 
-function describeAllergens({ allergens, ingredients }: StoredRecipe): string {
+function listAllergens({ allergens, ingredients }: StoredRecipe): Allergen[] {
   const found = new Set([...allergens, ...ingredients.flatMap(({ name }) => getAllergens(name))]);
-  const names = ALLERGENS.filter(allergen => found.has(allergen)).map(allergen =>
-    ALLERGEN_LABELS[allergen].toLowerCase(),
-  );
-  return names.length > 0 ? `Contains ${formatList(names)}.` : 'No major allergens found.';
+  return ALLERGENS.filter(allergen => found.has(allergen));
 }
