@@ -13,8 +13,9 @@ export interface Notifications {
   /** Removes the notifications that are already showing. */
   dismissDelivered(): Promise<void>;
   /**
-   * Calls `listener` when the user opens a notification, including the one that launched the app.
+   * Calls `listener` when the user opens a notification of `channel`, including one that launched
+   * the app before the subscription.
    * Returns the unsubscribe function.
    */
-  subscribeToPresses(listener: (channel: NotificationChannel) => void): () => void;
+  subscribeToPresses(channel: NotificationChannel, listener: () => void): () => void;
 }

@@ -49,7 +49,7 @@ export function createFakeDevice() {
       PermissionStatus
     >,
     scheduled: { reminders: [], timers: [] } as Record<NotificationChannel, LocalNotification[]>,
-    notificationListeners: new Set<(channel: NotificationChannel) => void>(),
+    notificationListeners: { reminders: new Set<() => void>(), timers: new Set<() => void>() },
     isKeptAwake: false,
   };
 
@@ -94,9 +94,9 @@ export function createFakeDevice() {
       replaceScheduled: async (channel, notifications) =>
         void (state.scheduled[channel] = notifications),
       dismissDelivered: jest.fn(async () => {}),
-      subscribeToPresses: listener => {
-        state.notificationListeners.add(listener);
-        return () => state.notificationListeners.delete(listener);
+      subscribeToPresses: (channel, listener) => {
+        state.notificationListeners[channel].add(listener);
+        return () => state.notificationListeners[channel].delete(listener);
       },
     },
     haptics: { play: jest.fn() },

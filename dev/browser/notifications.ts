@@ -12,14 +12,14 @@ const schedules = new Map<
   { pending: LocalNotification[]; timeouts: number[] }
 >();
 const deliveredBanners: Notification[] = [];
-const pressListeners = new Set<(channel: NotificationChannel) => void>();
+const pressListeners = { reminders: new Set<() => void>(), timers: new Set<() => void>() };
 
 export function getScheduledNotifications(channel: NotificationChannel): LocalNotification[] {
   return schedules.get(channel)?.pending ?? [];
 }
 
 export function pressNotification(channel: NotificationChannel): void {
-  for (const listener of pressListeners) listener(channel);
+  for (const listener of pressListeners[channel]) listener();
 }
 
 function scheduleNotification(channel: NotificationChannel, notification: LocalNotification) {
@@ -43,8 +43,8 @@ export const notifications: Notifications = {
     for (const banner of deliveredBanners.splice(0)) banner.close();
     return Promise.resolve();
   },
-  subscribeToPresses(listener) {
-    pressListeners.add(listener);
-    return () => pressListeners.delete(listener);
+  subscribeToPresses(channel, listener) {
+    pressListeners[channel].add(listener);
+    return () => pressListeners[channel].delete(listener);
   },
 };

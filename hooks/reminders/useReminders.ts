@@ -31,8 +31,7 @@ export function useReminders(): void {
 
   useEffect(
     () =>
-      notifications.subscribeToPresses(channel => {
-        if (channel !== 'reminders') return;
+      notifications.subscribeToPresses('reminders', () => {
         navigation.dispatch(CommonActions.navigate('RecipeBrowser', { isUseSoon: true }));
       }),
     [notifications, navigation],

@@ -14,14 +14,14 @@ beforeEach(() => {
   notifee.getInitialNotification.mockResolvedValue(null);
 });
 
-test('reports the channel of a pressed notification', () => {
-  createPressSubscriber()(listener);
+test('reports a pressed notification', () => {
+  createPressSubscriber()('timers', listener);
   emitForeground(createEvent(EventType.PRESS, 'timers:rice'));
-  expect(listener.mock.calls).toEqual([['timers']]);
+  expect(listener).toHaveBeenCalledTimes(1);
 });
 
 test('ignores a dismissed notification', () => {
-  createPressSubscriber()(listener);
+  createPressSubscriber()('timers', listener);
   emitForeground(createEvent(EventType.DISMISSED, 'timers:rice'));
   expect(listener).not.toHaveBeenCalled();
 });
@@ -29,17 +29,32 @@ test('ignores a dismissed notification', () => {
 test('keeps a background press for the first subscriber', async () => {
   const subscribe = createPressSubscriber();
   await emitBackground(createEvent(EventType.PRESS, 'reminders:monday'));
-  subscribe(listener);
-  expect(listener.mock.calls).toEqual([['reminders']]);
+  subscribe('reminders', listener);
+  expect(listener).toHaveBeenCalledTimes(1);
 });
 
 test('reports the notification that launched the app once', async () => {
   notifee.getInitialNotification.mockResolvedValue({ notification: { id: 'reminders:monday' } });
   const subscribe = createPressSubscriber();
-  const unsubscribe = subscribe(listener);
+  const unsubscribe = subscribe('reminders', listener);
   await flushPromises();
   unsubscribe();
-  subscribe(listener);
+  subscribe('reminders', listener);
   await flushPromises();
-  expect(listener.mock.calls).toEqual([['reminders']]);
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('ignores a press on another channel', () => {
+  createPressSubscriber()('timers', listener);
+  emitForeground(createEvent(EventType.PRESS, 'reminders:monday'));
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('keeps the launch press for its channel when another channel subscribes first', async () => {
+  notifee.getInitialNotification.mockResolvedValue({ notification: { id: 'timers:rice' } });
+  const subscribe = createPressSubscriber();
+  subscribe('reminders', jest.fn());
+  await flushPromises();
+  subscribe('timers', listener);
+  expect(listener).toHaveBeenCalledTimes(1);
 });

@@ -4,14 +4,14 @@ import { getChannel } from './notificationChannels';
 
 /** Call while the bundle loads: Android delivers background events before any component mounts. */
 export function createPressSubscriber(): Notifications['subscribeToPresses'] {
-  const listeners = new Set<(channel: NotificationChannel) => void>();
+  const listeners = { reminders: new Set<() => void>(), timers: new Set<() => void>() };
   let undeliveredChannel: NotificationChannel | null = null;
   let hasReadInitialNotification = false;
 
   function deliverPress(channel: NotificationChannel | null): void {
     if (channel !== null) {
-      undeliveredChannel = listeners.size === 0 ? channel : null;
-      listeners.forEach(listener => listener(channel));
+      undeliveredChannel = listeners[channel].size === 0 ? channel : null;
+      listeners[channel].forEach(listener => listener());
     }
   }
 
@@ -27,8 +27,8 @@ export function createPressSubscriber(): Notifications['subscribeToPresses'] {
     return Promise.resolve();
   });
 
-  return listener => {
-    listeners.add(listener);
+  return (channel, listener) => {
+    listeners[channel].add(listener);
     if (undeliveredChannel !== null) {
       deliverPress(undeliveredChannel);
     } else if (!hasReadInitialNotification) {
@@ -39,7 +39,7 @@ export function createPressSubscriber(): Notifications['subscribeToPresses'] {
     }
     hasReadInitialNotification = true;
     return () => {
-      listeners.delete(listener);
+      listeners[channel].delete(listener);
     };
   };
 }

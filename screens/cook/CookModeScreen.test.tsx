@@ -119,7 +119,7 @@ describe('after a process kill', () => {
     advanceClock(60);
     await restartApp();
     await screen.findByText('Carry on cooking?');
-    act(() => app.device.state.notificationListeners.forEach(listener => listener('timers')));
+    act(() => app.device.state.notificationListeners.timers.forEach(listener => listener()));
     expect(await screen.findByText('11:00')).toBeOnTheScreen();
   });
 });

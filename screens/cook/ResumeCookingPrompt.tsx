@@ -16,8 +16,7 @@ export function ResumeCookingPrompt() {
   const hasSession = Boolean(session);
   useEffect(() => {
     if (!hasSession) return;
-    return notifications.subscribeToPresses(channel => {
-      if (channel !== 'timers') return;
+    return notifications.subscribeToPresses('timers', () => {
       setIsAnswered(true);
       navigation.navigate('CookMode', undefined, { pop: true });
     });

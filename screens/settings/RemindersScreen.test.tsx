@@ -79,8 +79,8 @@ test('a permission granted in the system settings applies on return', async () =
 
 test('a reminder that launches the app opens the recipes for food to use soon', async () => {
   const services = await createTestServices();
-  services.device.notifications.subscribeToPresses = listener => {
-    listener('reminders');
+  services.device.notifications.subscribeToPresses = (channel, listener) => {
+    if (channel === 'reminders') listener();
     return () => {};
   };
 
