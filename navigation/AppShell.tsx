@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { ToastProvider } from '../components/ToastProvider';
 import { FormatterProvider } from '../contexts/FormatterContext';
 import { useDevice } from '../contexts/ServicesContext';
@@ -25,7 +25,6 @@ export function AppShell() {
 
   return (
     <ThemeScope scheme={scheme}>
-      <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
       <TodayProvider>
         <FormatterProvider unitSystem={unitSystem}>
           <ToastProvider>

@@ -12,11 +12,13 @@ import { planRoutes } from './routes/planRoutes';
 import { recipeRoutes } from './routes/recipeRoutes';
 import { renderScreenBoundary } from './ScreenBoundary';
 import { Stack } from './stack';
+import { STATUS_BAR_STYLES } from './statusBar';
 import { TabNavigator } from './TabNavigator';
 
 export function RootNavigator() {
   const isOnboardingCompleted = useIsOnboardingCompleted();
-  const isDark = useScheme() === 'dark';
+  const scheme = useScheme();
+  const isDark = scheme === 'dark';
   const { background } = useColors();
   const theme = useMemo(
     () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }),
@@ -25,7 +27,10 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenLayout={renderScreenBoundary} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={renderScreenBoundary}
+        screenOptions={{ headerShown: false, statusBarStyle: STATUS_BAR_STYLES[scheme] }}
+      >
         {isOnboardingCompleted ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -3,6 +3,7 @@ import { DeductionPreviewScreen } from '../../screens/cook/DeductionPreviewScree
 import { RecipeBrowserScreen } from '../../screens/recipes/browser/RecipeBrowserScreen';
 import { RecipeDetailScreen } from '../../screens/recipes/detail/RecipeDetailScreen';
 import { Stack } from '../stack';
+import { STATUS_BAR_STYLES } from '../statusBar';
 
 export type RecipeParamList = {
   RecipeBrowser:
@@ -27,7 +28,11 @@ export const recipeRoutes = (
   <>
     <Stack.Screen name="RecipeBrowser" component={RecipeBrowserScreen} />
     <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
-    <Stack.Screen name="CookMode" component={CookModeScreen} />
+    <Stack.Screen
+      name="CookMode"
+      component={CookModeScreen}
+      options={{ statusBarStyle: STATUS_BAR_STYLES.dark }}
+    />
     <Stack.Screen name="DeductionPreview" component={DeductionPreviewScreen} />
   </>
 );

@@ -3,7 +3,7 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import Images from 'lucide-react-native/icons/images';
 import { useCallback, useRef, useState } from 'react';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -47,7 +47,6 @@ export function ReceiptCamera({ isBusy, onTakePhoto, onPickPhoto, onError }: Rec
 
   return (
     <ThemeScope scheme="dark">
-      {isFocused && <StatusBar barStyle="light-content" />}
       <Screen>
         <TopBar
           dismissal="close"

@@ -1,6 +1,6 @@
 import Images from 'lucide-react-native/icons/images';
 import Settings from 'lucide-react-native/icons/settings';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
@@ -8,7 +8,9 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useReceiptPhoto } from '../../hooks/capture/useReceiptPhoto';
 import { useRequiredPermission } from '../../hooks/capture/useRequiredPermission';
+import { STATUS_BAR_STYLES } from '../../navigation/statusBar';
 import type { StackScreenProps } from '../../navigation/types';
+import { useScheme } from '../../theme/ThemeScope';
 import { ReceiptCamera } from './ReceiptCamera';
 
 export function ReceiptCaptureScreen({ navigation }: StackScreenProps<'ReceiptCapture'>) {
@@ -18,7 +20,16 @@ export function ReceiptCaptureScreen({ navigation }: StackScreenProps<'ReceiptCa
     if (navigation.isFocused()) navigation.replace('Review', { captureId });
   });
 
-  if (permission.status === 'granted' && !hasCameraFailed) {
+  const isCameraShown = permission.status === 'granted' && !hasCameraFailed;
+  const appScheme = useScheme();
+
+  useEffect(() => {
+    navigation.setOptions({
+      statusBarStyle: STATUS_BAR_STYLES[isCameraShown ? 'dark' : appScheme],
+    });
+  }, [navigation, isCameraShown, appScheme]);
+
+  if (isCameraShown) {
     return (
       <ReceiptCamera
         isBusy={isPending}

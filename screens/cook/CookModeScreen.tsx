@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, StatusBar } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
@@ -24,7 +23,6 @@ import { StepPage } from './StepPage';
 
 export function CookModeScreen() {
   const { keepAwake } = useDevice();
-  const isFocused = useIsFocused();
   const session = useRetainedCookSession();
 
   useEffect(() => {
@@ -34,7 +32,6 @@ export function CookModeScreen() {
 
   return (
     <ThemeScope scheme="dark">
-      {isFocused && <StatusBar barStyle="light-content" />}
       {session ? (
         <CookMode key={session.id} session={session} />
       ) : (
