@@ -20,34 +20,19 @@ export function UnsavedChangesGuard({ hasChanges, isSavedRef }: UnsavedChangesGu
 
   if (!blockedAction) return null;
   return (
-    <DiscardChangesDialog
-      onDiscard={() => {
-        setBlockedAction(null);
-        navigation.dispatch(blockedAction);
-      }}
-      onCancel={() => {
-        setBlockedAction(null);
-      }}
-    />
-  );
-}
-
-export function DiscardChangesDialog({
-  onDiscard,
-  onCancel,
-}: {
-  onDiscard: () => void;
-  onCancel: () => void;
-}) {
-  return (
     <ConfirmDialog
       title="Discard your changes?"
       message="They haven’t been saved yet."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive
-      onConfirm={onDiscard}
-      onCancel={onCancel}
+      onConfirm={() => {
+        setBlockedAction(null);
+        navigation.dispatch(blockedAction);
+      }}
+      onCancel={() => {
+        setBlockedAction(null);
+      }}
     />
   );
 }
