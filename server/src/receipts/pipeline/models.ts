@@ -11,6 +11,7 @@ export interface OcrModels {
 
 const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   intraOpNumThreads: Number(process.env.T ?? 1),
+  extra: { session: { intra_op: { allow_spinning: process.env.SPIN ?? '0' } } },
   // Every input has another shape, so cached allocation plans would only accumulate.
   enableMemPattern: false,
   logSeverityLevel: 3,

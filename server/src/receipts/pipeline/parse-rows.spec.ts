@@ -107,6 +107,14 @@ describe('parseRows', () => {
     );
   });
 
+  it('stops reading after the row limit', () => {
+    const rows = Array.from({ length: 100_000 }, (_, index) => ({
+      text: index % 2 ? 'COUPON  -0.10' : 'TEA  2.00',
+      confidence: 1,
+    }));
+    expect(parseRows(rows, TODAY).lines).toHaveLength(400);
+  });
+
   // Backtracking or quadratic work on rows this long would exceed the test's timeout many times over.
   it.each(['1', '1.', '1 ', ' ', 'A', 'A ', '1.00 ', '-', 'CASH', '2 @ ', 'MAY '])(
     'reads past a row of "%s" repeated a million times',

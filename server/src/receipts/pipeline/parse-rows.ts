@@ -6,8 +6,15 @@ import { findPurchaseDate } from './classify/find-purchase-date.js';
 import type { RecognizedText } from './recognize/decode-characters.js';
 import { isProductName, resolveLine } from './resolve/resolve-line.js';
 
+/** Both are beyond any receipt. They bound the time of the patterns and of the searches between rows. */
+const MAX_ROW_COUNT = 800;
+const MAX_ROW_LENGTH = 160;
+
 /** Turns the recognized rows of a receipt, top to bottom, into its purchases. */
-export function parseRows(rows: readonly RecognizedText[], today: CalendarDate): ParsedReceipt {
+export function parseRows(allRows: readonly RecognizedText[], today: CalendarDate): ParsedReceipt {
+  const rows = allRows
+    .slice(0, MAX_ROW_COUNT)
+    .map(row => ({ ...row, text: row.text.slice(0, MAX_ROW_LENGTH) }));
   const { items, subtotalCents } = assembleItems(
     rows.flatMap(splitSummaryRow).map(classifyRow),
     isProductName,

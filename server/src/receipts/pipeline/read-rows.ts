@@ -10,15 +10,19 @@ import { measurePrint } from './recognize/measure-print.js';
 import { recognizeRow } from './recognize/recognize-row.js';
 import { isProductName } from './resolve/resolve-line.js';
 
+/** A page with this much text before any price is no receipt. */
+const MAX_HEADER_BOX_COUNT = 120;
+
 /**
  * Returns the printed rows, top to bottom. Recognition takes most of a receipt's time, so it stops
  * once the total and the date have been read.
  */
-export async function readRows(photo: GrayImage): Promise<RecognizedText[]> {
-  const { image, boxes } = await detectText(photo);
-  const { isUpsideDown, widthScale } = await measurePrint({ image, boxes });
+export async function readRows(image: GrayImage): Promise<RecognizedText[]> {
+  const boxes = await detectText(image);
+  const { isUpsideDown, widthScale } = await measurePrint(image, boxes);
 
   const rows: RecognizedText[] = [];
+  let boxCount = 0;
   let hasItem = false;
   let hasTotal = false;
   let hasDate = false;
@@ -26,7 +30,7 @@ export async function readRows(photo: GrayImage): Promise<RecognizedText[]> {
     const row = await recognizeRow(rowBoxes, {
       image,
       widthScale,
-      isPlausibleText: text => hasTotal || isPlausibleText(text),
+      interpretText: text => hasTotal || interpretText(text),
     });
     if (row.text === '') continue;
     rows.push(row);
@@ -35,13 +39,14 @@ export async function readRows(photo: GrayImage): Promise<RecognizedText[]> {
     hasItem ||= isPricedRow(classifiedRow);
     hasTotal ||= hasItem && classifiedRow.kind === 'total' && classifiedRow.cents !== null;
     hasDate ||= containsDate(row.text);
-    if (hasTotal && hasDate) break;
+    boxCount += rowBoxes.length;
+    if ((hasTotal && hasDate) || (!hasItem && boxCount > MAX_HEADER_BOX_COUNT)) break;
   }
   return rows;
 }
 
-function isPlausibleText(text: string): boolean {
-  const { kind, description, code } = classifyRow({ text, confidence: 1 });
+function interpretText(text: string): number | boolean {
+  const { kind, description, code, cents } = classifyRow({ text, confidence: 1 });
   if (kind === 'item') return isProductName(description);
-  return kind !== 'other' || code !== null || !/\d/.test(text);
+  return cents ?? (kind !== 'other' || code !== null || !/\d/.test(text));
 }

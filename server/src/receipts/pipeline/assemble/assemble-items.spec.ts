@@ -25,6 +25,29 @@ describe('weights and multipliers', () => {
     expect(lines.map(line => line.quantity)).toEqual([2, 1, 3]);
   });
 
+  it.each(['34.29', '304.29', '30  4.29', '4.29 each'])(
+    'recovers the count from "%s"',
+    multiplier => {
+      const { lines } = parseText('BREAD  2.00', multiplier, 'RICE  12.87');
+      expect(lines.map(line => line.quantity)).toEqual([1, 3]);
+    },
+  );
+
+  it('attaches a multiplier across the second row of a description', () => {
+    const { lines } = parseText(
+      'Baked Beans In Tomato  2.80',
+      'Sauce 415g',
+      '1.40 each',
+      'TOTAL  2.80',
+    );
+    expect(lines).toMatchObject([{ name: 'Baked beans', quantity: 830, unit: 'g' }]);
+  });
+
+  it('takes no price from the terms of an offer', () => {
+    const receipt = parseText('PASTA', '$2.99 ea or 2/$5.00', '1 @ $2.99 ea  2.99', 'TOTAL  2.99');
+    expect(getPrices(receipt)).toEqual([2.99]);
+  });
+
   it('reads a leading number as a quantity', () => {
     const { lines } = parseText('1 RICE  4.00', '2 BREAD  3.00', '1 PASTA  3.00');
     expect(lines.map(line => line.quantity)).toEqual([1, 2, 1]);
@@ -119,6 +142,25 @@ describe('the subtotal', () => {
   it('is the last one when the cashier scanned more items', () => {
     const receipt = parseText('RICE  4.00', 'SUBTOTAL  4.00', 'BREAD  3.00', 'SUBTOTAL  7.00');
     expect(receipt).toMatchObject({ lines: [{ price: 4 }, { price: 3 }], subtotal: 7 });
+  });
+
+  it('is read from a row that also holds the tax', () => {
+    expect(parseText('RICE  4.00', '**** TAX  .32  BAL  4.32').subtotal).toBe(4);
+  });
+
+  it('is recognized by its amount when its label is misread', () => {
+    const receipt = parseText(
+      'RICE  4.00',
+      'BREAD  3.00',
+      'TEA  2.00',
+      'JAM  1.50',
+      'XQZTAI  10.50',
+    );
+    expect(receipt).toMatchObject({ lines: { length: 4 }, subtotal: 10.5 });
+  });
+
+  it('supplies no price when much of the receipt is outside the photo', () => {
+    expect(getPrices(parseText('RICE  4.00', 'BREAD', 'SUBTOTAL  59.00'))).toEqual([4, null]);
   });
 
   it('supplies the one price that was not read', () => {

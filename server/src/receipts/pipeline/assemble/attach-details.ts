@@ -1,9 +1,8 @@
-import { getExpectedCents, type ReceiptRow } from '../classify/receipt-row.js';
+import { getExpectedCents, isSameAmount, type ReceiptRow } from '../classify/receipt-row.js';
 import type { ReceiptItem } from './receipt-item.js';
 
-/** Tills round a weight times a rate in different ways. */
-const MAX_ROUNDING_CENTS = 1;
 const MAX_ROW_DISTANCE = 3;
+const USUAL_COUNTS = [2, 3, 4, 5, 6];
 
 interface Detail {
   row: ReceiptRow;
@@ -16,18 +15,9 @@ interface Detail {
  * Shops print them on either side, so the arithmetic decides, and failing that the receipt's habit.
  */
 export function attachDetails(items: readonly ReceiptItem[], body: readonly ReceiptRow[]): void {
-  const details = body.flatMap((row, rowIndex): Detail[] => {
-    if (row.kind !== 'detail') return [];
-    const nearbyItems = items.filter(
-      item => Math.abs(item.rowIndex - rowIndex) <= MAX_ROW_DISTANCE,
-    );
-    const previousItem = nearbyItems.findLast(item => item.rowIndex < rowIndex);
-    const nextItem = nearbyItems.find(item => item.rowIndex > rowIndex);
-    const repairedRow = listReadings(row).find(
-      reading => hasSamePrice(reading, previousItem) || hasSamePrice(reading, nextItem),
-    );
-    return [{ row: repairedRow ?? row, previousItem, nextItem }];
-  });
+  const details = body.flatMap((row, rowIndex) =>
+    row.kind === 'detail' ? createDetail(row, rowIndex, items) : [],
+  );
   const isPrintedFirst =
     details.filter(({ row, nextItem }) => hasSamePrice(row, nextItem)).length >
     details.filter(({ row, previousItem }) => hasSamePrice(row, previousItem)).length;
@@ -44,21 +34,44 @@ export function attachDetails(items: readonly ReceiptItem[], body: readonly Rece
   for (const item of items) item.cents ??= getExpectedCents(item.measure);
 }
 
-/** The "@" of "3 @ 4.29" is often lost or read as a digit, which gives "34.29" or "30 4.29". */
+function createDetail(row: ReceiptRow, rowIndex: number, items: readonly ReceiptItem[]): Detail {
+  const nearbyItems = items.filter(item => Math.abs(item.rowIndex - rowIndex) <= MAX_ROW_DISTANCE);
+  const lastItem = nearbyItems.findLast(item => item.rowIndex < rowIndex);
+  const nextItem = nearbyItems.find(item => item.rowIndex > rowIndex);
+  // The second row of a wrapped description can stand between an item and its detail.
+  const lastPricedItem = nearbyItems.findLast(
+    item => item.rowIndex < rowIndex && item.cents !== null,
+  );
+  const previousItem = row.cents === null ? lastPricedItem : lastItem;
+
+  const reading = listReadings(row).find(
+    candidate => hasSamePrice(candidate, previousItem) || hasSamePrice(candidate, nextItem),
+  );
+  return reading && hasSamePrice(reading, previousItem)
+    ? { row: reading, previousItem, nextItem }
+    : { row: reading ?? row, previousItem: lastItem, nextItem };
+}
+
+/** Returns what `row` may say. The "@" of "3 @ 4.29" is often lost or read as a digit. */
 function listReadings(row: ReceiptRow): ReceiptRow[] {
   const { measure, cents } = row;
-  if (measure)
-    return [row, { ...row, measure: { ...measure, quantity: Math.floor(measure.quantity / 10) } }];
-  const digits = String(cents ?? '');
-  return [1, 2].map(rateIndex => ({
-    ...row,
-    cents: null,
-    measure: {
-      quantity: Number(digits.charAt(0)),
-      unit: 'pcs',
-      rateCents: Number(digits.slice(rateIndex)),
-    },
-  }));
+  if (!measure) {
+    // "34.29" or "384.29".
+    const digits = String(cents ?? '');
+    return [1, 2].map(rateIndex => ({
+      ...row,
+      cents: null,
+      measure: {
+        quantity: Number(digits.charAt(0)),
+        unit: 'pcs',
+        rateCents: Number(digits.slice(rateIndex)),
+      },
+    }));
+  }
+  // "4.29 each" gives no count, and "30 4.29" one digit too many.
+  const otherCounts = measure.quantity === 1 ? USUAL_COUNTS : [Math.floor(measure.quantity / 10)];
+  const quantities = [measure.quantity, ...(measure.unit === 'pcs' ? otherCounts : [])];
+  return quantities.map(quantity => ({ ...row, measure: { ...measure, quantity } }));
 }
 
 function chooseItem(
@@ -74,5 +87,5 @@ function chooseItem(
 function hasSamePrice(row: ReceiptRow, item: ReceiptItem | undefined): boolean {
   const rowCents = row.cents ?? getExpectedCents(row.measure);
   if (!row.measure || !rowCents || !item?.cents) return false;
-  return Math.abs(rowCents - item.cents) <= MAX_ROUNDING_CENTS;
+  return isSameAmount(rowCents, item.cents);
 }

@@ -1,5 +1,8 @@
 import type { ReceiptRow, RowKind } from '../classify/receipt-row.js';
 
+/** A product can cost as much as two or three others by chance. */
+const MIN_SUMMED_PRICE_COUNT = 4;
+
 export interface ReceiptSections {
   /** The shop's header and the purchases. */
   body: ReceiptRow[];
@@ -7,13 +10,29 @@ export interface ReceiptSections {
   summary: ReceiptRow[];
 }
 
-export function splitSections(rows: readonly ReceiptRow[]): ReceiptSections {
+export function splitSections(classifiedRows: readonly ReceiptRow[]): ReceiptSections {
+  const rows = markMisreadSubtotal(classifiedRows);
   const summaryIndex = findSummaryIndex(rows);
   return { body: rows.slice(0, summaryIndex), summary: rows.slice(summaryIndex) };
 }
 
 export function isPricedRow(row: ReceiptRow): boolean {
   return row.cents !== null && (row.kind === 'item' || row.kind === 'detail');
+}
+
+/** A price that equals the sum of several prices above it is a subtotal, whatever its label reads. */
+function markMisreadSubtotal(rows: readonly ReceiptRow[]): readonly ReceiptRow[] {
+  let sumCents = 0;
+  let priceCount = 0;
+  for (const [index, row] of rows.slice(0, findSummaryIndex(rows)).entries()) {
+    if (row.kind === 'discount') sumCents -= row.cents ?? 0;
+    if (!isPricedRow(row)) continue;
+    if (priceCount >= MIN_SUMMED_PRICE_COUNT && row.cents === sumCents)
+      return rows.with(index, { ...row, kind: 'subtotal' });
+    sumCents += row.cents ?? 0;
+    priceCount++;
+  }
+  return rows;
 }
 
 function findSummaryIndex(rows: readonly ReceiptRow[]): number {

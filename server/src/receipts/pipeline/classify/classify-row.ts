@@ -10,6 +10,9 @@ import { findKindByKeyword } from './row-keywords.js';
 /** The container's weight, printed after the food's or on a row of its own. */
 const TARE = /\btare\b[^\d]*[\d.]*(?: ?(?:lb|kg))?/i;
 
+/** "$2.99 ea or 2/$5.00" states an offer; the row after it says what was charged. */
+const OFFER_TERMS = /\d ?(?:ea )?(?:or|lmt|limit) ?\d{1,2}[/,]/i;
+
 /** Splits a recognized row into its fields, and decides what it is without regard to its neighbours. */
 export function classifyRow({ text, confidence }: RecognizedText): ReceiptRow {
   const { remainingText: textWithoutMeasure, measure } = extractMeasure(
@@ -17,7 +20,7 @@ export function classifyRow({ text, confidence }: RecognizedText): ReceiptRow {
   );
   const { remainingText, cents, isNegative } = extractPrice(textWithoutMeasure);
   const fields = { ...extractDescription(remainingText), cents, measure, confidence };
-  return { ...fields, kind: getKind(fields, isNegative) };
+  return { ...fields, kind: OFFER_TERMS.test(text) ? 'other' : getKind(fields, isNegative) };
 }
 
 function getKind(row: Omit<ReceiptRow, 'kind'>, isNegative: boolean): RowKind {

@@ -17,7 +17,7 @@ const ROW_START = String.raw`^[^a-z\d]*(?:\d{4,} +)?(?:\(?(?:n|net|wt|weight|man
 const MEASURE_PATTERNS = [
   `${WEIGHT}${AT}${RATE}(?:${PER_UNIT})?`,
   `${WEIGHT}${MISREAD_AT}${RATE}${PER_UNIT}`,
-  `${ROW_START}${WEIGHT}${MISREAD_AT}${RATE}`,
+  `${ROW_START}${WEIGHT}${MISREAD_AT}(?:1 ?lb *)?${RATE}`,
   // The unit is printed only in the rate: "1.25 @ 0.99/lb".
   String.raw`(?<![\d.])(?<quantity>\d{0,2}\.\d{2,3})[^\d/]{1,8}${RATE}${PER_UNIT}`,
   String.raw`${ROW_START}(?=\d*\.)${WEIGHT}(?: *@.*$|(?= *$| +\$?\d))`,

@@ -1,6 +1,3 @@
-/** No till prints rows this long. The limit bounds the time of every pattern that reads a row. */
-const MAX_ROW_LENGTH = 160;
-
 type Correction = [pattern: RegExp, replacement: string];
 
 const PUNCTUATION_CORRECTIONS: Correction[] = [
@@ -17,9 +14,10 @@ const AMOUNT_CORRECTIONS: Correction[] = [
   [/(\d) ?[.,] ?(\d{1,3} ?(?:kg|l|lb|oz)\b)/gi, '$1.$2'],
   [/(\d),(\d{3}\.\d\d)/g, '$1$2'],
   // A faded decimal point in the price column.
-  [/( {2}\$?\d{1,2})[ ;'-](\d\d(?: +[A-Z]{1,2})?)$/, '$1.$2'],
+  [/( {2}\$?\d{1,2})[ ;'-](\d\d)$/, '$1.$2'],
+  [/( {2}\$?\d{1,2})[ ;:'-]?(\d\d *[ABFNTX])$/, '$1.$2'],
   // The recognizer has no pound or euro sign, and reads them as these characters.
-  [/(?<=^|[\s@x(-])[fFELS#¥t](?=\d{1,3}\.\d\d)/g, '$'],
+  [/(?<=^|[\s@x(-])[fFELSs#¥t](?=\d{1,3}\.\d\d)/g, '$'],
   [/[£€$] ?/g, '$'],
 ];
 
@@ -29,6 +27,7 @@ const UNIT_CORRECTIONS: Correction[] = [
   [/(?<=[\d /])[1I|\]i] ?b(?=s?\b)/g, 'lb'],
   [/(?<=\d ?|\/ ?)k[9qa]\b/gi, 'kg'],
   [/(?<=\d ?)0z\b/gi, 'oz'],
+  [/(?<=\d ?m)[1I]\b/gi, 'l'],
 ];
 
 /** Digits inside words: "Mi1k", "BR0CC0LI". */
@@ -57,7 +56,7 @@ const LOOKALIKE_DIGITS = '0000111558';
 export function normalizeText(text: string): string {
   return CORRECTIONS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text.slice(0, MAX_ROW_LENGTH),
+    text,
   )
     .replace(MISREAD_NUMBER, toDigits)
     .trim();

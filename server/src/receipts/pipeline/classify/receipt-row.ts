@@ -41,3 +41,8 @@ export interface ReceiptRow {
   /** The recognizer's confidence, from 0 to 1. */
   confidence: number;
 }
+
+/** Allows for the different ways in which tills round a quantity times a rate. */
+export function isSameAmount(firstCents: number, secondCents: number): boolean {
+  return Math.abs(firstCents - secondCents) <= 1;
+}

@@ -1,9 +1,15 @@
 import type { GrayImage } from '../decode/gray-image.js';
-import { clamp, getMedian } from '../statistics.js';
+import { clamp } from '../statistics.js';
 import { cropBox } from './crop-box.js';
 import { getTextArea } from './get-text-area.js';
 import { runDetector } from './run-detector.js';
-import { getDominantAngle, isElongated, toImagePoint, type TextBox } from './text-box.js';
+import {
+  getDominantAngle,
+  getMedianHeight,
+  isElongated,
+  toImagePoint,
+  type TextBox,
+} from './text-box.js';
 
 /** The detector's time and memory grow with its input's pixel count. */
 const MIN_PIXEL_COUNT = 200_000;
@@ -13,41 +19,34 @@ const MIN_COARSE_SIDE = 320;
 /** The box height, in input pixels, at which the detector separates rows reliably. */
 const TARGET_BOX_HEIGHT = 22;
 const MIN_COARSE_BOX_COUNT = 8;
-const MAX_FINE_PASS_COUNT = 2;
 /** A fine pass is repeated if it finds the text this much more tilted or smaller than expected. */
 const MAX_TILT = Math.PI / 30;
 const MIN_HEIGHT_RATIO = 0.65;
 const MAX_BOX_COUNT = 800;
 
-export interface DetectedText {
-  /** The part of the photo that holds text, rotated so that rows are level or upside down. */
-  image: GrayImage;
-  boxes: TextBox[];
-}
-
 /**
  * A coarse pass measures the text's position, angle and size, so that the fine pass spends no time
  * on the background, and sees the text level and at the size that suits it.
  */
-export async function detectText(photo: GrayImage): Promise<DetectedText> {
-  let layoutBoxes = await detectLayout(photo);
-  let detectedText: DetectedText = { image: photo, boxes: [] };
+export async function detectText(photo: GrayImage): Promise<TextBox[]> {
+  const layoutBoxes = await detectLayout(photo);
+  const boxes = await detectInArea(photo, layoutBoxes);
 
-  for (let pass = 0; pass < MAX_FINE_PASS_COUNT && layoutBoxes.length > 0; pass++) {
-    const boxHeight = getMedian(layoutBoxes.map(box => box.height));
-    const area = getTextArea(photo, layoutBoxes, boxHeight);
-    const image = cropBox(photo, area, Math.ceil(area.width), Math.ceil(area.height));
-    const pixelCount = area.width * area.height * (TARGET_BOX_HEIGHT / boxHeight) ** 2;
-    const boxes = await runDetector(image, clamp(pixelCount, MIN_PIXEL_COUNT, MAX_PIXEL_COUNT));
-    detectedText = { image, boxes: keepWidestBoxes(boxes) };
+  const wordBoxes = boxes.filter(isElongated);
+  const tilt = Math.atan(Math.tan(getDominantAngle(wordBoxes) - getDominantAngle(layoutBoxes)));
+  const heightRatio = getMedianHeight(wordBoxes) / getMedianHeight(layoutBoxes);
+  const wasLayoutWrong = Math.abs(tilt) > MAX_TILT || heightRatio < MIN_HEIGHT_RATIO;
+  return wasLayoutWrong ? detectInArea(photo, wordBoxes) : boxes;
+}
 
-    const wordBoxes = boxes.filter(isElongated);
-    const isLevel = Math.abs(getDominantAngle(wordBoxes)) <= MAX_TILT;
-    if (isLevel && getMedian(wordBoxes.map(box => box.height)) >= MIN_HEIGHT_RATIO * boxHeight)
-      break;
-    layoutBoxes = wordBoxes.map(box => toPhotoBox(box, area));
-  }
-  return detectedText;
+async function detectInArea(photo: GrayImage, layoutBoxes: readonly TextBox[]): Promise<TextBox[]> {
+  if (layoutBoxes.length === 0) return [];
+  const area = getTextArea(photo, layoutBoxes);
+  const image = cropBox(photo, area, Math.ceil(area.width), Math.ceil(area.height));
+  const pixelCount =
+    area.width * area.height * (TARGET_BOX_HEIGHT / getMedianHeight(layoutBoxes)) ** 2;
+  const boxes = await runDetector(image, clamp(pixelCount, MIN_PIXEL_COUNT, MAX_PIXEL_COUNT));
+  return keepWidestBoxes(boxes).map(box => toPhotoBox(box, area));
 }
 
 async function detectLayout(photo: GrayImage): Promise<TextBox[]> {

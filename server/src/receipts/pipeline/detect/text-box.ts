@@ -1,4 +1,4 @@
-import { getSum } from '../statistics.js';
+import { getMedian, getSum } from '../statistics.js';
 
 export interface Point {
   x: number;
@@ -47,4 +47,8 @@ export function getDominantAngle(boxes: readonly OrientedRectangle[]): number {
   const sine = getSum(boxes.map(box => (box.width - box.height) * Math.sin(2 * box.angle)));
   const cosine = getSum(boxes.map(box => (box.width - box.height) * Math.cos(2 * box.angle)));
   return Math.atan2(sine, cosine) / 2;
+}
+
+export function getMedianHeight(boxes: readonly OrientedRectangle[]): number {
+  return getMedian(boxes.map(box => box.height));
 }

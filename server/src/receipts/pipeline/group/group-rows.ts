@@ -1,5 +1,5 @@
-import { isElongated, toImagePoint, type TextBox } from '../detect/text-box.js';
-import { getMean, getMedian } from '../statistics.js';
+import { getMedianHeight, isElongated, toImagePoint, type TextBox } from '../detect/text-box.js';
+import { getMean } from '../statistics.js';
 import { alignPriceColumn } from './align-price-column.js';
 import { levelBoxes, type LevelledBox } from './level-boxes.js';
 
@@ -11,7 +11,7 @@ const MAX_FRAGMENT_WIDTH = 3;
 
 /** Groups boxes into printed rows, top to bottom and each left to right. */
 export function groupRows(boxes: readonly TextBox[]): TextBox[][] {
-  const boxHeight = getMedian(boxes.filter(isElongated).map(box => box.height));
+  const boxHeight = getMedianHeight(boxes.filter(isElongated));
   if (boxHeight === 0) return [];
   const rows = alignPriceColumn(removeSpecks(levelBoxes(boxes, boxHeight), boxHeight), boxHeight)
     .sort((a, b) => a.level - b.level)

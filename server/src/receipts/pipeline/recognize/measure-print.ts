@@ -1,4 +1,4 @@
-import type { DetectedText } from '../detect/detect-text.js';
+import type { GrayImage } from '../decode/gray-image.js';
 import { flipBox, type TextBox } from '../detect/text-box.js';
 import { clamp, getMean, getMedian } from '../statistics.js';
 import { recognizeBox } from './recognize-box.js';
@@ -11,7 +11,7 @@ const UPRIGHT_CONFIDENCE = 0.93;
 /** In box heights. Recognition time grows with width, so wider print is condensed to this. */
 const CHARACTER_WIDTH = 0.34;
 const MIN_WIDTH_SCALE = 0.65;
-const MAX_WIDTH_SCALE = 1.2;
+const MAX_WIDTH_SCALE = 1;
 
 export interface PrintProperties {
   isUpsideDown: boolean;
@@ -20,7 +20,10 @@ export interface PrintProperties {
 }
 
 /** Reads a few boxes to learn which way up the print is, and how wide its characters are. */
-export async function measurePrint({ image, boxes }: DetectedText): Promise<PrintProperties> {
+export async function measurePrint(
+  image: GrayImage,
+  boxes: readonly TextBox[],
+): Promise<PrintProperties> {
   const getDistance = (box: TextBox) => Math.abs(box.width / box.height - SAMPLE_ASPECT_RATIO);
   const sample = boxes.toSorted((a, b) => getDistance(a) - getDistance(b)).slice(0, SAMPLE_COUNT);
 

@@ -7,8 +7,8 @@ import { recognizeBox } from './recognize-box.js';
 export interface RecognitionContext {
   image: GrayImage;
   widthScale: number;
-  /** Returns true for text that makes sense on a receipt. */
-  isPlausibleText: (text: string) => boolean;
+  /** Returns the amount of a price, true for other text that makes sense on a receipt, else false. */
+  interpretText: (text: string) => number | boolean;
 }
 
 /** Less confident readings are of logos, barcodes and print that shows through from the back. */
@@ -17,8 +17,13 @@ const CERTAIN_CONFIDENCE = 0.95;
 /** The recognizer's mistakes change with the scale of the print. */
 const RETRY_SCALES = [
   { width: 1.35, height: 1 },
-  { width: 1.2, height: 1.25 },
+  { width: 1.3, height: 1.25 },
+  { width: 1, height: 0.85 },
+  { width: 1.7, height: 1.1 },
 ];
+/** Prices are short, and so cheap to read again. */
+const MAX_PRICE_ASPECT_RATIO = 4.5;
+const DESCRIPTION_RETRY_COUNT = 2;
 
 /** Reads the boxes of one row, and joins their texts with two spaces. */
 export async function recognizeRow(
@@ -37,21 +42,36 @@ export async function recognizeRow(
   };
 }
 
+/** Reads a doubtful box again: text until it makes sense, and a price for a vote among the readings. */
 async function recognizeCell(
   box: TextBox,
-  { image, widthScale, isPlausibleText }: RecognitionContext,
+  { image, widthScale, interpretText }: RecognitionContext,
 ): Promise<RecognizedText> {
-  const reading = await recognizeBox(image, box, widthScale);
-  const isDoubtful = reading.confidence < CERTAIN_CONFIDENCE && reading.text.length > 1;
-  if (!isDoubtful || isPlausibleText(reading.text)) return reading;
+  const first = await recognizeBox(image, box, widthScale);
+  if (first.confidence >= CERTAIN_CONFIDENCE || first.text.length <= 1) return first;
 
-  for (const { width, height } of RETRY_SCALES) {
+  const isShort = box.width <= MAX_PRICE_ASPECT_RATIO * box.height;
+  const readings = [{ ...first, meaning: interpretText(first.text) }];
+  for (const { width, height } of RETRY_SCALES.slice(
+    0,
+    isShort ? undefined : DESCRIPTION_RETRY_COUNT,
+  )) {
+    if (readings.some(({ meaning }) => meaning === true || (meaning !== false && !isShort))) break;
     const retry = await recognizeBox(
       image,
       { ...box, height: box.height * height },
       widthScale * width,
     );
-    if (isPlausibleText(retry.text)) return retry;
+    readings.push({ ...retry, meaning: interpretText(retry.text) });
   }
-  return reading;
+
+  const getVotes = (meaning: number | boolean) =>
+    getSum(
+      readings.map(reading =>
+        meaning !== false && reading.meaning === meaning ? reading.confidence : 0,
+      ),
+    );
+  return readings.reduce((best, reading) =>
+    getVotes(reading.meaning) > getVotes(best.meaning) ? reading : best,
+  );
 }

@@ -4,7 +4,7 @@ import type { Token } from './split-tokens.js';
 import { splitList, toTermWords } from './vocabulary.js';
 
 /** A guess this uncertain does not outrank a food that is spelt out. */
-const DOUBTFUL_LIKELIHOOD = 0.77;
+const DOUBTFUL_LIKELIHOOD = 0.71;
 const DOUBT_COST = 3;
 const PRIORITY_PER_WORD = 0.3;
 const PACKING_LIQUIDS = ['water', 'oil', 'brine', 'sauce'];
@@ -54,6 +54,6 @@ function getRank({ term }: TermMatch): number {
   // "MAGNUM BAR" says more by its brand than by a form that the lexicon lacks.
   if (!term.food) return 2.5;
   if (PRODUCT_FORM_KEYS.has(key) || PRODUCT_FORM_KEYS.has(term.words.at(-1) ?? '')) return 3;
-  if (FLAVORING_KEYS.has(key) || term.food?.category === 'spice') return 0;
-  return term.food?.category === 'produce' ? 1 : 2;
+  if (FLAVORING_KEYS.has(key) || term.food.category === 'spice') return 0;
+  return term.food.category === 'produce' || FLAVORING_KEYS.has(term.words.at(-1) ?? '') ? 1 : 2;
 }

@@ -1,8 +1,16 @@
-import { findFood } from '../../../../../shared/foods/index.js';
+import type { Diet } from '../../../../../shared/enums.js';
+import { findFood, getDiets, type Food } from '../../../../../shared/foods/index.js';
 import type { TermMatch } from './match-terms.js';
 import { BRAND_WORDS, toTermWords, type Term } from './vocabulary.js';
 
 const MAX_ALIAS_WORD_COUNT = 2;
+const DIET_BY_QUALIFIER: Record<string, Diet> = {
+  vegan: 'vegan',
+  'plant based': 'vegan',
+  vegetarian: 'vegetarian',
+  'gluten free': 'gluten_free',
+  'dairy free': 'dairy_free',
+};
 
 /** Returns the name that a cook would write for the product that `head` names. */
 export function getProductName(
@@ -13,7 +21,8 @@ export function getProductName(
   const { term } = head;
   const qualifiers = matches
     .filter(match => match.term.kind === 'qualifier')
-    .map(match => match.term.name);
+    .map(match => match.term.name)
+    .filter(qualifier => !isRedundant(qualifier, term.food));
   if (isFrozen && term.food?.category === 'produce') qualifiers.push('frozen');
 
   // A product that the lexicon lacks is named with its flavour: "cherry strudel".
@@ -22,6 +31,12 @@ export function getProductName(
       ? undefined
       : matches.findLast(match => match !== head && match.term.kind === 'food');
   return [...new Set(qualifiers), ...(flavor?.term.words ?? []), chooseName(term)].join(' ');
+}
+
+/** "Vegan" changes sausages, but not soy milk. */
+function isRedundant(qualifier: string, food: Food | null): boolean {
+  const diet = DIET_BY_QUALIFIER[qualifier];
+  return diet !== undefined && food !== null && getDiets([food.name]).includes(diet);
 }
 
 /** Keeps the shop's word for a food ("courgettes"), unless the lexicon's own name reads better. */

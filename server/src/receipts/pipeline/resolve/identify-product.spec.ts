@@ -60,6 +60,9 @@ describe('food names', () => {
     ['FRZ PEAS', 'frozen peas'],
     ['TINNED TOMATOES', 'canned tomatoes'],
     ['CHOC MILK', 'chocolate milk'],
+    ['MILK CHOC 1%', 'chocolate milk'],
+    ['REDUCED FAT CHOCOLATE MILK', 'chocolate milk'],
+    ['VEGAN SAUSAGES', 'vegetarian sausages'],
     ['MILK CHOC', 'milk chocolate'],
   ])('keeps the qualifier in "%s"', expectCheckedFood);
 
@@ -68,6 +71,15 @@ describe('food names', () => {
     ['TEA BAGS', 'tea'],
     ['BAG SPINACH', 'spinach'],
   ])('finds the food in "%s" despite a non-food word', expectCheckedFood);
+
+  it.each([
+    ['BNLS THIGHS', 'chicken thighs'],
+    ['ORG 2%', 'milk'],
+  ])('infers the food that "%s" leaves out', expectCheckedFood);
+
+  it('does not read an English word as an abbreviation', () => {
+    expect(parseProduct('CHAMP')?.confidence).toBeLessThan(0.6);
+  });
 
   it('writes the name in sentence case', () => {
     expect(parseProduct('PEANUT BUTTER')?.name).toBe('Peanut butter');

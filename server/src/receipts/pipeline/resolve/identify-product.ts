@@ -27,6 +27,8 @@ const LIKELIHOOD_EXPONENT = 1.4;
 const UNKNOWN_WORD_FACTORS = { before: 0.95, after: 0.84 };
 const AMBIGUITY_FACTOR = 0.75;
 const HINT_FACTOR = 0.8;
+/** "Bar" or "sauce" alone is too vague to stock. */
+const BARE_FORM_FACTOR = 0.58;
 const NON_FOOD_DEPARTMENT_FACTOR = 0.55;
 
 /** Decides what a printed description, without its size, is. */
@@ -52,13 +54,15 @@ export function identifyProduct(description: string, department: Department | nu
   }
 
   const name = getProductName(head, matches, isFrozen);
+  const food = findFood(name);
   const confidence =
     head.likelihood ** LIKELIHOOD_EXPONENT *
     getUnknownWordFactor(head, matches, tokens) *
     (head.isAmbiguous ? AMBIGUITY_FACTOR : 1) *
     (head.term.kind === 'hint' ? HINT_FACTOR : 1) *
+    (!food && name === head.term.name ? BARE_FORM_FACTOR : 1) *
     (department === 'non_food' ? NON_FOOD_DEPARTMENT_FACTOR : 1);
-  return { name, food: findFood(name), isFood: true, isFrozen, confidence };
+  return { name, food, isFood: true, isFrozen, confidence };
 }
 
 function getUnknownWordFactor(
@@ -66,7 +70,9 @@ function getUnknownWordFactor(
   matches: readonly TermMatch[],
   tokens: readonly Token[],
 ): number {
-  const matchedIndexes = matches.flatMap(match => match.tokenIndexes);
+  const matchedIndexes = matches
+    .filter(match => match === head || match.likelihood >= MIN_OTHER_LIKELIHOOD)
+    .flatMap(match => match.tokenIndexes);
   return tokens.reduce((factor, { text, expansions }, index) => {
     const isKnown = matchedIndexes.includes(index) || Math.max(...expansions.values()) >= 0.9;
     if (isKnown || text.length <= 2) return factor;

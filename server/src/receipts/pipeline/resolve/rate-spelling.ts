@@ -16,6 +16,7 @@ const LOOKALIKE_GROUPS = [
   'gq',
 ];
 const LOOKALIKE_COST = 0.5;
+const MAX_MISREADING_LIKELIHOOD = 0.88;
 
 /** Rates `token` as `word` cut short ("BROCC"), without its vowels ("SPNCH"), or both. */
 export function getShorteningLikelihood(token: string, word: string): number {
@@ -48,7 +49,14 @@ export function getMisreadingLikelihood(token: string, word: string): number {
   const length = Math.max(token.length, word.length);
   if (token.length < 3 || Math.abs(token.length - word.length) > 2) return 0;
   if (distance(token, word) > length * 0.4) return 0;
-  return Math.min(0.88, 1 - (1.7 * getEditCost(token, word)) / length);
+  // "ZUCHINNI", "BROCOLLI".
+  if (length > 5 && removeDoubledLetters(token) === removeDoubledLetters(word))
+    return MAX_MISREADING_LIKELIHOOD;
+  return Math.min(MAX_MISREADING_LIKELIHOOD, 1 - (1.7 * getEditCost(token, word)) / length);
+}
+
+function removeDoubledLetters(text: string): string {
+  return text.replace(/(.)\1/g, '$1');
 }
 
 /** The edit distance, with substitutions of lookalike letters at a lower cost. */

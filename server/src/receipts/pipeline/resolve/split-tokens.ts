@@ -20,7 +20,7 @@ const MILK_FAT = /(?<![\d.])(?:[12]|3\.25) ?%/g;
 export function splitTokens(description: string): Token[] {
   const text = description
     .replace(/\bw\/(?!meal|grain|wheat)/gi, ' with ')
-    .replace(/\b([a-z]{1,2})[/&]([a-z]+)\b/gi, joinIfAbbreviation)
+    .replace(/\b([a-z]{1,2})(?:\/|&(?=.\b))([a-z]+)\b/gi, joinIfAbbreviation)
     .replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2')
     .replace(
       /(?<=[a-z]{2})[015](?=[a-z])|(?<=[a-z]|\b)[015](?=[a-z]{3})/gi,

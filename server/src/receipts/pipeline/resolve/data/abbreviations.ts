@@ -20,7 +20,7 @@ export const ABBREVIATIONS = `
   low fat: lf; fat free: ff; nonfat: nf; reduced fat: rf; reduced: red rdcd; gluten free: gf; low sodium: ls
   cage free: cf; free range: fr frng; no salt added: nsa; whole wheat: ww wwht; whole grain: wg; wholemeal: wmeal wml
   multigrain: mltgrn mg; all purpose: ap; self raising: sr; extra virgin: ev xv; virgin: vrgn vir
-  semi skimmed: sskim sskimmed sskmd semi; skimmed: skmd skm; homogenized: homo; vitamin: vit; family pack: fp
+  semi skimmed: sskim sskimmed sskmd; skimmed: skmd skm; homogenized: homo; vitamin: vit; family pack: fp
   italian: ital itl itln; mexican: mex; french: frnch fren frch; english: eng engl; greek: grk gk; american: amer amrcn
   british: brit; australian: aus aust; atlantic: atl; california: calif cal; imported: imp; premium: prem prm
   package: pkg pkt pck; prepacked: pp ppk prepack; bunch: bnch bch bn bu; bottle: btl; loose: lse; each: ea

@@ -22,7 +22,7 @@ export const NON_FOOD_TERMS = `
   marker, crayon, notebook, envelope, magazine, newspaper, book, greeting, birthday card, gift, balloon, toy, puzzle,
   shirt, tshirt, socks, pants, jeans, shorts, leggings, jacket, sweater, hoodie, underwear, shoes, slippers, mens, womens,
   watch, iphone, ipad, airpods, nitrile, tumbler, slicer, grater, baking pan, cake pan, pizza pan, pup, catnip,
-  pillow, blanket, duvet, curtain, rug, hanger, mug, skillet, spatula, utensil, peeler, opener, container,
+  pillow, blanket, duvet, curtain, rug, hanger, mug, skillet, spatula, utensil, peeler, opener,
   bouquet, flowers, roses, tulips, carnations, daffodils, orchid, lilies, floral, potting, compost, soil, mulch, fertilizer,
   charcoal, firewood, firelighter, propane, lighter, matches, motor oil, antifreeze, screenwash, paint,
   cigarettes, tobacco, cigar, vape
@@ -30,6 +30,6 @@ export const NON_FOOD_TERMS = `
 
 /** Words for a non-food only in a row that names no food: "BAG", but not "BAG SPINACH". */
 export const WEAK_NON_FOOD_TERMS = `
-  bag, box, bottle, paper, plate, cup, bowl, fork, spoon, knife, pan, tray, lid, liner, filter, sponge, cloth, brush, pads,
+  bag, box, bottle, container, paper, plate, cup, bowl, fork, spoon, knife, pan, tray, lid, liner, filter, sponge, cloth, brush, pads,
   spray, gel, liquid, tablet, capsule, pods, refill, sheets, card, plant, flower, basket, game, tee, hat, service, bounty, vitamin
 `;
