@@ -17,6 +17,8 @@ interface ListRowProps extends Pick<
   leading?: ReactNode;
   /** Defaults to a chevron on a pressable row. */
   trailing?: ReactNode;
+  /** Stays at the end of the row, whereas `trailing` moves under large text. */
+  control?: ReactNode;
   onPress?: () => void;
 }
 
@@ -28,6 +30,7 @@ export function ListRow({
   titleColor,
   leading,
   trailing,
+  control,
   onPress,
   ...accessibilityProps
 }: ListRowProps) {
@@ -50,6 +53,7 @@ export function ListRow({
         </View>
         {trailing}
       </View>
+      {control}
       {trailing === undefined && onPress && (
         <Icon icon={ChevronRight} color="textMuted" size={18} />
       )}

@@ -1,7 +1,8 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from './FormScrollView';
 import { useListProps } from './useListProps';
 
 interface ScreenProps {
@@ -42,8 +43,8 @@ export function ScreenScrollView({
   className?: string;
 }) {
   return (
-    <ScrollView tabIndex={0} {...useListProps()}>
+    <FormScrollView {...useListProps()}>
       <View className={clsx('grow', className)}>{children}</View>
-    </ScrollView>
+    </FormScrollView>
   );
 }

@@ -11,6 +11,9 @@ import { Icon } from './Icon';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
+/** Invisible, but not 0: TalkBack skips a view that is fully transparent. */
+const OVERLAY_OPACITY = 0.01;
+
 interface SelectFieldProps<Value extends string> extends FieldProps {
   options: readonly Option<Value>[];
   value: Value;
@@ -51,7 +54,7 @@ export function SelectField<Value extends string>({
         onChange(selectedValue);
       }}
       itemStyle={{ color: colors.text, fontFamily: FONTS.medium }}
-      style={isWheel ? undefined : [StyleSheet.absoluteFill, { opacity: 0 }]}
+      style={isWheel ? undefined : [StyleSheet.absoluteFill, { opacity: OVERLAY_OPACITY }]}
     >
       {options.map(option => (
         <Picker.Item key={option.value} {...option} />

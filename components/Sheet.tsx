@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { SlideIn } from './SlideIn';
@@ -14,7 +15,10 @@ interface SheetProps {
   footer?: ReactNode;
 }
 
-/** A bottom sheet, open while mounted. iOS needs a second overlay to be nested inside the first. */
+/**
+ * A bottom sheet, open while mounted. On iOS a second overlay must be nested inside the first, and
+ * must close before it: closing both at once leaves an empty modal that blocks every touch.
+ */
 export function Sheet({ title, onClose, children, footer }: SheetProps) {
   const insets = useSafeAreaInsets();
   return (
@@ -30,13 +34,9 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
             </Text>
             <IconButton icon={X} label="Close" variant="plain" onPress={onClose} />
           </View>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-2.5 px-5 pb-3 pt-1"
-          >
+          <FormScrollView contentContainerClassName="gap-2.5 px-5 pb-3 pt-1">
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer && <View className="gap-2 px-5 pt-2">{footer}</View>}
         </View>
       </SlideIn>

@@ -16,12 +16,13 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   return (
     <ListRow
       {...rowProps}
-      trailing={
+      control={
         <Switch
           aria-label={rowProps.title}
           value={value}
           onValueChange={onChange}
           trackColor={{ true: colors.primary, false: colors.textMuted }}
+          ios_backgroundColor={colors.textMuted}
           thumbColor="#FFFFFF"
         />
       }

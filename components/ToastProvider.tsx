@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { ShowToastContext, ToastHeightContext, type Toast } from '../contexts/ToastContext';
 import { FLOATING_SHADOW } from '../theme/shadows';
 import { SlideIn } from './SlideIn';
@@ -35,19 +35,26 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       <ToastHeightContext value={toasts.length > 0 ? stackHeight : 0}>
         {children}
       </ToastHeightContext>
-      {toasts.length > 0 && (
-        <View
-          className="absolute inset-x-4 gap-2"
-          style={{ bottom }}
-          onLayout={event => {
-            setStackHeight(event.nativeEvent.layout.height);
-          }}
-        >
-          {toasts.map(toast => (
-            <ToastCard key={toast.id} toast={toast} onDismiss={dismissToast} />
-          ))}
-        </View>
-      )}
+      {/* Always mounted, because it misses a keyboard that opened before it did. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        className="absolute inset-0 justify-end px-4"
+      >
+        {toasts.length > 0 && (
+          <View
+            className="gap-2"
+            style={{ marginBottom: bottom }}
+            onLayout={event => {
+              setStackHeight(event.nativeEvent.layout.height);
+            }}
+          >
+            {toasts.map(toast => (
+              <ToastCard key={toast.id} toast={toast} onDismiss={dismissToast} />
+            ))}
+          </View>
+        )}
+      </KeyboardAvoidingView>
     </ShowToastContext>
   );
 }

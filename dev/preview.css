@@ -55,3 +55,8 @@ body,
   padding-top: 47px !important;
   padding-bottom: 34px !important;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on, and paints the thumb teal. */
+.app div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
