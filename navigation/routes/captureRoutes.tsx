@@ -18,7 +18,12 @@ export type CaptureParamList = {
 export const captureRoutes = (
   <>
     <Stack.Screen name="ReceiptCapture" component={ReceiptCaptureScreen} />
-    <Stack.Screen name="VoiceLog" component={VoiceLogScreen} />
+    {/* From iOS 26 a swipe anywhere goes back, as would a finger that drifts while recording. */}
+    <Stack.Screen
+      name="VoiceLog"
+      component={VoiceLogScreen}
+      options={{ fullScreenGestureEnabled: false }}
+    />
     <Stack.Screen name="TypedList" component={TypedListScreen} />
     <Stack.Screen name="Review" component={ReviewScreen} />
     <Stack.Screen name="ReviewLine" component={ReviewLineScreen} />
