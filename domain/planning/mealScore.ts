@@ -13,11 +13,11 @@ import type { AtRiskItem } from './atRisk';
 import type { PlanContext } from './planContext';
 
 /** For an at-risk item that no later meal could use. */
-const AT_RISK_POINTS = 150;
+const AT_RISK_POINTS = 220;
 /** Multiplies an item's points once for each later meal that could still use it. */
 const LATER_CHANCE_FACTOR = 0.5;
 /** The share of an item's points that its first use earns. The rest goes by the amount used. */
-const FIRST_USE_SHARE = 0.7;
+const FIRST_USE_SHARE = 0.85;
 /** For the first use of an item that is not at risk. */
 const STOCK_USE_POINTS = 1;
 /** For each food to buy, however many meals need it. */

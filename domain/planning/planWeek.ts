@@ -5,10 +5,10 @@ import { getAtRiskItems } from './atRisk';
 import { createMeal, MAX_LEFTOVER_DAYS } from './mealEdits';
 import type { PlanContext } from './planContext';
 import { getPlanDates, needsCooking, type PlannedMeal } from './plannedMeal';
-import { rankMeals } from './rankMeals';
+import { findCandidates, rankMeals } from './rankMeals';
 import { getScheduleDay } from './schedule';
 
-const BEAM_WIDTH = 4;
+const BEAM_WIDTH = 6;
 
 type Meals = readonly PlannedMeal[];
 
@@ -56,22 +56,17 @@ function getKeptMeals(context: PlanContext, meals: Meals): Meals {
 /** A beam search: each day extends the best few partial plans, and keeps the best few results. */
 function fillDays(context: PlanContext, keptMeals: Meals, openDays: readonly OpenDay[]): Meals {
   const atRiskItems = getAtRiskItems(context);
-  let plans = [{ meals: keptMeals, ledger: allocatePlan(context, keptMeals).ledger }];
+  const keptPlan = { meals: keptMeals, ledger: allocatePlan(context, keptMeals).ledger };
+  let plans = [keptPlan];
 
   for (const [index, { mealId, date, servings }] of openDays.entries()) {
-    const laterDates = openDays.slice(index + 1).map(day => day.date);
-    const extensions = plans.flatMap(({ meals, ledger }) => {
-      const usedRecipeIds = new Set(meals.map(({ recipeId }) => recipeId));
-      return rankMeals({
-        context,
-        atRiskItems,
-        ledger,
-        date,
-        laterDates,
-        servings,
-        usedRecipeIds,
-      }).map(match => ({ meals, ledger, match }));
-    });
+    const laterDates = openDays.slice(index + 1).map(openDay => openDay.date);
+    const day = { context, atRiskItems, date, laterDates };
+    const [bestPlan = keptPlan] = plans;
+    const candidates = findCandidates({ ...day, ledger: bestPlan.ledger });
+    const extensions = plans.flatMap(plan =>
+      rankMeals({ ...day, ...plan, candidates, servings }).map(match => ({ ...plan, match })),
+    );
     if (extensions.length === 0) continue;
     plans = extensions
       .sort((left, right) => compareByScore(left.match, right.match))

@@ -91,7 +91,6 @@ test('a cooked meal and an excluded one', async ({ app, page, captureScreen }) =
   await page.getByRole('checkbox', { name: /^Vegan/ }).click();
   await clickButton(page, 'Done');
   await openTab(page, 'Plan');
-  await scrollToHeading(page, 'Today');
   await captureScreen('plan-cooked-and-excluded');
 });
 
@@ -132,6 +131,6 @@ test('the schedule and a long name in large text', async ({ app, device, page, c
   await clickButton(page, 'Go back');
   await openShoppingList(page);
   await typeEntries(page, '1 kg Grandmother’s extraordinarily fragrant heirloom tomatoes');
-  await scrollToHeading(page, 'Produce');
+  await scrollToHeading(page, 'Other');
   await captureScreen('shopping-large-text');
 });

@@ -15,13 +15,14 @@ import { useAction } from '../useAction';
 import { useUndoableAction } from './useUndoableAction';
 
 export function useWeekActions(hasMeals: boolean) {
-  const unchangedMessage = hasMeals
-    ? 'Nothing to change. Swap a meal for other ideas.'
-    : 'No recipe fits. Allow more cooking days or more time.';
   return {
-    fill: useUndoableAction(fillWeek, ({ nextRows }) =>
-      nextRows.length > 0 ? 'Your week is planned' : unchangedMessage,
-    ),
+    fill: useUndoableAction(fillWeek, edit => {
+      if (edit.nextRows.length > 0) return 'Your week is planned';
+      if (!hasMeals) return 'No recipe fits. Allow more cooking days or more time.';
+      return hasChanges(edit)
+        ? 'Your plan is up to date'
+        : 'Nothing to change. Swap a meal for other ideas.';
+    }),
     clear: useUndoableAction(clearPlan, () => 'Plan cleared'),
   };
 }

@@ -27,7 +27,10 @@ export function MealCard({ view, onOpenOptions }: { view: MealView; onOpenOption
   const { formatWeekday } = useFormatter();
 
   function openMeal() {
-    if (!recipe || state.kind === 'leftovers') return onOpenOptions();
+    if (!recipe || state.kind === 'leftovers') {
+      onOpenOptions();
+      return;
+    }
     const servings = state.kind === 'toCook' ? state.match.servings : meal.servings;
     navigation.navigate('RecipeDetail', { recipeId: recipe.id, servings });
   }

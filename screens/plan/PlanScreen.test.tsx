@@ -113,6 +113,12 @@ describe('a meal', () => {
     expect(screen.getByRole('button', { name: 'Swap' })).toBeOnTheScreen();
   });
 
+  test('that an allergy excludes is replaced by planning again', async () => {
+    await renderPlanTab({ meals: [planMeal(SATAY, 0)], preferences: { allergens: ['peanut'] } });
+    await pressButton('Replan');
+    expect(await findMeal('Saag', 'Wednesday')).toBeOnTheScreen();
+  });
+
   test('whose recipe is deleted says so', async () => {
     await renderPlanTab({ recipes: [SAAG], meals: [planMeal(SATAY, 0)] });
     expect(screen.getByText('Recipe gone')).toBeOnTheScreen();

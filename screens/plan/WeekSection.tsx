@@ -3,6 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -33,6 +34,9 @@ export function WeekSection({ plan, entries, sectionControl, onOpenList }: WeekS
   const { formatDate } = useFormatter();
   const { context, days, outlook } = plan;
   const hasMeals = days.some(day => day.meals.length > 0);
+  const unavailableCount = days
+    .flatMap(day => day.meals)
+    .filter(({ state }) => state.kind === 'excluded' || state.kind === 'deleted').length;
   const { fill, clear } = useWeekActions(hasMeals);
   const fillWeek = () => fill.run(context);
   const openSchedule = () => navigation.navigate('Schedule');
@@ -59,6 +63,14 @@ export function WeekSection({ plan, entries, sectionControl, onOpenList }: WeekS
       {hasMeals ? (
         <>
           {isUnplanned(days) && <View className="mt-3">{planButton}</View>}
+          {unavailableCount > 0 && (
+            <Banner
+              tone="danger"
+              className="mt-3"
+              message={`${formatCount(unavailableCount, 'meal')} can no longer be cooked as planned.`}
+              action={{ label: 'Replan', onPress: fillWeek }}
+            />
+          )}
           <PlanSummary plan={plan} entries={entries} onOpenList={onOpenList} />
           <WeekDays plan={plan} />
           <View className="mt-6 gap-2">
