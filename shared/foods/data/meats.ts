@@ -34,13 +34,13 @@ const poultry = defineFoods({ ...MEAT, days: [null, 2, 270], pack: '600 g', art:
         days: [null, 2, 270],
         pack: '1.5 kg',
       },
-      {
-        names:
-          'cooked chicken, rotisserie chicken, roast chicken, roasted chicken, leftover chicken, cooked chicken breast, cooked chicken meat, rotisserie chicken meat',
-        ...COOKED,
-      },
-      { names: 'canned chicken', ...CANNED, pack: '280 g' },
     ],
+  },
+  {
+    names:
+      'cooked chicken, rotisserie chicken, roast chicken, roasted chicken, leftover chicken, cooked chicken breast, cooked chicken meat, rotisserie chicken meat',
+    ...COOKED,
+    varieties: [{ names: 'canned chicken', ...CANNED, pack: '280 g' }],
   },
   { names: 'chicken wings, wings, chicken drumettes', pack: '1 kg' },
   {
@@ -52,11 +52,12 @@ const poultry = defineFoods({ ...MEAT, days: [null, 2, 270], pack: '600 g', art:
       },
       'turkey thighs, turkey legs, turkey drumsticks',
       { names: 'whole turkey', pack: '5 kg' },
-      { names: 'cooked turkey, leftover turkey, roast turkey', ...COOKED },
     ],
   },
+  { names: 'cooked turkey, leftover turkey, roast turkey', ...COOKED },
   { names: 'duck, duckling', days: [null, 2, 180], varieties: ['duck breasts', 'duck legs'] },
   'goose',
+  { names: 'duck confit, confit duck, confit duck legs', days: [null, 7, 180] },
   'quail',
   'pheasant',
   'guinea fowl',
@@ -64,7 +65,7 @@ const poultry = defineFoods({ ...MEAT, days: [null, 2, 270], pack: '600 g', art:
   'pigeon, squab, wood pigeon',
   'grouse',
   'capon',
-  'cornish hens, poussin, cornish game hens',
+  'cornish hens, poussin, cornish game hens, rock cornish hens',
   'rabbit',
 ]);
 
@@ -94,7 +95,10 @@ const redMeats = defineFoods({ ...MEAT, days: [null, 4, 240], pack: '500 g', art
   },
   { names: 'beef short ribs, short ribs, beef ribs', art: 'meat-on-bone' },
   { names: 'oxtail', art: 'meat-on-bone' },
-  { names: 'soup bones, beef bones, marrow bones, bone marrow', art: 'meat-on-bone' },
+  {
+    names: 'soup bones, beef bones, marrow bones, bone marrow, beef marrow bones',
+    art: 'meat-on-bone',
+  },
   {
     names: 'pork',
     contains: ['pork'],
@@ -102,7 +106,11 @@ const redMeats = defineFoods({ ...MEAT, days: [null, 4, 240], pack: '500 g', art
       'pork chops, pork loin chops, pork steaks, pork loin steaks, pork cutlets',
       'pork tenderloin, pork fillet, pork medallions',
       { names: 'pork loin, pork roast, pork loin roast, pork joint, pork leg', pack: '1.2 kg' },
-      { names: 'pork shoulder, pork butt, boston butt, pork shoulder roast', pack: '1.5 kg' },
+      {
+        names:
+          'pork shoulder, pork butt, boston butt, pork shoulder roast, pork butt roast, picnic shoulder, pork shoulder butt',
+        pack: '1.5 kg',
+      },
       'pork belly',
     ],
   },
@@ -133,7 +141,11 @@ const redMeats = defineFoods({ ...MEAT, days: [null, 4, 240], pack: '500 g', art
     pack: '400 g',
     varieties: ['chicken livers', "beef liver, calf's liver", "lamb's liver, lamb liver"],
   },
-  { names: 'offal, giblets, kidneys, tripe', days: [null, 2, 105] },
+  {
+    names:
+      'offal, giblets, kidneys, tripe, chicken giblets, turkey giblets, lamb kidneys, veal kidneys, ox kidney, chicken hearts',
+    days: [null, 2, 105],
+  },
 ]);
 
 const groundMeats = defineFoods(
@@ -161,7 +173,7 @@ const groundMeats = defineFoods(
     { names: 'meatballs, beef meatballs', contains: ['pork', 'gluten', 'egg', 'milk', 'allium'] },
     {
       names: 'sausages, bangers, snags, sausage links',
-      days: [null, 3, 45],
+      days: [null, 2, 45],
       pack: '450 g',
       art: 'sausages',
       contains: ['pork', 'gluten', 'sulphite'],
@@ -182,18 +194,20 @@ const groundMeats = defineFoods(
         { names: 'chicken sausages, turkey sausages', contains: ['meat', 'gluten', 'sulphite'] },
         { names: 'beef sausages', contains: ['meat', 'gluten', 'sulphite'] },
         { names: 'merguez, lamb sausages', contains: ['meat', 'allium', 'nightshade'] },
-        {
-          names: 'hot dogs, frankfurters, franks, wieners',
-          days: [null, 14, 45],
-          art: 'hot-dog',
-          contains: ['pork', 'allium', 'nightshade'],
-        },
+
         {
           names: 'vegetarian sausages, veggie sausages, vegan sausages, plant-based sausages',
           category: 'other',
           contains: ['soy', 'gluten', 'allium'],
         },
       ],
+    },
+    {
+      names: 'hot dogs, frankfurters, franks, wieners',
+      days: [null, 14, 45],
+      pack: '450 g',
+      art: 'hot-dog',
+      contains: ['pork', 'allium', 'nightshade'],
     },
     {
       names: 'black pudding, blood sausage, white pudding',
@@ -220,27 +234,31 @@ const curedMeats = defineFoods(
         'lardons, bacon lardons',
         'guanciale',
         'canadian bacon',
-        'salt pork',
+
         { names: 'turkey bacon', contains: ['meat'] },
       ],
     },
+    { names: 'salt pork, fatback', days: [null, 30, 120], art: 'bacon' },
     { names: 'bacon bits', location: 'pantry', days: [180, 42, null], pack: '80 g', art: 'bacon' },
     {
       names: 'ham, leg ham, black forest ham, ham steak, country ham, virginia ham',
       pack: '200 g',
       varieties: [
         'honey ham, honey roast ham',
-        {
-          names: 'gammon, gammon steaks, gammon joint, ham hocks, ham joint, ham bone',
-          pack: '750 g',
-          art: 'meat-on-bone',
-        },
+
         {
           names: 'prosciutto, parma ham, serrano ham, prosciutto di parma, jamón, speck',
           days: [null, 30, 30],
           pack: '85 g',
         },
       ],
+    },
+    // Gammon is sold raw, so it cannot stand in for ham.
+    {
+      names:
+        'gammon, gammon steaks, gammon joint, ham hocks, ham joint, ham bone, ham shank, ham knuckle',
+      pack: '750 g',
+      art: 'meat-on-bone',
     },
     {
       names: 'salami, genoa salami, soppressata, saucisson',
@@ -256,6 +274,7 @@ const curedMeats = defineFoods(
       contains: ['pork', 'allium', 'nightshade'],
     },
     { names: "'nduja", days: [null, 30, 90], contains: ['pork', 'nightshade'] },
+    'capicola, coppa, capocollo',
     { names: 'mortadella', contains: ['pork', 'tree_nut'] },
     {
       names: 'chinese sausage, lap cheong',
@@ -303,7 +322,7 @@ const meatAlternatives = defineFoods(
     { names: 'quorn, quorn mince, mycoprotein', pack: '300 g', contains: ['egg', 'gluten'] },
     {
       names:
-        'plant-based mince, vegan mince, veggie mince, vegetarian mince, soy mince, meatless crumbles, soy crumbles',
+        'plant-based mince, plant-based meat, vegan mince, veggie mince, vegetarian mince, soy mince, meatless crumbles, soy crumbles',
       art: 'minced-meat',
     },
     {

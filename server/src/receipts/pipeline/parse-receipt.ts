@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../../../../shared/dates.js';
 import type { ParsedReceipt } from '../../../../shared/parsedLine.js';
 import { decodeImage } from './decode/decode-image.js';
-import { getModels } from './models.js';
+import { getModels } from './models/models.js';
 import { parseRows } from './parse-rows.js';
 import { readRows } from './read-rows.js';
 

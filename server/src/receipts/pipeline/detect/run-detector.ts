@@ -1,5 +1,5 @@
 import { resizeImage, type GrayImage } from '../decode/gray-image.js';
-import { getModels, runModel } from '../models.js';
+import { getModels, runModel } from '../models/models.js';
 import { clamp } from '../statistics.js';
 import { findRegions } from './find-regions.js';
 import { fitBoxes } from './fit-boxes.js';

@@ -1,7 +1,7 @@
 import type { GrayImage } from '../decode/gray-image.js';
 import { cropBox } from '../detect/crop-box.js';
 import type { TextBox } from '../detect/text-box.js';
-import { getModels, runModel } from '../models.js';
+import { getModels, runModel } from '../models/models.js';
 import { clamp } from '../statistics.js';
 import { decodeCharacters, type RecognizedText } from './decode-characters.js';
 

@@ -74,9 +74,9 @@ export const PRODUCT_BRANDS = `
   stock cubes: oxo; gravy: bisto; instant noodles: maruchan, nissin, pot noodle, indomie; waffles: eggo;
   pizza: digiorno, red baron, totinos, tombstone, goodfellas, delissio; popcorn: orville, skinny pop, skinnypop, smartfood, butterkist;
   ready meal: lean cuisine, stouffers, healthy choice, marie callenders, hot pockets, lunchables, banquet;
-  mandarins: cuties, halos; bread: daves killer; baby food: gerber, ellas kitchen; cooking spray: frylight;
+  mandarins: cuties, halos; bread: daves killer; cooking spray: frylight;
   cakes: little debbie, lil debbie, hostess, entenmanns, mr kipling, tastykake; hard seltzer: white claw;
-  macaroni and cheese: kraft dinner, kd, kraft mac; sandwiches: uncrustables; frozen yogurt bars: yasso;
+  macaroni and cheese: kraft dinner, kd, kraft mac; sandwiches: uncrustables; frozen yogurt: yasso;
   mushroom soup: cream of mushroom; bread: honey wheat; goat cheese: goat log; bell peppers: mixed pepper;
   ice cream: butter pecan, mint chocolate chip, rocky road, neapolitan, klondike, turkey hill;
   tortilla chips: tortilla strips, tortilla rounds; orange juice: simply orange
