@@ -6,6 +6,7 @@ import { AccountsModule } from './accounts/accounts.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { ApiErrorFilter } from './common/errors/api-error.filter.js';
 import { createLoggerOptions } from './common/logging.js';
+import { ShutdownTimeoutService } from './common/shutdown-timeout.service.js';
 import { createValidationPipe } from './common/validation.js';
 import { Settings } from './config/settings.js';
 import { SettingsModule } from './config/settings.module.js';
@@ -35,6 +36,7 @@ import { VoiceModule } from './voice/voice.module.js';
     HealthModule,
   ],
   providers: [
+    ShutdownTimeoutService,
     { provide: APP_FILTER, useClass: ApiErrorFilter },
     { provide: APP_PIPE, useFactory: createValidationPipe },
     // Guards run in this order: limits per account need the session.

@@ -70,6 +70,9 @@ export class Settings {
   @IntegerSetting(1, 600)
   readonly PARSE_TIMEOUT_SECONDS: number = 40;
 
+  @IntegerSetting(1, 600)
+  readonly SHUTDOWN_TIMEOUT_SECONDS: number = 60;
+
   get isTlsRequired(): boolean {
     return this.NODE_ENV !== 'development' && this.NODE_ENV !== 'test';
   }
