@@ -22,8 +22,11 @@ export function createThrottlerOptions(
 ): ThrottlerModuleOptions {
   const hashClient: ThrottlerGetTrackerFunction = request =>
     hasher.computeHash('client', normalizeIp(request.ip, DEFAULT_IPV6_SUBNET_PREFIX));
-  const hashEmail: ThrottlerGetTrackerFunction = request =>
-    hasher.computeHash('email', normalizeEmail(request.body?.email));
+  const hashEmail: ThrottlerGetTrackerFunction = (request, context) => {
+    const email = normalizeEmail(request.body?.email);
+    // Requests without an address would otherwise share one counter across all clients.
+    return email ? hasher.computeHash('email', email) : hashClient(request, context);
+  };
   const hashAccount: ThrottlerGetTrackerFunction = (_request, context) =>
     hasher.computeHash('account', getSession(context).uid);
 

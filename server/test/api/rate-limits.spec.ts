@@ -47,6 +47,16 @@ describe('codes per address', () => {
     expect(await server.inbox.findEmails(email)).toHaveLength(3);
   });
 
+  it("does not count other clients' requests that have no address", async () => {
+    for (let index = 0; index < 3; index++) {
+      await server.api.requestCode(undefined).set('X-Forwarded-For', '192.0.2.1');
+    }
+
+    const response = await server.api.requestCode(undefined).set('X-Forwarded-For', '192.0.2.2');
+
+    expect(response.status).toBe(400);
+  });
+
   it('resets when the window ends', async () => {
     await exhaustCodeLimit('cook@example.com');
     await server.database.query('UPDATE rate_limit_counters SET expires_at = now()');
