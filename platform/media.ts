@@ -4,6 +4,8 @@ import type { ComponentType, Ref } from 'react';
 export interface TemporaryFile {
   uri: string;
   mimeType: string;
+  /** Width times height. Set by the photo picker, whose images can have any resolution. */
+  pixelCount?: number;
 }
 
 /**

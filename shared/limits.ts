@@ -9,6 +9,7 @@ export const MAX_SERVINGS = 24;
 
 export const MAX_REVIEW_ITEMS = 200;
 export const MAX_IMAGE_BYTES = 10 * 1024 * 1024;
+export const MAX_IMAGE_MEGAPIXELS = 64;
 export const MAX_RECORDING_SECONDS = 60;
 
 export const SIGN_IN_CODE_LENGTH = 6;

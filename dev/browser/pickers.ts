@@ -17,7 +17,10 @@ function chooseFile(acceptedTypes = ''): Promise<File | null> {
 export const photoPicker: PhotoPicker = {
   async pickPhoto() {
     const file = await chooseFile('image/jpeg,image/png,image/webp');
-    return file && createTemporaryFile(file);
+    if (!file) return null;
+    // The server explains why it cannot read a file that is not an image.
+    const bitmap = await createImageBitmap(file).catch(() => undefined);
+    return { ...createTemporaryFile(file), pixelCount: bitmap && bitmap.width * bitmap.height };
   },
 };
 

@@ -11,6 +11,12 @@ test.each([
   expect(await photoPicker.pickPhoto()).toEqual({ uri: 'file:///tmp/photo', mimeType });
 });
 
+test('reports the pixel count', async () => {
+  const assets = [{ uri: 'file:///tmp/photo', width: 12_000, height: 9000 }];
+  launchImageLibrary.mockResolvedValue({ assets });
+  expect((await photoPicker.pickPhoto()).pixelCount).toBe(108_000_000);
+});
+
 test('returns null when the user cancels', async () => {
   launchImageLibrary.mockResolvedValue({ didCancel: true });
   expect(await photoPicker.pickPhoto()).toBeNull();

@@ -15,12 +15,16 @@ export const photoPicker: PhotoPicker = {
     if (response.didCancel) {
       return null;
     }
-    const { uri, type = 'image/jpeg' } = response.assets?.[0] ?? {};
+    const { uri, type = 'image/jpeg', width, height } = response.assets?.[0] ?? {};
     if (uri === undefined) {
       const cause = response.errorMessage ?? response.errorCode ?? 'empty response';
       throw new Error(`The photo picker returned no file: ${cause}.`);
     }
-    // iOS reports the unregistered type `image/jpg`.
-    return { uri, mimeType: type === 'image/jpg' ? 'image/jpeg' : type };
+    return {
+      uri,
+      // iOS reports the unregistered type `image/jpg`.
+      mimeType: type === 'image/jpg' ? 'image/jpeg' : type,
+      pixelCount: width && height && width * height,
+    };
   },
 };

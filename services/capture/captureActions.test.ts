@@ -30,6 +30,12 @@ test('a photo over 10 MB is replaced by a downscaled copy', async () => {
   expect(mediaFiles.discardedUris).toEqual([PHOTO.uri]);
 });
 
+test("a photo under 10 MB but over the server's pixel limit is downscaled", async () => {
+  await queueReceipt(services, { ...PHOTO, pixelCount: 108_000_000 });
+
+  expect([...mediaFiles.files.values()]).toMatchObject([{ uri: 'file:///tmp/resized.jpg' }]);
+});
+
 test('a full disk leaves no photo without a capture', async () => {
   services.device.sqlite.failWriteAfter(0);
 

@@ -1,8 +1,8 @@
 import { capturesTable } from '../../database/captures';
 import { createCapture } from '../../domain/capture/capture';
 import type { DeviceServices } from '../../platform';
-import type { TemporaryFile } from '../../platform/media';
-import { MAX_IMAGE_BYTES } from '../../shared/limits';
+import type { MediaFiles, TemporaryFile } from '../../platform/media';
+import { MAX_IMAGE_BYTES, MAX_IMAGE_MEGAPIXELS } from '../../shared/limits';
 import type { AppServices } from '../appServices';
 import { createId } from '../createId';
 import { deleteCapture } from './deleteCapture';
@@ -52,13 +52,24 @@ async function downscaleImage(
 ): Promise<TemporaryFile> {
   let image = photo;
   for (const sideLength of DOWNSCALED_SIDE_LENGTHS) {
-    if ((await mediaFiles.getByteCount(image)) <= MAX_IMAGE_BYTES) break;
+    if (await isWithinUploadLimits(mediaFiles, image)) break;
     const oversizedImage = image;
     image = await imageResizer
       .resize(oversizedImage, sideLength)
       .finally(() => mediaFiles.discard(oversizedImage));
   }
   return image;
+}
+
+async function isWithinUploadLimits(
+  mediaFiles: MediaFiles,
+  image: TemporaryFile,
+): Promise<boolean> {
+  const { pixelCount = 0 } = image;
+  return (
+    pixelCount <= MAX_IMAGE_MEGAPIXELS * 1e6 &&
+    (await mediaFiles.getByteCount(image)) <= MAX_IMAGE_BYTES
+  );
 }
 
 async function queueMedia(
