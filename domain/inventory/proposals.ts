@@ -36,7 +36,7 @@ export function isFreezerMove(source: Location, destination: Location): boolean 
   return (source === 'freezer') !== (destination === 'freezer');
 }
 
-function isMeatOrFish({ name, category }: StoredFood): boolean {
+export function isMeatOrFish({ name, category }: StoredFood): boolean {
   const traits = findFood(name)?.traits ?? [];
   return (
     category === 'meat' ||

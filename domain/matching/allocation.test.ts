@@ -128,6 +128,20 @@ describe('stock that does not cover', () => {
     expect(getStatuses([buildIngredient('zorbly')], [item])).toEqual([expected]);
   });
 
+  test.each([
+    ['frozen prawns', 'missing'],
+    ['frozen chicken breasts', 'missing'],
+    ['frozen peas', 'have'],
+  ])('thawed %s past an estimate gives %s', (name, expected) => {
+    const item = buildStock(name, 1, 'g', {
+      daysLeft: -1,
+      category: 'frozen',
+      location: 'fridge',
+      isUseByEstimated: true,
+    });
+    expect(getStatuses([buildIngredient(name)], [item])).toEqual([expected]);
+  });
+
   test('an item still covers on its use-by date', () => {
     const item = buildStock('milk', 1, 'l', { daysLeft: 0, category: 'dairy' });
     expect(getStatuses([buildIngredient('milk')], [item])).toEqual(['have']);

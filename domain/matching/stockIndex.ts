@@ -3,6 +3,7 @@ import type { Category } from '../../shared/enums';
 import { getCoveredNames } from '../../shared/foods';
 import { getUnitKind, toBaseQuantity, type UnitKind } from '../../shared/units';
 import type { InventoryItem } from '../inventory/item';
+import { isMeatOrFish } from '../inventory/proposals';
 import { getUrgency, type Urgency } from '../inventory/urgency';
 import { compareText } from '../ordering';
 
@@ -82,5 +83,7 @@ function compareEntries(left: StockEntry, right: StockEntry): number {
 
 function isUnsafe({ item, urgency }: StockEntry): boolean {
   if (urgency.level !== 'expired') return false;
-  return !urgency.isEstimate || HIGH_RISK_CATEGORIES.includes(item.category);
+  if (!urgency.isEstimate || HIGH_RISK_CATEGORIES.includes(item.category)) return true;
+  // Meat and fish that are sold frozen keep that category after they thaw.
+  return item.category === 'frozen' && isMeatOrFish(item);
 }
