@@ -42,6 +42,24 @@ test('changed, new and deleted recipes are applied', async () => {
   expect(await getTitles(services)).toEqual(['Better pilaf', 'Mine', 'New']);
 });
 
+test('the first refresh deletes a bundled recipe that the server never held', async () => {
+  const services = await createServices(replyWith({ deletedRecipeIds: [] }));
+  await refreshCatalogue(services);
+  expect(await getTitles(services)).toEqual(['Better pilaf', 'Mine', 'New']);
+});
+
+test('a later refresh deletes only the recipes that it names', async () => {
+  const replies = [UPDATE, { ...UPDATE, recipes: [], deletedRecipeIds: ['new'] }];
+  const services = await createServices((_request, response) =>
+    sendJson(response, 200, replies.shift()),
+  );
+
+  await refreshCatalogue(services);
+  await refreshCatalogue(services);
+
+  expect(await getTitles(services)).toEqual(['Better pilaf', 'Mine']);
+});
+
 test('every bundled recipe passes validation', async () => {
   const services = await createServices(replyWith({ recipes: bundledRecipes }));
   await expect(refreshCatalogue(services)).resolves.toBe(true);

@@ -1,5 +1,5 @@
 import { catalogueSetting, recipesTable, type CatalogueState } from '../../database/recipes';
-import { USER_SOURCE_ID } from '../../domain/recipes/recipe';
+import { isOwnRecipe } from '../../domain/recipes/recipe';
 import type { AppServices } from '../appServices';
 import { catalogueUpdateSchema } from './catalogueUpdateSchema';
 import { installCatalogue } from './installCatalogue';
@@ -32,11 +32,14 @@ export async function refreshCatalogue(services: AppServices): Promise<boolean> 
       return false;
     }
 
-    const ownRecipes = await recipesTable.getAllBy(transaction, 'sourceId', USER_SOURCE_ID);
+    const storedRecipes = await recipesTable.getAll(transaction);
+    // The whole catalogue replaces the bundled one, whose ids this server may never have held.
+    const deletedRecipeIds =
+      since === null ? storedRecipes.map(({ id }) => id) : update.deletedRecipeIds;
     writeCatalogueChanges(
       transaction,
-      update,
-      new Set(ownRecipes.map(({ id }) => id)),
+      { recipes: update.recipes, deletedRecipeIds },
+      new Set(storedRecipes.filter(isOwnRecipe).map(({ id }) => id)),
       refreshedAt,
     );
     const { revision, serverTime } = update;
