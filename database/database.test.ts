@@ -48,6 +48,15 @@ test('listeners receive the names of the changed tables', async () => {
   expect(listener.mock.calls).toEqual([[new Set(['settings'])]]);
 });
 
+test('a listener that fails does not fail the committed transaction', async () => {
+  const database = await openDatabase(new TestSqlite());
+  database.subscribe(() => Promise.reject(new Error('listener failed')));
+
+  const result = database.transact(transaction => settingsTable.clear(transaction));
+
+  await expect(result).resolves.toBeUndefined();
+});
+
 test('text with SQL syntax is stored as text', async () => {
   const database = await openDatabase(new TestSqlite());
   const row = { id: "'); DROP TABLE settings; --", value: 'Crème "fraîche"' };

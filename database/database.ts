@@ -45,7 +45,8 @@ export class Database implements Reader {
 
     if (writes.length > 0) {
       const tableNames = new Set(writes.map(write => write.tableName));
-      await Promise.all([...this.listeners].map(async listener => listener(tableNames)));
+      // The writes are committed, so a listener's failure must not be reported as the action's.
+      await Promise.allSettled([...this.listeners].map(async listener => listener(tableNames)));
     }
     return result;
   }
