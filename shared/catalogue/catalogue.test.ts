@@ -7,7 +7,8 @@ import { recipes } from './index.ts';
 const lines = recipes.flatMap(recipe => recipe.ingredients.map(line => ({ ...line, recipe })));
 const measuredLines = lines.filter(line => line.quantity !== null);
 
-const listFailingRecipes = isValid => recipes.filter(r => !isValid(r)).map(recipe => recipe.id);
+const listFailingRecipes = isValid =>
+  recipes.filter(recipe => !isValid(recipe)).map(recipe => recipe.id);
 const formatLine = line => `${line.recipe.id}: ${line.name}`;
 const findDuplicates = values => values.filter((value, index) => values.indexOf(value) !== index);
 const countRecipes = predicate => recipes.filter(predicate).length;
@@ -70,13 +71,16 @@ describe('every ingredient', () => {
 
   it('uses the unit kind in which its food is sold, or a documented exception', () => {
     const isDeductible = line => getUnitKind(line.unit) === getUnitKind(findFood(line.name).unit);
-    const isSpoonful = line => line.unit === 'tsp' || line.unit === 'tbsp';
+    const isPowder = name => findFood(name).artwork === 'spice-jar';
+    const isSpoonOfPowder = line =>
+      ['tsp', 'tbsp'].includes(line.unit) && (isPowder(line.name) || isStaple(line.name));
     const isWholeSpice = line => line.unit === 'pcs' && findFood(line.name).category === 'spice';
     const isPartOfPiece = line =>
       line.unit === 'g' && findFood(line.name).unit === 'pcs' && line.note !== null;
 
     const invalidLines = measuredLines.filter(
-      line => ![isDeductible, isSpoonful, isWholeSpice, isPartOfPiece].some(check => check(line)),
+      line =>
+        ![isDeductible, isSpoonOfPowder, isWholeSpice, isPartOfPiece].some(check => check(line)),
     );
     expect(invalidLines.map(formatLine)).toEqual([]);
   });

@@ -1,7 +1,7 @@
 import { findExactFood } from '../foods/findExactFood.ts';
 import { coversIngredient, findFood, foldName } from '../foods/index.ts';
 import { memoize } from '../foods/memoize.ts';
-import { splitWords, toSingular } from '../foods/words.ts';
+import { splitWords, toSingular, toSingularText } from '../foods/words.ts';
 import type { RecipeIngredient } from './types.ts';
 
 interface TextRange {
@@ -35,9 +35,7 @@ const COOKING_TERMS = new Set(
   'crisp fry green loaf roast roll sprinkle sweet toast wrap'.split(' '),
 );
 
-// Every phrase of a step is compared with every ingredient, so these three are cached.
-const toSingularText = memoize(text => splitWords(text).map(toSingular).join(' '));
-
+// Every phrase of a step is compared with every ingredient, so these two are cached.
 const findPhraseFood = memoize(phrase => findExactFood(splitWords(phrase)) ?? null);
 
 const getHeadWord = memoize(name => {

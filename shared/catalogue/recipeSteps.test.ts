@@ -77,7 +77,7 @@ describe('the steps of every recipe', () => {
     ['white fish', 63],
     ['salmon', 63],
   ])('give %s a core temperature of at least %d°C', (foodName, minCelsius) => {
-    const isRawFood = ({ name }) => coversIngredient(name, foodName) && name !== 'hot dogs';
+    const isRawFood = ({ name }) => coversIngredient(name, foodName);
     const hasCoreTemperature = recipe =>
       [...recipe.steps.join(' ').matchAll(/\b(\d\d)°C/g)].some(match => match[1] >= minCelsius);
 

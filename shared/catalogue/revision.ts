@@ -1,5 +1,5 @@
 /**
- * Increases by one with every released change to the recipes. Phones and servers never replace a
- * catalogue with one of a lower revision.
+ * Increases by one with every released change to the recipes or the lexicon. A phone then updates
+ * its stored recipes and normalized names. Phones and servers never go back to a lower revision.
  */
 export const CATALOGUE_REVISION = 1;

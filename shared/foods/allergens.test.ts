@@ -24,6 +24,8 @@ describe('getAllergens', () => {
     'oyster mushrooms',
     'water chestnuts',
     'buttercup squash',
+    'pickled plums',
+    'dipping garnish',
   ])('finds none in %s', name => {
     expect(getAllergens(name)).toEqual([]);
   });
@@ -35,7 +37,18 @@ describe('getAllergens', () => {
     ['reblochon', ['milk']],
     ['peanut butter smoothie', ['peanut']],
     ['fishballs', ['fish']],
+    ['grilled cheese', ['milk', 'gluten']],
+    ['pistachio butter', ['tree_nut']],
   ])('judges the unknown name %s by its words', (name, expected) => {
+    expect(getAllergens(name)).toEqual(expected);
+  });
+
+  it.each([
+    ['mozerella', ['milk']],
+    ['wallnuts', ['tree_nut']],
+    ['seasame', ['sesame']],
+    ['spagetti', ['gluten']],
+  ])('finds the allergens of the misspelled %s', (name, expected) => {
     expect(getAllergens(name)).toEqual(expected);
   });
 

@@ -44,6 +44,23 @@ export function groupTerms(words: readonly string[]): string[] {
   return terms;
 }
 
+/**
+ * Removes "and" before a descriptor, unless it follows a noun. Removes "or" together with the
+ * descriptors that it joins, since "red or yellow peppers" asks for neither kind in particular.
+ */
+export function removeConjunctions(terms: readonly string[]): string[] {
+  const isDescriptorAt = (index: number) => isDescriptor(terms[index] ?? '');
+  const isAddition = (index: number) =>
+    terms[index] === 'and' &&
+    (index === 0 || isDescriptorAt(index - 1)) &&
+    isDescriptorAt(index + 1);
+  const isChoice = (index: number) =>
+    terms[index] === 'or' && isDescriptorAt(index - 1) && isDescriptorAt(index + 1);
+  return terms.filter(
+    (_, index) => !isAddition(index) && ![index - 1, index, index + 1].some(isChoice),
+  );
+}
+
 /** Returns false when a name with `descriptor` cannot mean `food`. */
 export function canDescribe(descriptor: string, food: Food): boolean {
   return CONDITIONS_BY_DESCRIPTOR.get(descriptor)?.(food) ?? true;

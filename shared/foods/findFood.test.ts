@@ -42,6 +42,9 @@ describe('findFood', () => {
     ['purple carrots', 'carrots'],
     ['loin of lamb', 'lamb'],
     ['Hill Top® bacon', 'bacon'],
+    ['plain flour, plus extra for dusting', 'all-purpose flour'],
+    ['chickpeas, drained and rinsed', 'chickpeas'],
+    ['5% fat beef mince', 'ground beef'],
   ])('ignores the descriptors in %s', (name, expected) => {
     expect(findFood(name)?.name).toBe(expected);
   });
@@ -51,8 +54,13 @@ describe('findFood', () => {
     ['organic ground ginger', 'ground ginger'],
     ['sliced smoked salmon', 'smoked salmon'],
     ['tomatoes, canned', 'canned tomatoes'],
+    ['tin of tomatoes', 'canned tomatoes'],
   ])('keeps the form in %s', (name, expected) => {
     expect(findFood(name)?.name).toBe(expected);
+  });
+
+  it('reads alternative descriptors as the general food', () => {
+    expect(findFood('fresh or frozen blueberries')?.name).toBe('blueberries');
   });
 
   it('reads a qualifier that follows the food', () => {
@@ -72,8 +80,12 @@ describe('findFood', () => {
     'buttered peas',
     'fig leaves',
     'mushroom risotto',
+    'banana split',
+    'large apple crisp',
     'Oreo® ice cream',
     'chicken or vegetable stock',
+    'sugar and cinnamon',
+    'mozerella',
     'organic',
     'constructor',
     '',

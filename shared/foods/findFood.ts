@@ -1,13 +1,22 @@
-import { canDescribe, groupTerms, isDescriptor, isForm } from './descriptors.ts';
+import {
+  canDescribe,
+  groupTerms,
+  isDescriptor,
+  isForm,
+  removeConjunctions,
+} from './descriptors.ts';
 import { findExactFood } from './findExactFood.ts';
 import { memoize } from './memoize.ts';
-import { hasFoodPhrase } from './scanComponents.ts';
+import { hasFoodPhrase, isComponentTerm } from './scanComponents.ts';
 import type { Food } from './types.ts';
 import { splitWords } from './words.ts';
 
 /** These bound the search: no name in the lexicon needs more to be told from another one. */
 const MAX_KEPT_DESCRIPTOR_COUNT = 3;
 const MAX_WORD_COUNT = 12;
+
+const CONTAINER_WORD = /\b(?:cans?|tins?)\b/i;
+const PERCENTAGE = /\d+ ?% ?(?:fat|cocoa solids|cocoa|cacao)\b/i;
 
 /** Lists the subsets of `descriptors` to keep: those with the most forms first, then the largest. */
 function listKeptDescriptors(descriptors: readonly string[]): string[][] {
@@ -24,12 +33,13 @@ function findFoodByTerms(terms: readonly string[]): Food | undefined {
   return findExactFood(terms.join(' ').split(' '));
 }
 
-function findDescribedFood(words: readonly string[]): Food | undefined {
-  const terms = groupTerms(words);
+function findFoodAmongDescriptors(terms: readonly string[]): Food | undefined {
   const descriptors = [...new Set(terms.filter(isDescriptor))];
   const nouns = terms.filter(term => !isDescriptor(term));
   for (const kept of listKeptDescriptors(descriptors)) {
     const keptTerms = terms.filter(term => nouns.includes(term) || kept.includes(term));
+    // A dish is not its ingredient: "banana split" is not bananas.
+    if (isComponentTerm(keptTerms)) return undefined;
     // The second order reads "butter unsalted" as "unsalted butter".
     const food = findFoodByTerms(keptTerms) ?? findFoodByTerms([...kept, ...nouns]);
     if (food && descriptors.every(term => kept.includes(term) || canDescribe(term, food))) {
@@ -37,6 +47,15 @@ function findDescribedFood(words: readonly string[]): Food | undefined {
     }
   }
   return undefined;
+}
+
+/** Conjunctions are kept at first, since they belong to names such as "sweet and sour sauce". */
+function findDescribedFood(words: readonly string[]): Food | undefined {
+  const terms = groupTerms(words);
+  const termsWithoutConjunctions = removeConjunctions(terms);
+  const food = findFoodAmongDescriptors(terms);
+  if (food || termsWithoutConjunctions.length === terms.length) return food;
+  return findFoodAmongDescriptors(termsWithoutConjunctions);
 }
 
 function isVarietyOf(food: Food, generalFood: Food): boolean {
@@ -56,9 +75,14 @@ function findVarietyWithKind(words: readonly string[]): Food | undefined {
   return undefined;
 }
 
-/** Returns `name`, "oat milk" for "milk (oat)", and "bacon" for "Hill Farm® bacon". */
+/**
+ * Returns `name`, "canned of tuna" for "can of tuna", "mince" for "5% fat mince", "oat milk" for
+ * "milk (oat)", and "bacon" for "Hill Farm® bacon".
+ */
 function listReadings(name: string): string[] {
   const readings = [name];
+  const standardName = name.replace(CONTAINER_WORD, 'canned').replace(PERCENTAGE, '');
+  if (standardName !== name) readings.push(standardName);
   const qualifierIndex = name.search(/[,(]/);
   if (qualifierIndex > 0) {
     readings.push(`${name.slice(qualifierIndex)} ${name.slice(0, qualifierIndex)}`);

@@ -96,6 +96,12 @@ describe('coversIngredient', () => {
     ['spring onions', 'onions'],
     ['peanut butter', 'butter'],
     ['strawberry yogurt', 'yogurt'],
+    ['gammon', 'ham'],
+    ['cooked rice', 'rice'],
+    ['rotisserie chicken', 'chicken'],
+    ['canned lentils', 'lentils'],
+    ['fish stock', 'stock'],
+    ['cayenne', 'chili powder'],
   ])('does not let %s cover %s', (stockName, ingredientName) => {
     expect(coversIngredient(stockName, ingredientName)).toBe(false);
   });

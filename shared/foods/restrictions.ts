@@ -6,7 +6,7 @@ import { findFood } from './findFood.ts';
 import { memoize } from './memoize.ts';
 import { coversIngredient, getCoveredNames, isStaple, normalizeName } from './names.ts';
 import type { Restrictions } from './types.ts';
-import { foldName, splitWords, toSingular } from './words.ts';
+import { foldName, splitWords, toSingularText } from './words.ts';
 
 const COMPONENTS_BY_DIET: Record<Diet, readonly Component[]> = {
   vegetarian: ['meat', 'seafood'],
@@ -31,10 +31,6 @@ function containsAny(name: string, components: readonly Component[]): boolean {
 /** Returns every diet that all of `names` satisfy. */
 export function getDiets(names: readonly string[]): Diet[] {
   return DIETS.filter(diet => !names.some(name => containsAny(name, COMPONENTS_BY_DIET[diet])));
-}
-
-function toSingularText(name: string): string {
-  return splitWords(name).map(toSingular).join(' ');
 }
 
 /** Returns the foods that one or two adjacent words of `name` denote, and those that they cover. */

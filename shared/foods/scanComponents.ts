@@ -1,6 +1,7 @@
 import { addImpliedTraits, COMPONENTS_BY_GROUP_NAME, type Component } from './components.ts';
 import { componentTerms } from './data/componentTerms.ts';
 import { findExactFood } from './findExactFood.ts';
+import { findIntendedWords } from './misspellings.ts';
 import { createPhraseLookup } from './phraseIndex.ts';
 import { splitWords } from './words.ts';
 
@@ -33,6 +34,9 @@ const EXCLUSIONS_BY_CLAIM = new Map<string, readonly Component[]>([
   ['eggless', ['egg']],
   ['egg free', ['egg']],
   ['milk free', DAIRY],
+  ['soybean free', ['soy']],
+  ['mustard free', ['mustard']],
+  ['celery free', ['celery']],
   ['non dairy', DAIRY],
   ['gf', ['gluten']],
 ]);
@@ -66,6 +70,12 @@ function splitCompoundWord(word: string): Phrase[] {
   return [];
 }
 
+function readUnknownWord(word: string): Phrase[] {
+  const parts = splitCompoundWord(word);
+  if (parts.length > 0) return parts;
+  return findIntendedWords(word).flatMap(intendedWord => findPhrase([intendedWord]) ?? []);
+}
+
 /** Reads the longest known phrase at each position, so that "peanut butter" hides "butter". */
 function readPhrases(words: readonly string[]): Phrase[] {
   const phrases: Phrase[] = [];
@@ -73,7 +83,7 @@ function readPhrases(words: readonly string[]): Phrase[] {
     let end = Math.min(words.length, start + MAX_PHRASE_WORD_COUNT);
     while (end > start + 1 && !findPhrase(words.slice(start, end))) end -= 1;
     const phrase = findPhrase(words.slice(start, end));
-    phrases.push(...(phrase ? [phrase] : splitCompoundWord(words[start] ?? '')));
+    phrases.push(...(phrase ? [phrase] : readUnknownWord(words[start] ?? '')));
     start = end;
   }
   return phrases;
@@ -106,6 +116,10 @@ export function scanComponents(name: string): Component[] {
         .flatMap(phrase => phrase.contains ?? [])
         .filter(component => !excluded.includes(component));
     });
+}
+
+export function isComponentTerm(words: readonly string[]): boolean {
+  return findTerm(words)?.contains !== undefined;
 }
 
 /** Returns true when any phrase of `text` is a food, an allergen term or a claim. */

@@ -35,6 +35,8 @@ const STANDARD_SPELLINGS = new Map(
     yogourt: 'yogurt',
     tinned: 'canned',
     soya: 'soy',
+    groundnut: 'peanut',
+    groundnuts: 'peanuts',
     filet: 'fillet',
     filets: 'fillets',
     flavour: 'flavor',
@@ -57,6 +59,12 @@ const STANDARD_SPELLINGS = new Map(
     brocoli: 'broccoli',
     zuchini: 'zucchini',
     mozarella: 'mozzarella',
+    marscapone: 'mascarpone',
+    penut: 'peanut',
+    hazlenut: 'hazelnut',
+    hazlenuts: 'hazelnuts',
+    omlette: 'omelette',
+    samon: 'salmon',
     tomatos: 'tomatoes',
     potatos: 'potatoes',
     avocadoes: 'avocados',
@@ -113,6 +121,9 @@ export const toSingular = memoize((word): string => {
   const singular = pluralize.singular(word);
   return singular === word ? word : toSingular(singular);
 });
+
+/** Returns `text` folded, with every word in the singular. */
+export const toSingularText = memoize(text => splitWords(text).map(toSingular).join(' '));
 
 export const toPlural = memoize(
   (word): string => findIrregularNoun(word)?.[1] ?? pluralize.plural(word),

@@ -34,7 +34,7 @@ const breads = defineFoods(
         'focaccia, focaccia bread',
         { names: 'soda bread', contains: ['gluten', 'milk'] },
         { names: 'brioche, brioche bread, brioche loaf', contains: ENRICHED },
-        { names: 'challah, challah bread', contains: ['gluten', 'egg'] },
+        { names: 'challah, challah bread, egg bread', contains: ['gluten', 'egg'] },
         { names: 'gluten-free bread, gluten-free loaf', contains: ['egg'] },
       ],
     },
@@ -45,7 +45,7 @@ const breads = defineFoods(
       varieties: [
         { names: 'burger buns, hamburger buns, slider buns', contains: ['gluten', 'sesame'] },
         'hot dog buns, hot dog rolls',
-        { names: 'brioche buns, brioche rolls', contains: ENRICHED },
+        { names: 'brioche buns, brioche burger buns, brioche rolls', contains: ENRICHED },
         {
           names: 'potato rolls, potato buns, hawaiian rolls',
           contains: [...ENRICHED, 'nightshade'],
@@ -117,11 +117,18 @@ const breads = defineFoods(
     },
     { names: 'pizza bases, pizza crust', days: [30, 30, 90], pack: '2 pcs', art: 'pizza' },
     {
-      names:
-        'breadcrumbs, seasoned breadcrumbs, white breadcrumbs, cracker meal, brown breadcrumbs',
+      names: 'breadcrumbs, white breadcrumbs, cracker meal, brown breadcrumbs',
       days: [180, null, 360],
       pack: '225 g',
-      varieties: ['panko, panko breadcrumbs, panko crumbs', 'matzo meal'],
+      varieties: [
+        'panko, panko breadcrumbs, panko crumbs',
+        'matzo meal, matzo farfel, matzo cake meal',
+        {
+          names: 'seasoned breadcrumbs, italian breadcrumbs',
+          contains: ['gluten', 'milk', 'allium'],
+        },
+        { names: 'fresh breadcrumbs, fresh white breadcrumbs', days: [3, 7, 90] },
+      ],
     },
     { names: 'croutons', days: [165, null, null], pack: '140 g', contains: ['gluten', 'milk'] },
     {
@@ -178,13 +185,14 @@ const cakes = defineFoods(
     { names: 'scones, buttermilk biscuits', pack: '6 pcs' },
     { names: 'hot cross buns, teacakes', pack: '6 pcs', art: 'bread' },
     { names: 'pancakes, crêpes, pikelets', pack: '6 pcs', art: 'pancakes' },
-    { names: 'french toast, eggy bread', art: 'toast' },
+    { names: 'french toast, eggy bread', location: 'fridge', days: [null, 3, 60], art: 'toast' },
     { names: 'waffles', pack: '8 pcs', art: 'waffle' },
     {
-      names: 'fruit pie, apple pie, cherry pie, apple crumble, pumpkin pie',
+      names: 'fruit pie, apple pie, cherry pie, apple crumble',
       days: [2, 4, 240],
       art: 'pie',
     },
+    { names: 'pumpkin pie', location: 'fridge', days: [null, 4, 45], art: 'pie' },
     {
       names: 'mince pies',
       days: [21, null, 240],
@@ -192,7 +200,13 @@ const cakes = defineFoods(
       art: 'pie',
       contains: [...ENRICHED, 'sulphite'],
     },
-    { names: 'pecan pie', art: 'pie', contains: [...ENRICHED, 'tree_nut'] },
+    {
+      names: 'pecan pie',
+      location: 'fridge',
+      days: [null, 4, 45],
+      art: 'pie',
+      contains: [...ENRICHED, 'tree_nut'],
+    },
     {
       names: 'meringues, meringue nests, pavlova',
       days: [90, null, null],

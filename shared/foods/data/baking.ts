@@ -41,6 +41,9 @@ const flours = defineFoods(
     'rice flour, white rice flour, brown rice flour, glutinous rice flour, sweet rice flour',
     'chickpea flour, gram flour, besan, garbanzo bean flour',
     'coconut flour',
+    { names: 'barley flour', contains: ['gluten'] },
+    { names: 'wheat starch', contains: ['gluten'] },
+    'carob powder, carob',
     'buckwheat flour',
     'sorghum flour',
     'millet flour',
@@ -57,7 +60,7 @@ const flours = defineFoods(
         'arrowroot, arrowroot powder, arrowroot starch',
       ],
     },
-    'tapioca, tapioca pearls, sago',
+    'tapioca, tapioca pearls, sago, pearl tapioca',
   ],
 );
 
@@ -69,13 +72,13 @@ const sweeteners = defineFoods(
       pack: '1 kg',
       varieties: [
         'white sugar, granulated sugar, white granulated sugar, granulated white sugar, jam sugar, preserving sugar, sugar cubes',
-        'caster sugar, superfine sugar, castor sugar, golden caster sugar',
+        "caster sugar, superfine sugar, castor sugar, golden caster sugar, baker's sugar",
         {
           names: 'brown sugar, light brown sugar, golden brown sugar',
           pack: '500 g',
           varieties: [
-            'dark brown sugar, muscovado sugar, muscovado, dark muscovado sugar',
-            'demerara sugar, demerara, raw sugar, turbinado sugar',
+            'dark brown sugar, muscovado sugar, muscovado, dark muscovado sugar, molasses sugar',
+            'demerara sugar, demerara, raw sugar, turbinado sugar, turbinado',
             'coconut sugar, coconut palm sugar',
             'palm sugar, jaggery',
           ],
@@ -87,7 +90,7 @@ const sweeteners = defineFoods(
     { names: 'cinnamon sugar', pack: '100 g' },
     {
       names:
-        'sweetener, sugar substitute, stevia, splenda, erythritol, xylitol, monk fruit sweetener, artificial sweetener, sucralose, saccharin, aspartame, sucralose sweetener, stevia powder, allulose',
+        'sweetener, sugar substitute, stevia, splenda, erythritol, xylitol, monk fruit sweetener, artificial sweetener, sucralose, saccharin, aspartame, sucralose sweetener, stevia powder, allulose, liquid stevia, liquid sweetener',
       pack: '100 g',
     },
     {
@@ -106,7 +109,7 @@ const sweeteners = defineFoods(
     },
     {
       names:
-        'syrup, pancake syrup, sugar syrup, simple syrup, cane syrup, sorghum syrup, maple-flavored syrup, stock syrup, ginger syrup, vanilla syrup',
+        'syrup, pancake syrup, sugar syrup, simple syrup, cane syrup, sorghum syrup, maple-flavored syrup, stock syrup, ginger syrup, vanilla syrup, rose syrup',
       pack: '450 g',
       art: 'honey-pot',
       varieties: [
@@ -195,9 +198,21 @@ const bakingAids = defineFoods(
       names:
         "yeast, active dry yeast, active yeast, fast-action yeast, rapid-rise yeast, baker's yeast, bread machine yeast, easy bake yeast, rapid-rising yeast, quick-rise yeast, easy-blend yeast, quick-rising yeast, dried active yeast",
       pack: '56 g',
+      varieties: [
+        {
+          names: 'fresh yeast, cake yeast, compressed yeast',
+          location: 'fridge',
+          days: [null, 14, 90],
+        },
+      ],
     },
     'cream of tartar',
     'xanthan gum',
+    'guar gum',
+    'gum arabic',
+    'gum tragacanth, tylose powder',
+    'tartaric acid',
+    'ascorbic acid',
     'pectin, fruit pectin, liquid pectin',
     'agar, agar agar, agar powder',
     'citric acid',
@@ -209,11 +224,12 @@ const bakingAids = defineFoods(
     },
     {
       names:
-        'jello, jelly crystals, jelly cubes, gelatin dessert, strawberry gelatin, flavored gelatin, gelatin mix, strawberry jello',
+        'jello, jelly crystals, jelly cubes, gelatin dessert, strawberry gelatin, flavored gelatin, gelatin mix, strawberry jello, lemon gelatin, lime gelatin, orange gelatin, cherry gelatin, raspberry gelatin, lime jello, lemon jello',
       contains: ['pork'],
     },
     {
-      names: 'vanilla extract, vanilla, vanilla essence, vanilla flavoring',
+      names:
+        'vanilla extract, vanilla, vanilla essence, vanilla flavoring, imitation vanilla, imitation vanilla extract, vanilla bean extract',
       pack: '60 ml',
       art: 'dark-sauce-bottle',
       varieties: [
@@ -227,7 +243,7 @@ const bakingAids = defineFoods(
     },
     { names: 'almond extract, almond essence', pack: '60 ml', contains: ['tree_nut'] },
     {
-      names: 'flavoring extract',
+      names: 'flavoring extract, strawberry extract, raspberry extract',
       pack: '60 ml',
       varieties: [
         'peppermint extract, mint extract',
@@ -245,7 +261,7 @@ const bakingAids = defineFoods(
     },
     {
       names:
-        'food coloring, food color, red food coloring, green food coloring, yellow food coloring, blue food coloring, gel food coloring, black food coloring, pink food coloring, orange food coloring, food coloring paste, food dye',
+        'food coloring, food color, red food coloring, green food coloring, yellow food coloring, blue food coloring, gel food coloring, black food coloring, pink food coloring, orange food coloring, food coloring paste, food dye, purple food coloring, brown food coloring, food coloring gel',
       pack: '30 ml',
     },
     'sprinkles, hundreds and thousands, rainbow sprinkles, sanding sugar, decorating sugar, colored sugar, pearl sugar, sparkling sugar, candy sprinkles, nonpareils',
@@ -291,6 +307,12 @@ const bakingAids = defineFoods(
       names: 'protein powder, whey protein, whey protein powder, vanilla protein powder',
       pack: '900 g',
       contains: ['milk', 'soy'],
+      varieties: [
+        {
+          names: 'pea protein powder, pea protein, hemp protein powder, rice protein powder',
+          contains: [],
+        },
+      ],
     },
   ],
 );
@@ -310,7 +332,7 @@ const fats = defineFoods({ ...PANTRY, days: [365, 540, null], pack: '250 ml', ar
   { names: 'soybean oil, soy oil', pack: '1 l', contains: ['soy'] },
   { names: 'mustard oil', contains: ['mustard'] },
   { names: 'chili oil, hot chili oil', contains: ['nightshade'] },
-  { names: 'garlic oil', contains: ['allium'] },
+  { names: 'garlic oil, garlic-infused oil, garlic-infused olive oil', contains: ['allium'] },
   { names: 'coconut oil', days: [730, null, null], pack: '400 ml', art: 'coconut' },
   'avocado oil',
   'lemon oil, lemon-infused olive oil, lemon olive oil',
@@ -343,14 +365,20 @@ const fats = defineFoods({ ...PANTRY, days: [365, 540, null], pack: '250 ml', ar
     contains: ['meat'],
   },
   {
-    names: 'beef dripping, dripping, tallow',
+    names: 'beef dripping, dripping, tallow, pan drippings, meat drippings',
     location: 'fridge',
     days: [null, 180, 360],
     pack: '250 g',
     art: 'butter',
     contains: ['meat'],
   },
-  { names: 'suet, beef suet', pack: '200 g', art: 'butter', contains: ['meat', 'gluten'] },
+  {
+    names: 'suet, beef suet',
+    pack: '200 g',
+    art: 'butter',
+    contains: ['meat', 'gluten'],
+    varieties: [{ names: 'vegetable suet, vegetarian suet', contains: ['gluten'] }],
+  },
 ]);
 
 export const baking = [...flours, ...sweeteners, ...chocolates, ...bakingAids, ...fats];

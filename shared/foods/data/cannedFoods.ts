@@ -45,9 +45,9 @@ const pulses = defineFoods({ ...CANNED, days: [1095, 4, 60], art: 'beans' }, [
       'red lentils, masoor dal',
       'green lentils, brown lentils, puy lentils, french lentils, black lentils, beluga lentils',
       'dal, dhal, toor dal, moong dal, urad dal, chana dal, yellow lentils',
-      { names: 'canned lentils, cooked lentils', ...CANNED },
     ],
   },
+  { names: 'canned lentils, cooked lentils', art: 'lentils' },
   {
     names: 'split peas, yellow split peas, green split peas, dried peas',
     ...DRIED,
@@ -102,7 +102,8 @@ const tomatoes = defineFoods({ ...CANNED, days: [450, 5, 60], contains: ['nights
     ],
   },
   {
-    names: 'sun-dried tomatoes, dried tomatoes, semi-dried tomatoes, oil-packed sun-dried tomatoes',
+    names:
+      'sun-dried tomatoes, dried tomatoes, semi-dried tomatoes, sun-blushed tomatoes, sunblush tomatoes, oil-packed sun-dried tomatoes',
     days: [365, 180, null],
     pack: '280 g',
     art: 'jar',
@@ -154,15 +155,22 @@ const stocksAndSoups = defineFoods(
             },
           ],
         },
-        { names: 'fish stock', contains: ['fish', 'celery', 'allium'] },
-        {
-          names: 'seafood stock, shellfish stock',
-          contains: ['fish', 'crustacean', 'mollusc', 'celery', 'allium'],
-        },
+
         {
           names: 'stock cubes, bouillon, bouillon cubes, stock pots, stock powder, bouillon powder',
           pack: '10 pcs',
           contains: ['celery', 'allium', 'gluten'],
+        },
+      ],
+    },
+    {
+      names: 'fish stock, fumet, fish fumet',
+      pack: '1 l',
+      contains: ['fish', 'celery', 'allium'],
+      varieties: [
+        {
+          names: 'seafood stock, shellfish stock',
+          contains: ['fish', 'crustacean', 'mollusc', 'celery', 'allium'],
         },
       ],
     },
@@ -199,6 +207,10 @@ const stocksAndSoups = defineFoods(
           names: 'cream of celery soup, condensed cream of celery soup',
           contains: ['celery', 'milk', 'gluten', 'allium'],
         },
+        {
+          names: 'potato soup, cream of potato soup, leek and potato soup',
+          contains: ['milk', 'gluten', 'allium', 'nightshade'],
+        },
         { names: 'pumpkin soup, butternut squash soup', contains: ['milk', 'celery', 'allium'] },
         {
           names: 'clam chowder',
@@ -230,8 +242,9 @@ const otherCannedFoods = defineFoods(CANNED, [
     names: 'coconut milk',
     pack: '400 ml',
     art: 'coconut',
-    varieties: ['coconut cream, creamed coconut, cream of coconut'],
+    varieties: ['coconut cream, creamed coconut'],
   },
+  { names: 'cream of coconut, coconut condensed milk, condensed coconut milk', art: 'coconut' },
   'pumpkin purée, canned pumpkin, solid pack pumpkin',
   'creamed corn, cream-style corn',
   'hominy',
@@ -264,8 +277,8 @@ const pickles = defineFoods({ ...CANNED, days: [365, 60, null], pack: '340 g', a
     names: 'olives, stuffed olives, marinated olives',
     art: 'olive',
     varieties: [
-      'black olives, kalamata olives, kalamatas, niçoise olives',
-      'green olives, castelvetrano olives, pimento-stuffed olives',
+      'black olives, kalamata olives, kalamatas, niçoise olives, gaeta olives',
+      'green olives, castelvetrano olives, pimento-stuffed olives, manzanilla olives, cerignola olives, queen olives',
     ],
   },
   { names: 'capers, caperberries', pack: '100 g' },
@@ -291,7 +304,8 @@ const pickles = defineFoods({ ...CANNED, days: [365, 60, null], pack: '340 g', a
   { names: 'black garlic', contains: ['allium'] },
   'vine leaves, grape leaves',
   {
-    names: 'pickled jalapeños, jarred jalapeños, pickled chilies, pickled jalapeño peppers',
+    names:
+      'pickled jalapeños, jarred jalapeños, pickled chilies, pickled jalapeño peppers, jalapeño rings, nacho jalapeños',
     contains: ['nightshade'],
   },
   {

@@ -42,12 +42,12 @@ const gratingCheeses = defineFoods({ ...CHEESE, days: [null, 60, 180], art: 'che
       },
       {
         names:
-          'parmesan, parmesan cheese, parmigiano reggiano, parmigiano, parmigiano reggiano cheese, parm',
+          'parmesan, parmesan cheese, parmigiano reggiano, parmigiano, parmigiano reggiano cheese, parm, parmesan rind, vegetarian parmesan',
         days: [null, 120, 180],
         pack: '200 g',
         varieties: [
           { names: 'grana padano', contains: ['milk', 'egg'] },
-          'pecorino, pecorino romano, pecorino cheese, pecorino romano cheese, romano cheese, romano',
+          'pecorino, pecorino romano, pecorino cheese, pecorino romano cheese, romano cheese, romano, pecorino toscano, pecorino sardo',
           'asiago, asiago cheese',
         ],
       },

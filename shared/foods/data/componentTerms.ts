@@ -8,7 +8,7 @@ interface TermGroup {
 
 /**
  * Words that reveal an allergen or a trait in an unknown name. The lexicon's own names and aliases
- * are scanned too, so they are not repeated here.
+ * are scanned too, so they are not repeated here. A term is never read as a food with descriptors.
  */
 export const componentTerms: readonly TermGroup[] = [
   // Phrases that would otherwise be judged by a misleading word.
@@ -23,6 +23,17 @@ export const componentTerms: readonly TermGroup[] = [
       'maize flour, lentil flour, pea flour, bean flour, banana flour, plantain flour, arrowroot flour',
       'sunflower flour, flax milk, cream of rice, celery cabbage, rice bran',
       'balls, rice wrappers, romano beans, rice paper rolls, pizza seasoning, pasta seasoning, fish seasoning',
+      'sunflower seed flour, pumpkin seed flour, rice paper wraps, coconut wraps',
+      'potato starch noodles, sweet potato starch noodles, rice flour noodles',
+      'spaghetti squash noodles, millet porridge, rice porridge, quinoa porridge, corn bran',
+      'sweet rice cakes, eggplant caviar, cowboy caviar',
+
+      'sunflower milk, quinoa milk, millet milk, tiger nut milk, potato milk, pumpkin seed butter',
+      'hemp butter, mango butter, pear butter, peach butter, plum butter, tiger nut flour',
+      'water chestnut flour, sweet potato flour, yam flour, flax flour, hemp flour',
+      'fava bean flour, chickpea noodles, mung bean noodles, carrot noodles, squash noodles',
+      'palmini noodles, coconut whipped cream, whipped coconut cream, shea nuts, betel nuts',
+      'eggfruit, fish mint, oyster leaf, butter squash, milk vetch',
     ],
   },
   {
@@ -30,7 +41,7 @@ export const componentTerms: readonly TermGroup[] = [
     terms: [
       'dairy, buttered, buttery, butterfat, creamed, creamy, cheesy, milky, milkfat, whey, casein',
       'caseinate, lactose, lactalbumin, curds, crème, leche, lait, macchiato, beurre, burro',
-      'fromage, formaggio, formaggi, gratin, au gratin, dauphinoise, fondue, ganache, panna cotta',
+      ' fromage, formaggio, formaggi, gratin, au gratin, dauphinoise, fondue, ganache, panna cotta',
       'kulfi, khoa, khoya, malai, makhani, kheer, rabri, barfi, burfi, kaymak, smetana, kashk, labne',
       'reblochon, époisses, beaufort, cantal, morbier, mimolette, tomme, vacherin, chaource, brillat',
       'appenzeller, tilsit, limburger, leerdammer, maasdam, babybel, port salut, saint agur, cambozola',
@@ -38,6 +49,14 @@ export const componentTerms: readonly TermGroup[] = [
       'robiola, montasio, piave, grana, reggiano, kasseri, kefalotyri, graviera, mizithra, manouri',
       'akkawi, panela cheese, asadero, idiazabal, mahón, cabrales, gjetost, brunost, parmigiana',
       'caprese, stroganoff, affogato, sundae, posset, syllabub, rarebit',
+      'panna, clabber, cajeta, filmjölk, amasi',
+
+      'banana split, irish coffee, vietnamese coffee, thai tea, thai iced tea',
+
+      'leches, lactoferrin, lactoglobulin, cacio e pepe, colcannon, scalloped potatoes, aligot',
+      'tartiflette, poutine, rasmalai, rasgulla, shrikhand, frappuccino, creamsicle',
+      'white russian, dairylea, laughing cow, cathedral city, yakult, activia, actimel, müller',
+      "yoplait, häagen-dazs, ben and jerry's",
     ],
   },
   {
@@ -45,6 +64,7 @@ export const componentTerms: readonly TermGroup[] = [
     terms: [
       'eggy, albumen, albumin, ovalbumin, lysozyme, huevos, oeufs, omelet, omelette, shakshuka',
       'macaroons, zabaglione, sabayon, advocaat, tamago, tamagoyaki, avgolemono, deviled',
+      'tortilla española, spanish tortilla, menemen, chawanmushi, gribiche, rouille, pisco sour',
     ],
   },
   {
@@ -52,6 +72,7 @@ export const componentTerms: readonly TermGroup[] = [
     terms: [
       'frittata, soufflé, flan, crème brûlée, crème caramel, crème pâtissière, pastry cream, semifreddo',
       'lime curd, orange curd, fruit curd, passion fruit curd, bavarois, parfait, eton mess',
+      'île flottante, floating islands, eggs benedict',
     ],
   },
   {
@@ -67,6 +88,7 @@ export const componentTerms: readonly TermGroup[] = [
       'acini di pepe, lumache, mafalda, mafaldine, mostaccioli, paccheri, pici, radiatori, rotelle',
       'stelline, strozzapreti, tortiglioni, trofie, tubetti, maccheroni, elbows, ptitim, maftoul',
       'moghrabieh, churros, biscoff, speculoos, shandy, hefeweizen, saison',
+      'grape-nuts, triscuits, twiglets, subs, hoagies, wellington, en croûte, scotch broth',
     ],
   },
   {
@@ -81,6 +103,10 @@ export const componentTerms: readonly TermGroup[] = [
     terms: [
       'roux, mornay, velouté, pie, crumble topping, streusel, cobbler, strudel, turnovers, palmiers',
       'vol-au-vents, quesadillas, calzone, stromboli, börek, chowder, gulab jamun, shortcrust',
+      'grilled cheese, toasted cheese, cheese twists, cinnamon twists, baked ziti, baked macaroni',
+      'apple crisp, berry crisp, peach crisp, rhubarb crisp, date squares, caramel slices',
+
+      'hot pockets',
     ],
   },
   {
@@ -90,17 +116,26 @@ export const componentTerms: readonly TermGroup[] = [
       'danish, beignets, blinis, blintzes, cannoli, clafoutis, shortcake, stollen, kugel, popovers',
       'bread pudding, croquettes, arancini, spanakopita, agnolotti, cappelletti',
       'mezzelune, blondies, snickerdoodles, stroopwafels, pastitsio, moussaka, pandoro',
+      'lemon squares, lemon bars, custard slices',
+
+      'baked alaska, dutch baby, tres leches cake',
     ],
   },
+  { contains: ['gluten', 'milk', 'pork', 'nightshade'], terms: ['hawaiian pizza'] },
   {
     contains: ['gluten', 'milk', 'egg', 'pork'],
-    terms: ['carbonara, cordon bleu, croque monsieur'],
+    terms: ['carbonara, cordon bleu, croque monsieur, croque madame'],
   },
   {
     contains: ['tree_nut'],
     terms: [
       'gianduja, orgeat, nocino, amandine, almondine, noisette, candlenuts, hickory nuts, pili nuts',
       'beechnuts, ginkgo nuts, pinoli, piñon, marrons, turrón, torrone, kaju, badam, pistache',
+      'nougatine, picada, disaronno, gianduiotti, marrons glacés, marron glacé, pistachio butter',
+      'hazelnut butter, walnut butter, pecan butter, macadamia butter, macadamia nut butter',
+      'cashew nut butter, brazil nut butter, pistachio milk, walnut milk, pecan milk',
+      'hazelnut flour, chestnut flour, walnut flour, pecan flour, pistachio flour, cashew flour',
+      'nut flour, praline paste, pignolia nuts',
     ],
   },
   { contains: ['tree_nut', 'milk'], terms: ['korma, pasanda, florentines, rocher, toblerone'] },
@@ -110,10 +145,14 @@ export const componentTerms: readonly TermGroup[] = [
     contains: ['tree_nut', 'gluten', 'milk', 'egg'],
     terms: ['frangipane, bakewell, financiers, friands, linzer, battenberg'],
   },
+  { contains: ['tree_nut', 'egg'], terms: ['dacquoise, ricciarelli'] },
   { contains: ['tree_nut', 'egg', 'celery'], terms: ['waldorf'] },
   {
     contains: ['peanut'],
-    terms: ['arachis, goobers, beer nuts, bamba, cacahuetes, pb, peanut flour'],
+    terms: [
+      'arachis, arachide, goobers, beer nuts, bamba, cacahuetes, pb, pb2, peanut flour',
+      'peanutty, maafe, kare-kare, nutter butter, skippy, jif, cracker jack',
+    ],
   },
   { contains: ['peanut', 'milk', 'soy', 'egg'], terms: ["snickers, reese's"] },
   { contains: ['peanut', 'soy', 'gluten'], terms: ['satay, saté, kung pao, gado gado, dan dan'] },
@@ -122,6 +161,7 @@ export const componentTerms: readonly TermGroup[] = [
     contains: ['soy'],
     terms: [
       'soy, natto, yuba, okara, kinako, aburaage, inari, douchi, lecithin, tofurky, soy nuts',
+      'soja, soyrizo, edamame pasta, edamame noodles, impossible burger',
     ],
   },
   {
@@ -129,12 +169,20 @@ export const componentTerms: readonly TermGroup[] = [
     terms: [
       'ssamjang, chunjang, yellow bean sauce, sweet bean sauce, tianmianjiang, maggi, yakitori',
       'yakisoba, sukiyaki, bulgogi, char siu, chow mein, lo mein, eel sauce, unagi sauce, kecap',
+      "kikkoman, general tso's, gyudon, japchae, yakiniku",
     ],
   },
   { contains: ['soy', 'gluten', 'fish'], terms: ['mentsuyu, tsuyu'] },
   {
+    contains: ['soy', 'gluten', 'sesame', 'allium'],
+    terms: ['asian dressing, japanese dressing, korean barbecue sauce, chinese barbecue sauce'],
+  },
+  {
     contains: ['sesame'],
-    terms: ['benne, gingelly, til, gomasio, gomashio, goma, tarator, halwa, simit, tehina'],
+    terms: [
+      'benne, gingelly, til, gomasio, gomashio, goma, tarator, halwa, simit, tehina',
+      'gomadare, halawa, pasteli, baba ghanouj',
+    ],
   },
   {
     contains: ['fish'],
@@ -144,6 +192,7 @@ export const componentTerms: readonly TermGroup[] = [
       'pomfret, pompano, porgy, redfish, sablefish',
       'shark, smelt, sprats, sturgeon, tilefish, trevally, wahoo',
       'zander, dorade, sockeye, coho, chinook, skipjack, bottarga, ikura, masago, mentaiko, baccalà',
+      'anchoïade, pissaladière, lutefisk, tarama, nam prik pla, arbroath smokies, cullen skink, lea and perrins',
       'boquerones, colatura, garum, niboshi, ikan bilis, kamaboko, gefilte, sashimi, ceviche, nuoc cham',
       "puttanesca, bagna cauda, niçoise, kedgeree, brandade, isinglass, gentleman's relish, patis",
     ],
@@ -154,13 +203,19 @@ export const componentTerms: readonly TermGroup[] = [
     terms: [
       'krill, crawdads, langostinos, gambas, camarones, crevettes, ebi, marron, moreton bay bugs',
       'dungeness, terasi, bagoong, kapi, saeujeot, bisque, crustaceans, laksa, tom yum, étouffée',
+      'har gow, balmain bugs',
     ],
+  },
+  {
+    contains: ['crustacean', 'fish', 'allium', 'nightshade'],
+    terms: ['thai curry, red curry, green curry, massaman, panang, thai chili paste, nam prik pao'],
   },
   {
     contains: ['mollusc'],
     terms: [
       'abalone, paua, conch, whelks, winkles, periwinkles, limpets, snails, escargots, geoduck',
       'quahogs, moules, calamares, pulpo, seppia, takoyaki, conpoy, molluscs, mollusks',
+      'coquilles, scungilli, clamato',
     ],
   },
   {
@@ -174,22 +229,26 @@ export const componentTerms: readonly TermGroup[] = [
   { contains: ['celery', 'nightshade', 'fish'], terms: ['bloody mary'] },
   {
     contains: ['mustard'],
-    terms: ['moutarde, mostarda, kasundi, sarson, panch phoron, karashi, dijonnaise'],
+    terms: [
+      'moutarde, mostarda, kasundi, sarson, panch phoron, karashi, dijonnaise',
+      "senf, colman's, grey poupon",
+    ],
   },
   { contains: ['lupin'], terms: ['lupin, lupine, lupini, tarwi'] },
   {
     contains: ['sulphite'],
     terms: [
-      'sulphites, metabisulphite, metabisulfite, sulphur dioxide, sulfur dioxide, verjuice, verjus',
+      'sulphites, sulphured, sulfured, metabisulphite, metabisulfite, sulphur dioxide, sulfur dioxide, verjuice, verjus',
       'vin, vino, sangria, moscato, muscat, sauternes, chablis, bordeaux, burgundy, beaujolais, syrah',
       'tempranillo, sangiovese, grenache, viognier, chenin blanc, gewürztraminer, sémillon, lambrusco',
       'amontillado, oloroso, fino, lillet, perry, dried pears, dried peaches',
+      'bisulphite, bisulfite, campden tablets, e220, e221, e222, e223, e224, e226, e227, e228',
     ],
   },
   {
     contains: ['pork'],
     terms: [
-      'pig, piglet, hog, boar, porchetta, carnitas, coppa, capicola, capocollo, lardo, fatback, wurst',
+      'pig, piglet, hog, boar, porchetta, carnitas, lardo, wurst',
       'knackwurst, linguiça, morcilla, boudin, saveloy, scrapple, trotters, rillettes',
       'cracklings, tasso, ibérico, pigs in blankets, amatriciana, al pastor',
     ],
@@ -200,7 +259,7 @@ export const componentTerms: readonly TermGroup[] = [
       'meat, meaty, poultry, hen, fowl, ostrich',
       'elk, moose, deer, hare, ox, calf, wagyu, angus, chuck, loin, tenderloin, shank, tongue',
       'sweetbreads, gizzards, foie gras, carne, pollo, kebabs, kofta, doner, shawarma, gyros, keema',
-      'bolognese, barbacoa, birria, demi-glace, aspic, collagen, rennet, bovril, sujuk, frog legs',
+      'bolognese, barbacoa, birria, aspic, collagen, rennet, bovril, sujuk, frog legs',
     ],
   },
   {

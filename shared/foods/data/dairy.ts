@@ -22,7 +22,7 @@ const milksAndCreams = defineFoods(
     { names: 'buttermilk, cultured buttermilk', days: [null, 10, 90], pack: '500 ml' },
     'kefir',
     { names: 'eggnog', days: [null, 4, 180], contains: ['milk', 'egg'] },
-    { names: 'coffee creamer, creamer', days: [null, 21, null], pack: '500 ml' },
+    { names: 'coffee creamer, creamer, non-dairy creamer', days: [null, 21, null], pack: '500 ml' },
     {
       names: 'cream, pouring cream, cooking cream, sweet cream',
       days: [null, 10, 105],
@@ -66,7 +66,7 @@ const milksAndCreams = defineFoods(
     },
     {
       names:
-        'milk powder, powdered milk, dried milk, dry milk, skimmed milk powder, malted milk powder, buttermilk powder, dry milk powder',
+        'milk powder, powdered milk, dried milk, dry milk, skimmed milk powder,  buttermilk powder, dry milk powder',
       category: 'other',
       location: 'pantry',
       days: [540, null, null],
@@ -131,7 +131,7 @@ const yogurtsAndFats = defineFoods(
           isLactoseFree: true,
         },
         {
-          names: 'margarine, buttery spread, oleo, baking spread',
+          names: 'margarine, buttery spread, low-fat spread, oleo, baking spread',
           days: [null, 180, 360],
           pack: '500 g',
           contains: ['milk', 'soy'],

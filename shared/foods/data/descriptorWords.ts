@@ -17,6 +17,7 @@ export const neutralDescriptors = [
   'made readymade premade precooked parboiled favorite favourite authentic gourmet luxury top',
   'european mediterranean dutch german norwegian canadian cornish sicilian tuscan turkish',
   'moroccan persian vietnamese caribbean jamaican hawaiian florida oriental domestic commercial',
+  'sustainable sustainably sourced live nonpareil your',
   // Size and amount
   'large small medium big little mini baby jumbo giant extra very super thick thin long short',
   'sized size bite bitesize whole half heaped heaping level scant generous about approx',
@@ -72,8 +73,13 @@ export const descriptorPhrases = [
   'ready to serve, ready rolled, center cut, centre cut, dry cured, salt cured, oil cured, air popped',
   'oil packed, water packed, vacuum packed, in light syrup, in heavy syrup, in sunflower oil',
   'salt free, sodium free, low calorie, reduced calorie, low carb, high protein, sushi grade',
-  'dry cure, heart shaped, no cook',
+  'dry cure, heart shaped, no cook, ball of',
   'in shell, in the shell, in husks, on the bone, head on, dry aged, del monte, diamond crystal',
+  'plus extra, plus more, to garnish, to decorate, to glaze, to finish, to dust, to season',
+  'for brushing, for deep frying, for cooking, for sprinkling, for topping, for rolling',
+  'for dipping, for decorating, for coating, for the pan, for the tin, for the dish',
+  'of your choice, of choice, from a jar, with leaves, if needed, if desired',
+  'such as',
 ];
 
 interface LimitedDescriptors {
@@ -89,10 +95,13 @@ export const limitedDescriptors: readonly LimitedDescriptors[] = [
     words: ['dried dry ground powdered granulated'],
     appliesTo: food => food.location === 'pantry' && food.category !== 'produce',
   },
-  // Fresh chopped tomatoes are not the canned food of that name. Stock is sold both ways.
-  { words: ['fresh'], appliesTo: food => food.category !== 'canned' || food.unit === 'l' },
+  // Fresh chopped tomatoes are not the canned food of that name. Stock and soup are sold both ways.
+  {
+    words: ['fresh'],
+    appliesTo: food => food.category !== 'canned' || food.artwork === 'soup-bowl',
+  },
   { words: ['wholewheat multigrain crumbs'], appliesTo: food => food.allergens.includes('gluten') },
-  { words: ['creamy'], appliesTo: food => food.allergens.includes('milk') },
+  { words: ['creamy whipped'], appliesTo: food => food.allergens.includes('milk') },
   { words: ['hot spicy'], appliesTo: food => food.traits.includes('nightshade') },
   {
     words: ['leaf leaves branches fronds tops tips'],
@@ -103,7 +112,7 @@ export const limitedDescriptors: readonly LimitedDescriptors[] = [
     // Colours, shapes, parts and cultivars
     words: [
       'red green yellow white purple pink golden rainbow striped round flat sweet tart sour waxy',
-      'stem stems bulb bulbs flesh pulp garden hothouse greenhouse winter dessert cooking',
+      'stem stems bulb bulbs flesh pulp garden hothouse greenhouse winter dessert cooking rings',
       'comice williams seckel packhams jonagold cortland empire ambrosia envy cosmic pippin winesap',
       'meyer valencia seville cara amalfi eureka alphonso ataulfo kensington bing rainier morello concord',
       'thompson victoria mission fuyu hachiya charentais chantenay nantes chioggia bliss sebago',
@@ -117,6 +126,7 @@ export const limitedDescriptors: readonly LimitedDescriptors[] = [
       'loin leg legs shoulder breast breasts thigh thighs neck rack saddle shank shanks shin rump',
       'belly flank haunch chop chops steak steaks cutlet cutlets escalope escalopes medallions',
       'joint roast tail tails claws side dark bone bones carcass skin rib blade chuck cured',
+      'wing wings riblets cheek cheeks scaloppine paillards',
     ],
     appliesTo: food => food.category === 'meat' || food.category === 'fish',
   },

@@ -25,7 +25,7 @@ const hotDrinks = defineFoods(
     {
       names: 'tea, tea bags, loose leaf tea, tea leaves',
       varieties: [
-        'black tea, english breakfast tea, earl grey, earl grey tea',
+        'black tea, english breakfast tea, earl grey, earl grey tea, darjeeling tea, assam tea, ceylon tea, lapsang souchong',
         'green tea, jasmine tea',
         'herbal tea, peppermint tea, mint tea, chamomile tea, rooibos, rooibos tea, fruit tea, ginger tea',
         'chai, chai tea',
@@ -39,7 +39,7 @@ const hotDrinks = defineFoods(
       contains: ['milk'],
     },
     {
-      names: 'malted drink, ovaltine, horlicks, milo',
+      names: 'malted drink, malted milk, malted milk powder, ovaltine, horlicks, milo',
       pack: '400 g',
       art: 'hot-beverage',
       contains: ['milk', 'gluten'],
@@ -53,7 +53,7 @@ const juices = defineFoods(
     {
       names: 'juice, fruit juice, juice boxes',
       varieties: [
-        'orange juice, oj, orange juice concentrate, blood orange juice, tangerine juice, clementine juice',
+        'orange juice, oj, juice of orange, orange juice concentrate, blood orange juice, tangerine juice, clementine juice, mandarin juice',
         'apple juice, apple cider, sparkling apple cider, sparkling cider',
         'cranberry juice, cranberry juice cocktail',
         'pineapple juice',
@@ -141,7 +141,7 @@ const alcohol = defineFoods(
       contains: ['sulphite'],
       varieties: [
         'red wine, merlot, cabernet sauvignon, cabernet, pinot noir, shiraz, malbec, rioja, chianti, zinfandel, burgundy wine, red cooking wine, full-bodied red wine, red burgundy',
-        'white wine, chardonnay, sauvignon blanc, pinot grigio, pinot gris, riesling, white cooking wine, sweet white wine',
+        'white wine, chardonnay, sauvignon blanc, pinot grigio, pinot gris, riesling, white cooking wine, sweet white wine, muscadet, soave, albariño, white burgundy',
         'rosé wine, rosé',
         {
           names: 'sparkling wine, champagne, prosecco, cava, brut champagne, sparkling white wine',
@@ -170,7 +170,7 @@ const alcohol = defineFoods(
       contains: ['gluten'],
       varieties: [
         'lager, pilsner, lager beer',
-        'ale, pale ale, ipa, brown ale',
+        'ale, pale ale, ipa, brown ale, amber ale, india pale ale',
         'stout, guinness, porter, dark beer, stout beer',
       ],
     },
@@ -183,6 +183,9 @@ const alcohol = defineFoods(
     },
     { names: 'hard seltzer', days: [270, 270, null], pack: '355 ml' },
     'sake',
+    { names: 'plum wine, umeshu', contains: ['sulphite'] },
+    'soju, shochu',
+    'aquavit',
     'vodka',
     'gin, london dry gin',
     'rum, dark rum, white rum, spiced rum, gold rum, golden rum, coconut rum, cachaça, amber rum, overproof rum',
@@ -192,7 +195,7 @@ const alcohol = defineFoods(
     {
       names: 'liqueur',
       varieties: [
-        'orange liqueur, triple sec, cointreau, grand marnier, curaçao, orange-flavored liqueur',
+        'orange liqueur, triple sec, cointreau, grand marnier, curaçao, orange-flavored liqueur, orange curaçao, blue curaçao',
         'coffee liqueur, kahlúa',
         'kirsch',
         'limoncello',
@@ -203,7 +206,7 @@ const alcohol = defineFoods(
         'elderflower liqueur, st-germain',
         'raspberry liqueur, framboise, chambord',
         'cherry liqueur',
-        'schnapps, peach schnapps, peppermint schnapps',
+        'schnapps, peach schnapps, peppermint schnapps, apple schnapps, butterscotch schnapps',
         'amaro, fernet, cynar',
         'sloe gin',
         "pimm's",
@@ -227,7 +230,7 @@ const alcohol = defineFoods(
     },
     {
       names:
-        "bitters, angostura bitters, orange bitters, aromatic bitters, peychaud's bitters, cocktail bitters",
+        "bitters, angostura bitters, orange bitters, aromatic bitters, peychaud's bitters, cocktail bitters, angostura",
       pack: '200 ml',
     },
   ],

@@ -27,14 +27,15 @@ const freshFruit = defineFoods(
     { names: 'plantains, green plantains', days: [7, 5, 300], art: 'banana' },
     { names: 'avocados, hass avocados, avocado pears', art: 'avocado' },
     {
-      names: 'lemon juice, juice of lemon, juice of a lemon',
+      names: 'lemon juice, juice of lemon, juice of a lemon, meyer lemon juice',
       category: 'other',
       days: [450, 60, 360],
       pack: '250 ml',
       art: 'lemon',
       varieties: [
         {
-          names: 'lemons, lemon zest, lemon rind, lemon peel',
+          names:
+            'lemons, lemon zest, zest of lemon, zest and juice of lemon, juice and zest of lemon, lemon zest and juice, lemon juice and zest, lemon rind, lemon peel',
           category: 'produce',
           location: 'fridge',
           pack: '1 pcs',
@@ -50,7 +51,8 @@ const freshFruit = defineFoods(
       art: 'lime',
       varieties: [
         {
-          names: 'limes, lime zest, lime rind, lime peel, key limes',
+          names:
+            'limes, lime zest, zest of lime, zest and juice of lime, juice and zest of lime, lime zest and juice, lime juice and zest, lime rind, lime peel, key limes, key lime zest',
           category: 'produce',
           location: 'fridge',
           pack: '1 pcs',
@@ -60,11 +62,11 @@ const freshFruit = defineFoods(
     },
     {
       names:
-        'oranges, navel oranges, valencia oranges, orange zest, orange rind, orange peel, orange segments',
+        'oranges, navel oranges, valencia oranges, orange zest, zest of orange, zest and juice of orange, juice and zest of orange, orange zest and juice, orange juice and zest, orange rind, orange peel, orange segments',
       days: [10, 21, null],
       art: 'tangerine',
       varieties: [
-        'blood oranges',
+        'blood oranges, blood orange zest',
         {
           names:
             'mandarins, mandarin oranges, clementines, satsumas, tangerines, easy peelers, tangelos, mandarin zest, clementine zest, tangerine zest',
@@ -83,7 +85,8 @@ const freshFruit = defineFoods(
     { names: 'bergamot', art: 'lemon' },
     { names: 'kumquats', days: [4, 21, null], pack: '200 g', art: 'tangerine' },
     {
-      names: 'peaches, white peaches, yellow peaches, flat peaches',
+      names:
+        'peaches, white peaches, yellow peaches, flat peaches, doughnut peaches, donut peaches',
       varieties: [
         'nectarines',
         { names: 'canned peaches', ...CANNED },
@@ -137,6 +140,7 @@ const freshFruit = defineFoods(
     { names: 'coconut', days: [7, 18, 180], art: 'coconut' },
     'persimmons, sharon fruit, kaki',
     'guavas',
+    'breadfruit',
     'dragon fruit, pitaya',
     'star fruit, carambola',
     'feijoas',

@@ -15,7 +15,7 @@ const wholeGrains = defineFoods({ ...GRAIN, days: [365, null, null], art: 'sheaf
         varieties: [
           'basmati rice, basmati, white basmati rice',
           'jasmine rice, fragrant rice',
-          'long-grain rice, long-grain white rice, parboiled rice',
+          'long-grain rice, long-grain white rice, parboiled rice, converted rice',
         ],
       },
       {
@@ -25,7 +25,7 @@ const wholeGrains = defineFoods({ ...GRAIN, days: [365, null, null], art: 'sheaf
       },
       {
         names:
-          'short-grain rice, medium-grain rice, short-grain white rice, pudding rice, calrose rice',
+          'short-grain rice, medium-grain rice, short-grain white rice, pudding rice, calrose rice, medium-grain white rice',
         varieties: [
           'risotto rice, arborio rice, arborio, carnaroli rice',
           'paella rice, bomba rice',
@@ -33,16 +33,23 @@ const wholeGrains = defineFoods({ ...GRAIN, days: [365, null, null], art: 'sheaf
         ],
       },
       'sticky rice, glutinous rice, sweet rice',
+      { names: 'instant rice, minute rice', days: [365, null, null], pack: '400 g' },
+    ],
+  },
+  {
+    names:
+      'cooked rice, leftover rice, cooked white rice, cooked brown rice, cooked basmati rice, cooked jasmine rice, cooked long-grain rice, steamed rice, boiled rice',
+    location: 'fridge',
+    days: [null, 4, 180],
+    pack: '400 g',
+    art: 'cooked-rice',
+    varieties: [
       {
-        names: 'microwave rice, ready rice, instant rice, minute rice',
-        days: [365, null, null],
+        names:
+          'microwave rice, ready rice, microwave basmati rice, microwave brown rice, microwave long-grain rice',
+        location: 'pantry',
+        days: [365, 3, null],
         pack: '250 g',
-      },
-      {
-        names: 'cooked rice, leftover rice, cooked white rice, cooked brown rice, steamed rice',
-        location: 'fridge',
-        days: [null, 4, 180],
-        pack: '400 g',
       },
     ],
   },
@@ -55,7 +62,7 @@ const wholeGrains = defineFoods({ ...GRAIN, days: [365, null, null], art: 'sheaf
     varieties: ['pearl couscous, giant couscous, israeli couscous, fregola'],
   },
   {
-    names: 'bulgur, bulgur wheat, bulghur, bulgar wheat, burghul, cracked wheat',
+    names: 'bulgur, bulgar, bulgur wheat, bulghur, bulgar wheat, burghul, cracked wheat',
     days: [270, null, null],
     contains: ['gluten'],
   },
@@ -76,7 +83,8 @@ const wholeGrains = defineFoods({ ...GRAIN, days: [365, null, null], art: 'sheaf
   'sorghum',
   'teff',
   {
-    names: 'cornmeal, polenta, yellow cornmeal, white cornmeal, maize meal, grits, corn grits',
+    names:
+      'cornmeal, polenta, yellow cornmeal, white cornmeal, maize meal, grits, corn grits, blue cornmeal, hominy grits',
     days: [270, null, null],
     art: 'ear-of-corn',
   },
@@ -100,7 +108,7 @@ const cereals = defineFoods(
     {
       names: 'cereal, breakfast cereal',
       varieties: [
-        'cornflakes, frosted flakes, frosties, cornflakes cereal',
+        'cornflakes, frosted flakes, frosties, cornflakes cereal, cornflake crumbs',
         'bran flakes, all-bran, raisin bran, bran cereal, special k',
         'wheat biscuits, weetabix, weet-bix, shredded wheat, shreddies',
         'puffed rice cereal, rice krispies, rice bubbles, crispy rice cereal, rice cereal, coco pops, puffed rice',
@@ -141,9 +149,9 @@ const pastaAndNoodles = defineFoods(
         'rigatoni, rigatoni pasta',
         'ziti, ziti pasta',
         'fusilli, rotini, fusilli pasta, rotini pasta, pasta spirals, spiral pasta, pasta twists',
-        'macaroni, elbow macaroni, elbow pasta, macaroni pasta, cavatappi',
+        'macaroni, elbow macaroni, macaroni elbows, elbow pasta, macaroni pasta, cavatappi',
         'farfalle, bow tie pasta, pasta bows, farfalle pasta',
-        'pasta shells, conchiglie, shell pasta',
+        'pasta shells, conchiglie, shell pasta, seashell pasta',
         'orecchiette',
         'orzo, orzo pasta, risoni',
         'ditalini, ditalini pasta, soup pasta, pastina',
@@ -155,8 +163,11 @@ const pastaAndNoodles = defineFoods(
           contains: [],
         },
         { names: 'fresh pasta, fresh egg pasta', ...FRESH, contains: ['gluten', 'egg'] },
-        { names: 'cooked pasta, leftover pasta', ...FRESH },
       ],
+    },
+    {
+      names: 'cooked pasta, leftover pasta, cooked spaghetti, cooked macaroni, cooked penne',
+      ...FRESH,
     },
     'lasagna sheets, lasagne sheets, lasagna noodles, lasagne noodles, no-boil lasagna noodles, no-cook lasagna noodles',
     'cannelloni, manicotti, cannelloni tubes',
@@ -194,6 +205,11 @@ const pastaAndNoodles = defineFoods(
           days: [270, null, null],
           pack: '85 g',
           contains: ['gluten', 'soy'],
+        },
+        {
+          names: 'fresh noodles, fresh egg noodles, straight-to-wok noodles',
+          ...FRESH,
+          contains: ['gluten', 'egg'],
         },
         'ramen noodles',
         'udon noodles, udon',

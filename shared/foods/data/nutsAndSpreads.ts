@@ -32,18 +32,23 @@ const nutsAndSeeds = defineFoods(
         },
       ],
     },
+    {
+      names: 'candied nuts, candied pecans, candied walnuts, sugared almonds',
+      contains: ['tree_nut'],
+    },
     { names: 'chestnuts, chestnut purée', art: 'chestnut', contains: ['tree_nut'] },
     {
       names: 'seeds, mixed seeds, seed mix',
       art: 'lentils',
       varieties: [
-        'pumpkin seeds, pepitas',
-        'sunflower seeds, sunflower kernels',
+        'pumpkin seeds, pepitas, pumpkin seed kernels',
+        'sunflower seeds, sunflower kernels, sunflower seed kernels',
         'hemp seeds, hemp hearts',
       ],
     },
     {
-      names: 'sesame seeds, sesame, white sesame seeds, black sesame seeds',
+      names:
+        'sesame seeds, sesame, white sesame seeds, black sesame seeds, white sesame, black sesame',
       days: [730, null, null],
       pack: '100 g',
       art: 'lentils',

@@ -39,6 +39,7 @@ const chilledMeals = defineFoods(
       art: 'pot-of-food',
       contains: [...SAVORY, 'meat', 'gluten', 'celery'],
     },
+    { names: 'curry', art: 'curry-rice', contains: [...SAVORY, 'mustard'] },
     { names: 'meatloaf', contains: [...PASTRY, ...SAVORY, 'meat'] },
     { names: 'spanish rice, mexican rice', art: 'cooked-rice', contains: SAVORY },
     { names: 'pilau rice, rice pilaf, pilaf', art: 'cooked-rice', contains: ['allium'] },

@@ -10,7 +10,7 @@ const vinegars = defineFoods(
     {
       names: 'vinegar',
       varieties: [
-        'white vinegar, distilled vinegar, distilled white vinegar, white distilled vinegar, spirit vinegar',
+        'white vinegar, distilled vinegar, distilled white vinegar, white distilled vinegar, spirit vinegar, pickling vinegar',
         { names: 'apple cider vinegar, cider vinegar, apple vinegar', contains: ['sulphite'] },
         {
           names: 'wine vinegar, fruit vinegar, raspberry vinegar',
@@ -99,7 +99,7 @@ const tableSauces = defineFoods(
         'sriracha, sriracha sauce, sriracha hot sauce',
         'peri-peri sauce, piri-piri sauce',
         'buffalo sauce, buffalo wing sauce',
-        'sambal oelek, sambal, chili garlic sauce, chili paste',
+        'sambal oelek, sambal, chili garlic sauce, chili paste, chili garlic paste, garlic chili sauce, red chili paste, calabrian chili paste',
       ],
     },
     { names: 'sweet chili sauce', pack: '300 ml', contains: SPICY },
@@ -204,6 +204,7 @@ const asianSauces = defineFoods(
     { names: 'satay sauce, peanut sauce', contains: [...SOY_SAUCE, ...SPICY, 'peanut'] },
     { names: 'xo sauce', contains: [...SPICY, 'crustacean', 'mollusc', 'pork'] },
     'mirin, sweet rice wine',
+    { names: 'browning sauce, gravy browning', pack: '150 ml' },
     {
       names: 'shaoxing wine, chinese cooking wine, rice wine, shaoxing rice wine',
       contains: ['gluten'],
@@ -267,11 +268,15 @@ const cookingSauces = defineFoods(
       varieties: [{ names: 'korma sauce', contains: [...SPICY, 'milk', 'tree_nut'] }],
     },
     { names: 'curry roux, japanese curry', contains: [...SOY_SAUCE, ...SPICY, 'milk'] },
-    'harissa, harissa paste, rose harissa',
+    'harissa, harissa paste, rose harissa, rose harissa paste',
     'jerk paste, jerk marinade',
     'chimichurri',
     { names: 'marinade', contains: [...SOY_SAUCE, ...SPICY] },
     'ajvar, red pepper paste',
+    {
+      names: 'demi-glace, veal demi-glace, chicken demi-glace, beef demi-glace, glace de viande',
+      contains: ['meat', 'celery', 'allium'],
+    },
     'sofrito',
     { names: 'enchilada sauce, red enchilada sauce, green enchilada sauce', pack: '400 g' },
     {

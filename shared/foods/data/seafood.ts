@@ -57,8 +57,9 @@ const fish = defineFoods(
         },
         { names: 'trout, rainbow trout, sea trout, ocean trout, arctic char', art: 'fish' },
         { names: 'mackerel', art: 'fish' },
-        'tuna steaks, fresh tuna, ahi tuna, yellowfin tuna',
+        'tuna steaks, fresh tuna, raw tuna, frozen tuna, tuna fillets, tuna loin, sushi grade tuna, ahi tuna, yellowfin tuna, bluefin tuna',
         'swordfish, swordfish steaks',
+        'herring',
         'fresh sardines',
         'fresh anchovies',
         'bluefish',
@@ -75,7 +76,7 @@ const fish = defineFoods(
       pack: '100 g',
     },
     { names: 'smoked mackerel, kippers', days: [null, 14, 270], pack: '200 g' },
-    { names: 'herring, pickled herring, rollmops', days: [null, 14, null], art: 'fish' },
+    { names: 'pickled herring, rollmops', days: [null, 14, null], art: 'fish' },
     { names: 'salt cod, saltfish, bacalao', days: [null, 180, 360] },
     {
       names:
@@ -149,12 +150,13 @@ const molluscs = defineFoods(
     { names: 'mussels', pack: '1 kg' },
     {
       names:
-        'clams, littleneck clams, cockles, pipis, vongole, manila clams, razor clams, cherrystone clams, steamer clams, clam meat',
+        'clams, littleneck clams, cockles, pipis, vongole, manila clams, razor clams, cherrystone clams, steamer clams, clam meat, soft-shell clams, hard-shell clams, cherrystones, littlenecks',
       pack: '500 g',
       varieties: [{ names: 'canned clams', ...CANNED, pack: '185 g' }],
     },
     { names: 'oysters', pack: '1 pcs' },
     'scallops, sea scallops, bay scallops, king scallops',
+    { names: 'sea urchin, uni', days: [null, 2, null] },
     { names: 'squid, calamari, squid rings, squid tubes, cuttlefish', art: 'squid' },
     { names: 'octopus', art: 'squid' },
   ],

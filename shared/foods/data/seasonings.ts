@@ -22,7 +22,7 @@ const freshHerbs = defineFoods({ ...FRESH, days: [2, 7, 45] }, [
       },
       'mint, mint leaves, spearmint, peppermint',
       'dill, dill weed, dill fronds',
-      { names: 'chives, garlic chives', contains: ['allium'] },
+      { names: 'chives, garlic chives, chive flowers, chive blossoms', contains: ['allium'] },
       'tarragon, tarragon leaves',
       'chervil',
     ],
@@ -68,7 +68,7 @@ const driedHerbs = defineFoods({ ...SPICE, days: [540, null, null], pack: '15 g'
     varieties: [{ names: 'fresh sage, sage leaves', ...FRESH }],
   },
   {
-    names: 'mixed herbs, dried herbs, dried mixed herbs',
+    names: 'mixed herbs, dried herbs, dried mixed herbs, herb seasoning, herb blend',
     varieties: [
       'italian seasoning, italian herbs, italian herb seasoning, italian seasoning blend',
       'herbes de provence, herbs de provence',
@@ -81,6 +81,8 @@ const driedHerbs = defineFoods({ ...SPICE, days: [540, null, null], pack: '15 g'
   'dried dill, dried dill weed',
   'dried mint',
   'dried tarragon',
+  'dried chervil',
+  { names: 'celery flakes, dried celery', contains: ['celery'] },
   'dried cilantro',
   'savory, summer savory',
   'lavender, lavender flowers, lavender buds',
@@ -147,17 +149,17 @@ const spices = defineFoods({ ...SPICE, days: [900, null, null] }, [
     names:
       'garlic powder, granulated garlic, garlic granules, dried garlic, ground garlic, powdered garlic',
     contains: ['allium'],
-    varieties: ['garlic salt, garlic pepper'],
   },
+  { names: 'garlic salt, garlic pepper', contains: ['allium'] },
   {
     names: 'onion powder, onion granules, dried onion, onion flakes, granulated onion',
     contains: ['allium'],
-    varieties: ['onion salt'],
   },
+  { names: 'onion salt', contains: ['allium'] },
   'msg, monosodium glutamate',
   'smoked salt',
   'black salt, kala namak',
-  'liquid smoke',
+  'liquid smoke, liquid smoke flavoring, hickory liquid smoke',
 ]);
 
 const chiliSpices = defineFoods({ ...SPICE, days: [730, null, null], contains: ['nightshade'] }, [
@@ -169,18 +171,19 @@ const chiliSpices = defineFoods({ ...SPICE, days: [730, null, null], contains: [
     names:
       'chili powder, red chili powder, hot chili powder, ground chili, chili seasoning, chili seasoning mix, new mexico chili powder',
     varieties: [
-      'cayenne pepper, cayenne, ground red pepper, cayenne powder',
       'chipotle powder, chipotle chili powder, ground chipotle',
       'ancho chili powder, ancho powder',
       'kashmiri chili powder',
     ],
   },
+  // Several times hotter than chili powder, so it cannot replace it spoon for spoon.
+  'cayenne pepper, cayenne, ground red pepper, cayenne powder',
   {
     names:
       'chili flakes, red pepper flakes, crushed red pepper, crushed chilies, red chili flakes, pepper flakes, hot pepper flakes, hot red pepper flakes, chili pepper flakes, red chili pepper flakes, crushed chili flakes',
     varieties: [
       'gochugaru, korean chili flakes',
-      "aleppo pepper, pul biber, urfa pepper, urfa biber, espelette pepper, piment d'espelette",
+      "aleppo pepper, pul biber, urfa pepper, urfa biber, espelette pepper, piment d'espelette, aleppo chili, aleppo chili flakes, aleppo pepper flakes",
     ],
   },
   'dried chilies, dried red chilies, ancho chilies, guajillo chilies, chiles de árbol, pasilla chilies, dried chili peppers, new mexico chilies, árbol chilies, kashmiri chilies, morita chilies',
@@ -188,7 +191,7 @@ const chiliSpices = defineFoods({ ...SPICE, days: [730, null, null], contains: [
 
 const blends = defineFoods({ ...SPICE, days: [540, null, null] }, [
   {
-    names: 'curry powder, curry, madras curry powder, yellow curry powder',
+    names: 'curry powder, madras curry powder, yellow curry powder',
     contains: ['mustard', 'nightshade'],
   },
   'garam masala',
@@ -202,13 +205,14 @@ const blends = defineFoods({ ...SPICE, days: [540, null, null] }, [
   'pickling spice',
   { names: "za'atar, zatar", contains: ['sesame'] },
   { names: 'dukkah', contains: ['sesame', 'tree_nut'] },
-  { names: 'everything bagel seasoning', contains: ['sesame', 'allium'] },
+  { names: 'everything bagel seasoning, everything seasoning', contains: ['sesame', 'allium'] },
   { names: 'furikake', contains: ['sesame', 'fish', 'soy'] },
   { names: 'shichimi togarashi, togarashi', contains: ['sesame', 'nightshade'] },
   {
     names: 'old bay seasoning, old bay, seafood seasoning',
     contains: ['celery', 'mustard', 'nightshade'],
   },
+  { names: 'italian dressing mix, salad dressing mix', contains: ['allium', 'nightshade'] },
   {
     names: 'ranch seasoning, ranch dressing mix, ranch seasoning mix',
     contains: ['milk', 'allium'],
@@ -231,7 +235,7 @@ const blends = defineFoods({ ...SPICE, days: [540, null, null] }, [
   },
   { names: 'nutritional yeast, nutritional yeast flakes', pack: '125 g' },
   {
-    names: 'seaweed, kombu, wakame, kelp',
+    names: 'seaweed, kombu, wakame, kelp, dulse, hijiki, arame',
     category: 'other',
     pack: '25 g',
     art: 'leafy-green',

@@ -151,7 +151,7 @@ const sweetSnacks = defineFoods(
 const confectionery = defineFoods(
   { ...PANTRY, days: [270, null, null], pack: '150 g', art: 'candy' },
   [
-    'candy, sweets, lollies, lollipops, hard candy, jelly beans, candy canes, peppermint candies, candy corn, gumdrops, sweeties',
+    'candy, sweets, lollies, lollipops, hard candy, boiled sweets, jelly beans, candy canes, peppermint candies, candy corn, gumdrops, sweeties',
     'mints, breath mints',
     'chewing gum, gum',
     'fruit snacks, fruit leather',

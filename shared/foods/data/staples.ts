@@ -51,7 +51,7 @@ export const staples = defineFoods(
         { names: 'olive oil, extra virgin olive oil, evoo', pack: '500 ml' },
         {
           names:
-            'cooking spray, nonstick spray, nonstick cooking spray, oil spray, spray oil, olive oil spray, vegetable oil spray, vegetable cooking spray, olive oil cooking spray',
+            'cooking spray, nonstick spray, nonstick cooking spray, oil spray, spray oil, olive oil spray, vegetable oil spray, vegetable cooking spray, olive oil cooking spray, butter-flavored cooking spray, canola oil spray, canola cooking spray, nonstick vegetable oil spray, nonstick vegetable spray, nonstick vegetable cooking spray',
           pack: '200 ml',
         },
       ],

@@ -71,9 +71,9 @@ const roots = defineFoods(
         },
         'red potatoes, desiree potatoes, red skinned potatoes',
         'yellow potatoes, gold potatoes, yukon gold potatoes, yukon golds, yukon potatoes',
-        { names: 'canned potatoes', ...CANNED },
       ],
     },
+    { names: 'canned potatoes', ...CANNED, contains: ['nightshade'] },
     {
       names: 'sweet potatoes, yams, kumara',
       location: 'pantry',
@@ -89,9 +89,9 @@ const roots = defineFoods(
       varieties: [
         { names: 'baby carrots, carrot sticks, carrot batons, dutch carrots', pack: '450 g' },
         { names: 'frozen carrots', ...FROZEN },
-        { names: 'canned carrots', ...CANNED },
       ],
     },
+    { names: 'canned carrots', ...CANNED },
     { names: 'parsnips', days: [4, 18, 300], art: 'carrot' },
     {
       names: 'beets, beetroot, red beets, golden beets',
@@ -196,7 +196,7 @@ const greens = defineFoods({ ...PRODUCE, days: [1, 5, null], pack: '200 g', art:
   'water spinach, morning glory',
   { names: 'bok choy, pak choi, bok choi, pak choy, buk choy, choy sum', days: [1, 4, 300] },
   { names: 'endive, chicory, belgian endive, witlof', days: [1, 7, null], pack: '1 pcs' },
-  { names: 'radicchio', days: [1, 14, null], pack: '1 pcs' },
+  { names: 'radicchio, treviso', days: [1, 14, null], pack: '1 pcs' },
   {
     names: 'cabbage, cabbage leaves',
     days: [3, 14, 300],
@@ -309,6 +309,7 @@ const gourds = defineFoods({ ...PRODUCE, days: [3, 7, 300], pack: '1 pcs', art: 
       'acorn squash',
       'kabocha squash, kabocha',
       'delicata squash',
+      'honeynut squash',
     ],
   },
   { names: 'spaghetti squash', location: 'pantry', days: [45, 14, 300], art: 'pumpkin' },
@@ -337,7 +338,7 @@ const mushrooms = defineFoods(
     },
     {
       names:
-        'dried mushrooms, dried shiitake mushrooms, porcini, porcini mushrooms, wood ear mushrooms, ceps, cep mushrooms, black mushrooms',
+        'dried mushrooms, dried shiitake mushrooms, porcini, porcini mushrooms, wood ear mushrooms, ceps, cep mushrooms, black mushrooms, porcini powder, mushroom powder, dried morels, dried chanterelles',
       category: 'other',
       location: 'pantry',
       days: [540, null, null],
@@ -393,7 +394,7 @@ const otherVegetables = defineFoods(
     { names: 'artichokes, globe artichokes', days: [2, 10, null], pack: '1 pcs', art: 'cabbage' },
     {
       names:
-        'green beans, string beans, french beans, fine beans, haricots verts, snap beans, long beans',
+        'green beans, string beans, french beans, fine beans, haricots verts, haricot verts, snap beans, long beans',
       varieties: [
         'runner beans',
         'wax beans',
@@ -415,6 +416,7 @@ const otherVegetables = defineFoods(
       varieties: ['sugar snap peas, snap peas, sugar snaps'],
     },
     'fava beans, broad beans',
+    'shell beans',
     { names: 'edamame, edamame beans, soybeans', ...FROZEN, pack: '400 g', contains: ['soy'] },
     {
       names:

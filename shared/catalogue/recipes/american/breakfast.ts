@@ -78,7 +78,7 @@ export const breakfast: RecipeDefinition[] = [
     optional: [['yogurt', 100, 'g']],
     steps: [
       'Pour the milk into a blender first, with any yogurt, so that the blades run freely.',
-      'Add the banana in pieces and the berries.',
+      'Add the banana in pieces and the berries. If they are frozen, check that the pack allows eating them raw.',
       'Blend on high for 45 seconds, until smooth. Drink at once.',
     ],
   },

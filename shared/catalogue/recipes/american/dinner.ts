@@ -27,7 +27,7 @@ export const dinner: RecipeDefinition[] = [
       'Brown the chicken in the oil in a big pot over medium-high heat for 5 minutes.',
       'Add the onion, carrots, any celery, the water and plenty of salt. Simmer gently for 22 minutes, until the meat is 74°C (165°F).',
       'Lift out the chicken. Add the pasta and boil for 9 minutes, until tender.',
-      'Shred the meat and return it. Season with pepper, taste, and add the parsley if you have it.',
+      'Shred the meat, discard any skin and bones, and return it. Season with pepper, taste, and add the parsley if you have it.',
     ],
   },
   {
@@ -44,7 +44,7 @@ export const dinner: RecipeDefinition[] = [
       ['salt'],
       ['black pepper'],
     ],
-    optional: [['mustard', 1, 'tsp']],
+    optional: [['mustard', 5, 'g', '1 tsp']],
     steps: [
       'Put the pasta, milk, water and a good pinch of salt in a wide pan and bring to a simmer. Watch that it does not boil over.',
       'Cook on medium-low for 12 minutes, stirring often, until the pasta is tender in a creamy liquid. Add a splash more if it dries.',
@@ -92,7 +92,7 @@ export const dinner: RecipeDefinition[] = [
       ['salt'],
       ['black pepper'],
     ],
-    optional: [['mustard', 2, 'tsp']],
+    optional: [['mustard', 10, 'g', '2 tsp']],
     steps: [
       'Brown the mince in a deep pan over high heat for 6 minutes, until 71°C (160°F). Season with salt and pepper and spoon off excess fat.',
       'Add the pasta, pasta sauce, water and any mustard.',
@@ -165,7 +165,7 @@ export const dinner: RecipeDefinition[] = [
       ['onions', 1, 'pcs', 'finely chopped'],
       ['bell peppers', 1, 'pcs', 'finely chopped'],
       ['ketchup', 135, 'g', '8 tbsp'],
-      ['mustard', 1, 'tbsp'],
+      ['mustard', 15, 'g', '1 tbsp'],
       ['oil', 1, 'tbsp'],
       ['water', 150, 'ml'],
       ['salt'],
@@ -241,7 +241,7 @@ export const dinner: RecipeDefinition[] = [
       ['salt'],
       ['black pepper'],
     ],
-    optional: [['mustard', 2, 'tsp']],
+    optional: [['mustard', 10, 'g', '2 tsp']],
     steps: [
       'Dry the pork and season with salt and pepper. Sear in the oil over medium-high heat for 6 minutes, turning once. Lift out.',
       'Fry the onion and apple in the same pan on medium for 7 minutes, until golden.',
@@ -311,7 +311,7 @@ export const dinner: RecipeDefinition[] = [
       ['salt'],
       ['black pepper'],
     ],
-    optional: [['mustard', 1, 'tbsp']],
+    optional: [['mustard', 15, 'g', '1 tbsp']],
     steps: [
       'Fry the potatoes in the oil in a covered pan over medium heat for 10 minutes, shaking now and then.',
       'Uncover, raise the heat and add the onion and hot dogs. Fry for 8 minutes, until everything is browned and steaming hot.',
@@ -353,7 +353,7 @@ export const dinner: RecipeDefinition[] = [
     required: [
       ['salmon', 280, 'g', 'fillets'],
       ['honey', 25, 'g'],
-      ['mustard', 1, 'tbsp'],
+      ['mustard', 15, 'g', '1 tbsp'],
       ['green beans', 250, 'g', 'trimmed'],
       ['oil', 1, 'tbsp'],
       ['salt'],

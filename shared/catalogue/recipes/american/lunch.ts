@@ -74,7 +74,7 @@ export const lunch: RecipeDefinition[] = [
       ['black pepper'],
     ],
     optional: [
-      ['mustard', 1, 'tsp'],
+      ['mustard', 5, 'g', '1 tsp'],
       ['chives', 5, 'g', 'snipped'],
     ],
     steps: [

@@ -71,7 +71,7 @@ export const snack: RecipeDefinition[] = [
     seasons: ['spring'],
     required: [['eggs', 6, 'pcs'], ['mayonnaise', 40, 'g', '3 tbsp'], ['salt'], ['black pepper']],
     optional: [
-      ['mustard', 1, 'tsp'],
+      ['mustard', 5, 'g', '1 tsp'],
       ['paprika', 0.25, 'tsp'],
     ],
     steps: [

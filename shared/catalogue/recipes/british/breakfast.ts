@@ -132,7 +132,7 @@ export const breakfast: RecipeDefinition[] = [
     servings: 4,
     artwork: 'curry-rice',
     required: [
-      ['rice', 280, 'g', 'rinsed'],
+      ['rice', 280, 'g', 'rinsed; brown takes longer'],
       ['white fish', 400, 'g', 'smoked if possible'],
       ['eggs', 4, 'pcs'],
       ['onions', 1, 'pcs', 'chopped'],

@@ -55,7 +55,7 @@ export const dessert: RecipeDefinition[] = [
     seasons: ['summer'],
     required: [
       ['berries', 300, 'g'],
-      ['cream', 200, 'ml', 'for whipping, cold'],
+      ['whipping cream', 200, 'ml', 'cold'],
       ['yogurt', 150, 'g'],
       ['sugar', 45, 'g'],
     ],

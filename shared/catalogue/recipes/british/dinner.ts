@@ -217,7 +217,7 @@ export const dinner: RecipeDefinition[] = [
       ['salt'],
       ['black pepper'],
     ],
-    optional: [['mustard', 1, 'tbsp']],
+    optional: [['mustard', 15, 'g', '1 tbsp']],
     steps: [
       'Heat the oven to 200°C (400°F). Toss the sausages, carrots and onion with the oil, salt and pepper in a roasting tin.',
       'Roast for 20 minutes.',
@@ -312,7 +312,7 @@ export const dinner: RecipeDefinition[] = [
       ['salt'],
       ['black pepper'],
     ],
-    optional: [['mustard', 2, 'tsp']],
+    optional: [['mustard', 10, 'g', '2 tsp']],
     steps: [
       'Heat the oven to 220°C (425°F). Boil the cauliflower in salted water for 4 minutes and drain until quite dry.',
       'Melt the butter, stir in the flour and whisk in the milk. Simmer over medium heat for 4 minutes, until smooth and thick.',

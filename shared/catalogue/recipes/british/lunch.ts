@@ -32,7 +32,7 @@ export const lunch: RecipeDefinition[] = [
       ['cheese', 150, 'g', 'mature, grated'],
       ['eggs', 1, 'pcs'],
       ['milk', 2, 'tbsp'],
-      ['mustard', 2, 'tsp'],
+      ['mustard', 10, 'g', '2 tsp'],
       ['black pepper'],
     ],
     optional: [['Worcestershire sauce', 1, 'tsp']],

@@ -34,7 +34,7 @@ export const dinner: RecipeDefinition[] = [
     artwork: 'cooked-rice',
     isBatchFriendly: true,
     required: [
-      ['rice', 300, 'g', 'rinsed'],
+      ['rice', 300, 'g', 'rinsed; brown takes longer'],
       ['kidney beans', 400, 'g', '1 can, drained'],
       ['coconut milk', 250, 'ml'],
       ['spring onions', 40, 'g', 'bruised'],
@@ -48,7 +48,7 @@ export const dinner: RecipeDefinition[] = [
     steps: [
       'Simmer the beans, coconut milk, water, spring onions, plenty of salt and any thyme and allspice for 5 minutes.',
       'Stir in the rice. Cover tightly and cook on the lowest heat for 17 minutes.',
-      'Rest off the heat for 8 minutes. Remove the spring onions and fluff with a fork.',
+      'Rest off the heat for 8 minutes. Remove the spring onions and fluff with a fork. Chill leftovers promptly and reheat until steaming.',
     ],
   },
   {
@@ -125,7 +125,7 @@ export const dinner: RecipeDefinition[] = [
     optional: [
       ['cumin', 1, 'tsp'],
       ['vinegar', 1, 'tbsp'],
-      ['rice', 280, 'g'],
+      ['rice', 280, 'g', 'brown takes longer'],
     ],
     steps: [
       'Cook the onion, bell pepper and garlic in the olive oil over medium heat for 8 minutes, until very soft.',

@@ -36,7 +36,7 @@ export const lunch: RecipeDefinition[] = [
       ['ham', 130, 'g'],
       ['cheese', 80, 'g', 'sliced'],
       ['pickles', 50, 'g', 'sliced'],
-      ['mustard', 1, 'tbsp'],
+      ['mustard', 15, 'g', '1 tbsp'],
       ['oil', 2, 'tsp'],
     ],
     steps: [
@@ -52,7 +52,7 @@ export const lunch: RecipeDefinition[] = [
     servings: 2,
     artwork: 'cooked-rice',
     required: [
-      ['rice', 160, 'g'],
+      ['rice', 160, 'g', 'brown takes longer'],
       ['eggs', 2, 'pcs'],
       ['bananas', 2, 'pcs', 'firm, halved lengthways'],
       ['oil', 2, 'tbsp'],

@@ -27,7 +27,7 @@ export const breakfast: RecipeDefinition[] = [
     seasons: ['autumn', 'winter'],
     isBatchFriendly: true,
     required: [
-      ['rice', 180, 'g', 'rinsed'],
+      ['rice', 180, 'g', 'rinsed; brown takes longer'],
       ['chicken', 400, 'g', 'thighs if possible'],
       ['ginger', 25, 'g', 'in matchsticks'],
       ['water', 1800, 'ml'],

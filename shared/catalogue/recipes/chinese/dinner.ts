@@ -8,7 +8,7 @@ export const dinner: RecipeDefinition[] = [
     servings: 2,
     artwork: 'cooked-rice',
     required: [
-      ['rice', 200, 'g'],
+      ['rice', 200, 'g', 'brown takes longer'],
       ['eggs', 3, 'pcs', 'beaten'],
       ['soy sauce', 2, 'tbsp'],
       ['oil', 2, 'tbsp'],
@@ -86,7 +86,7 @@ export const dinner: RecipeDefinition[] = [
     required: [
       ['tofu', 400, 'g', 'cubed'],
       ['pork mince', 150, 'g'],
-      ['chilli bean paste', 2, 'tbsp'],
+      ['chilli bean paste', 35, 'g', '2 tbsp'],
       ['garlic', 15, 'g', '3 cloves, chopped'],
       ['ginger', 15, 'g', 'chopped'],
       ['cornflour', 10, 'g'],
@@ -248,7 +248,7 @@ export const dinner: RecipeDefinition[] = [
     servings: 3,
     artwork: 'cooked-rice',
     required: [
-      ['rice', 240, 'g'],
+      ['rice', 240, 'g', 'brown takes longer'],
       ['ham', 150, 'g', 'diced'],
       ['frozen vegetables', 250, 'g'],
       ['eggs', 2, 'pcs', 'beaten'],

@@ -87,7 +87,7 @@ export const dinner: RecipeDefinition[] = [
       ['chicken', 500, 'g', 'boneless, in flat pieces'],
       ['mushrooms', 200, 'g', 'sliced'],
       ['cream', 160, 'ml'],
-      ['mustard', 1.5, 'tbsp'],
+      ['mustard', 20, 'g', '1½ tbsp'],
       ['oil', 1, 'tbsp'],
       ['water', 80, 'ml'],
       ['salt'],
@@ -119,7 +119,7 @@ export const dinner: RecipeDefinition[] = [
     ],
     optional: [
       ['dried thyme', 1, 'tsp'],
-      ['mustard', 2, 'tsp'],
+      ['mustard', 10, 'g', '2 tsp'],
     ],
     steps: [
       'Season the chicken well with salt and pepper. Brown it deeply in the oil over medium-high heat for 10 minutes. Lift out.',
@@ -189,7 +189,7 @@ export const dinner: RecipeDefinition[] = [
       ['salt'],
       ['black pepper'],
     ],
-    optional: [['mustard', 2, 'tsp']],
+    optional: [['mustard', 10, 'g', '2 tsp']],
     steps: [
       'Heat the oven to 180°C (350°F) and grease a baking dish with the oil.',
       'Whisk the eggs, milk, salt, pepper and any mustard. Fold in the bread, ham and most of the cheese and soak for 15 minutes.',

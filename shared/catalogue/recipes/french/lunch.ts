@@ -38,7 +38,7 @@ export const lunch: RecipeDefinition[] = [
       ['flour', 12, 'g'],
       ['black pepper'],
     ],
-    optional: [['mustard', 2, 'tsp']],
+    optional: [['mustard', 10, 'g', '2 tsp']],
     steps: [
       'Melt the butter, stir in the flour and whisk in the milk. Simmer over medium heat for 3 minutes, until very thick. Add pepper.',
       'Heat the oven to 220°C (425°F) and lightly toast the bread.',
@@ -103,10 +103,10 @@ export const lunch: RecipeDefinition[] = [
     artwork: 'lentils',
     isBatchFriendly: true,
     required: [
-      ['lentils', 280, 'g', 'dried, green or brown'],
+      ['green lentils', 280, 'g', 'or brown, dried'],
       ['carrots', 160, 'g', '2 medium, finely diced'],
       ['onions', 1, 'pcs', 'finely diced'],
-      ['mustard', 1, 'tbsp'],
+      ['mustard', 15, 'g', '1 tbsp'],
       ['vinegar', 2, 'tbsp'],
       ['olive oil', 4, 'tbsp'],
       ['salt'],

@@ -15,7 +15,7 @@ export const snack: RecipeDefinition[] = [
       ['black pepper'],
     ],
     optional: [
-      ['mustard', 1, 'tsp'],
+      ['mustard', 5, 'g', '1 tsp'],
       ['parsley', 10, 'g', 'chopped'],
     ],
     steps: [

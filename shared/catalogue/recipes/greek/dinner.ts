@@ -84,7 +84,7 @@ export const dinner: RecipeDefinition[] = [
     seasons: ['spring'],
     required: [
       ['spinach', 400, 'g', 'chopped'],
-      ['rice', 180, 'g'],
+      ['rice', 180, 'g', 'brown takes longer'],
       ['onions', 1, 'pcs', 'chopped'],
       ['lemons', 1, 'pcs'],
       ['olive oil', 5, 'tbsp'],
@@ -108,7 +108,7 @@ export const dinner: RecipeDefinition[] = [
     seasons: ['winter', 'spring'],
     required: [
       ['chicken', 450, 'g', 'boneless'],
-      ['rice', 100, 'g'],
+      ['rice', 100, 'g', 'brown takes longer'],
       ['eggs', 2, 'pcs'],
       ['lemons', 1, 'pcs'],
       ['stock', 1400, 'ml'],
@@ -185,7 +185,7 @@ export const dinner: RecipeDefinition[] = [
     required: [
       ['bell peppers', 4, 'pcs'],
       ['mince', 350, 'g'],
-      ['rice', 120, 'g'],
+      ['rice', 120, 'g', 'brown takes longer'],
       ['onions', 1, 'pcs', 'chopped'],
       ['canned tomatoes', 400, 'g'],
       ['olive oil', 3, 'tbsp'],
@@ -199,7 +199,7 @@ export const dinner: RecipeDefinition[] = [
       'Brown the mince and onion in half the olive oil over high heat for 6 minutes.',
       'Add the rice, tomatoes, half the water, salt, pepper and any herbs. Simmer for 6 minutes.',
       'Fill loosely and replace the lids. Pour the remaining water and olive oil around, cover with foil and bake for 35 minutes.',
-      'Uncover and bake for 20 minutes, until the rice is tender and the filling is 74°C (165°F).',
+      'Uncover and bake for 20 minutes, until the rice is tender and the filling is 74°C (165°F). Chill leftovers promptly and reheat until steaming.',
     ],
   },
   {

@@ -34,7 +34,7 @@ export const dinner: RecipeDefinition[] = [
     artwork: 'porridge-bowl',
     isBatchFriendly: true,
     required: [
-      ['rice', 150, 'g'],
+      ['rice', 150, 'g', 'brown takes longer'],
       ['lentils', 150, 'g', 'dried'],
       ['onions', 1, 'pcs', 'sliced'],
       ['oil', 3, 'tbsp'],
@@ -51,7 +51,7 @@ export const dinner: RecipeDefinition[] = [
       'Rinse the rice and lentils together in a sieve until they no longer run cloudy.',
       'Fry the onion and any cumin in the oil over medium heat for 8 minutes, until brown. Set half aside.',
       'Add the rice, lentils, water, any turmeric and plenty of salt. Cover and simmer on low for 22 minutes.',
-      'Add any frozen vegetables and stir for 5 minutes, until as soft as porridge. Top with pepper and the saved onion.',
+      'Add any frozen vegetables and stir for 5 minutes, until as soft as porridge. Top with pepper and the saved onion. Chill leftovers promptly and reheat until steaming.',
     ],
   },
   {
@@ -96,7 +96,7 @@ export const dinner: RecipeDefinition[] = [
       ['oil', 3, 'tbsp'],
       ['salt'],
     ],
-    optional: [['rice', 280, 'g']],
+    optional: [['rice', 280, 'g', 'brown takes longer']],
     steps: [
       'Mix the chicken with the yogurt, half the curry powder and a big pinch of salt.',
       'Fry the onions in the oil over medium heat for 12 minutes, until brown. Stir in the garlic and remaining curry powder.',
@@ -255,7 +255,7 @@ export const dinner: RecipeDefinition[] = [
     servings: 3,
     artwork: 'shallow-pan-of-food',
     required: [
-      ['rice', 240, 'g', 'rinsed'],
+      ['rice', 240, 'g', 'rinsed; brown takes longer'],
       ['mushrooms', 250, 'g', 'sliced'],
       ['spinach', 150, 'g'],
       ['onions', 1, 'pcs', 'sliced'],
@@ -280,22 +280,20 @@ export const dinner: RecipeDefinition[] = [
     artwork: 'cooked-rice',
     isBatchFriendly: true,
     required: [
-      ['rice', 240, 'g', 'rinsed'],
+      ['rice', 240, 'g', 'rinsed; brown takes longer'],
       ['frozen vegetables', 300, 'g'],
       ['onions', 1, 'pcs', 'thinly sliced'],
+      ['garam masala', 1.5, 'tsp'],
       ['oil', 3, 'tbsp'],
       ['water', 420, 'ml'],
       ['salt'],
     ],
-    optional: [
-      ['garam masala', 1.5, 'tsp'],
-      ['cashews', 30, 'g'],
-    ],
+    optional: [['cashews', 30, 'g']],
     steps: [
       'Fry the onion in the oil over medium-high heat for 7 minutes, until properly brown, adding any cashews near the end.',
-      'Stir in the rice, frozen vegetables, any garam masala and plenty of salt, then the water.',
+      'Stir in the rice, frozen vegetables, garam masala and plenty of salt, then the water.',
       'Bring to the boil, cover tightly and cook on low for 12 minutes.',
-      'Rest off the heat for 5 minutes and fluff with a fork.',
+      'Rest off the heat for 5 minutes and fluff with a fork. Chill leftovers promptly and reheat until steaming.',
     ],
   },
   {

@@ -8,7 +8,7 @@ export const lunch: RecipeDefinition[] = [
     servings: 2,
     artwork: 'cooked-rice',
     required: [
-      ['rice', 170, 'g'],
+      ['rice', 170, 'g', 'brown takes longer'],
       ['peanuts', 45, 'g'],
       ['lemons', 1, 'pcs'],
       ['turmeric', 0.5, 'tsp'],
@@ -30,7 +30,7 @@ export const lunch: RecipeDefinition[] = [
     artwork: 'porridge-bowl',
     seasons: ['summer'],
     required: [
-      ['rice', 130, 'g'],
+      ['rice', 130, 'g', 'brown takes longer'],
       ['yogurt', 300, 'g'],
       ['milk', 80, 'ml'],
       ['oil', 1, 'tbsp'],
@@ -45,7 +45,7 @@ export const lunch: RecipeDefinition[] = [
     steps: [
       'Boil the rice for 16 minutes, until very soft. Drain and mash lightly with the milk.',
       'Spread it out for 8 minutes to cool, then stir in the yogurt, a good pinch of salt and any cucumber.',
-      'Heat the oil over medium heat with coarse pepper and any mustard seeds and ginger, until they crackle. Pour over and serve.',
+      'Heat the oil over medium heat with coarse pepper and any mustard seeds and ginger, until they crackle. Pour over and serve, or chill at once.',
     ],
   },
   {

@@ -86,15 +86,16 @@ export const lunch: RecipeDefinition[] = [
     required: [
       ['tomatoes', 360, 'g', '3 medium, at room temperature'],
       ['mozzarella', 125, 'g'],
+      ['basil', 10, 'g'],
       ['olive oil', 2, 'tbsp'],
       ['salt'],
       ['black pepper'],
     ],
-    optional: [['basil', 10, 'g']],
+
     steps: [
       'Slice the tomatoes thickly, spread them on a plate and sprinkle with salt. Leave for 5 minutes.',
       'Drain the mozzarella and tear it among the slices.',
-      'Pour over the olive oil, grind on some pepper and tuck in any basil.',
+      'Pour over the olive oil, grind on some pepper and tuck in the basil.',
     ],
   },
   {

@@ -16,7 +16,7 @@ export const dinner: RecipeDefinition[] = [
     ],
     optional: [
       ['ginger', 10, 'g', 'grated'],
-      ['rice', 150, 'g'],
+      ['rice', 150, 'g', 'brown takes longer'],
     ],
     steps: [
       'If serving rice, boil it for 12 minutes, then drain and cover.',
@@ -32,7 +32,7 @@ export const dinner: RecipeDefinition[] = [
     servings: 2,
     artwork: 'steaming-bowl',
     required: [
-      ['rice', 160, 'g'],
+      ['rice', 160, 'g', 'brown takes longer'],
       ['chicken', 250, 'g', 'boneless, in small pieces'],
       ['eggs', 3, 'pcs'],
       ['onions', 1, 'pcs', 'thinly sliced'],
@@ -55,7 +55,7 @@ export const dinner: RecipeDefinition[] = [
     artwork: 'bento-box',
     isBatchFriendly: true,
     required: [
-      ['rice', 240, 'g'],
+      ['rice', 240, 'g', 'brown takes longer'],
       ['mince', 350, 'g', 'chicken if possible'],
       ['eggs', 3, 'pcs'],
       ['soy sauce', 3, 'tbsp'],
@@ -70,7 +70,7 @@ export const dinner: RecipeDefinition[] = [
       'Boil the rice for 12 minutes, until tender, then drain. Boil any peas briefly in another pan.',
       'Meanwhile, beat the eggs with a pinch of the sugar. Scramble them in the oil over medium-low heat for 3 minutes, into fine crumbs. Tip out.',
       'Put the mince, soy sauce, remaining sugar and any ginger in the pan. Stir on medium for 8 minutes, until nearly dry and 74°C (165°F).',
-      'Arrange the meat, eggs and peas in stripes over the rice.',
+      'Arrange the meat, eggs and peas in stripes over the rice. Chill leftovers promptly and reheat until steaming.',
     ],
   },
   {
@@ -150,7 +150,7 @@ export const dinner: RecipeDefinition[] = [
     servings: 2,
     artwork: 'omelette',
     required: [
-      ['rice', 130, 'g'],
+      ['rice', 130, 'g', 'brown takes longer'],
       ['eggs', 4, 'pcs'],
       ['frozen vegetables', 130, 'g'],
       ['ketchup', 70, 'g', '4 tbsp'],

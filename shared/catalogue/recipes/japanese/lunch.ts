@@ -29,7 +29,7 @@ export const lunch: RecipeDefinition[] = [
     servings: 2,
     artwork: 'rice-ball',
     required: [
-      ['rice', 180, 'g', 'short-grain, rinsed'],
+      ['short-grain rice', 180, 'g', 'rinsed'],
       ['canned tuna', 100, 'g', 'drained'],
       ['mayonnaise', 30, 'g', '2 tbsp'],
       ['water', 250, 'ml'],

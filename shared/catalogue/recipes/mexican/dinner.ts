@@ -226,7 +226,7 @@ export const dinner: RecipeDefinition[] = [
     artwork: 'cooked-rice',
     isBatchFriendly: true,
     required: [
-      ['rice', 280, 'g'],
+      ['rice', 280, 'g', 'brown takes longer'],
       ['canned beans', 400, 'g', '1 can, drained'],
       ['onions', 1, 'pcs', 'finely chopped'],
       ['canned tomatoes', 200, 'g', 'crushed'],
@@ -242,7 +242,7 @@ export const dinner: RecipeDefinition[] = [
       'Fry the dry rice in the oil over medium heat for 4 minutes, stirring, until chalky and golden.',
       'Add the onion and any cumin and fry for 3 minutes.',
       'Add the tomatoes, water, beans, plenty of salt and any frozen vegetables. Boil, then cover and cook on low for 17 minutes.',
-      'Rest, still covered, for 5 minutes before fluffing.',
+      'Rest, still covered, for 5 minutes before fluffing. Chill leftovers promptly and reheat until steaming.',
     ],
   },
 ];

@@ -78,18 +78,18 @@ export const snack: RecipeDefinition[] = [
     required: [
       ['sweetcorn', 300, 'g', 'drained'],
       ['mayonnaise', 30, 'g', '2 tbsp'],
+      ['limes', 0.5, 'pcs'],
       ['oil', 2, 'tsp'],
       ['salt'],
     ],
     optional: [
-      ['limes', 0.5, 'pcs'],
       ['feta', 30, 'g', 'crumbled'],
       ['chilli powder', 0.5, 'tsp'],
     ],
     steps: [
       'Dry the sweetcorn. Fry in the oil over high heat for 6 minutes, stirring seldom, until well charred.',
-      'Off the heat, stir in the mayonnaise and a pinch of salt.',
-      'Spoon into cups and top with whichever you have of lime juice, feta and chilli powder.',
+      'Off the heat, stir in the mayonnaise, lime juice and a pinch of salt.',
+      'Spoon into cups and top with feta and chilli powder, if you have them.',
     ],
   },
 ];

@@ -9,8 +9,8 @@ export const dinner: RecipeDefinition[] = [
     artwork: 'lentils',
     isBatchFriendly: true,
     required: [
-      ['lentils', 200, 'g', 'dried, green or brown'],
-      ['rice', 180, 'g', 'rinsed'],
+      ['green lentils', 200, 'g', 'or brown, dried'],
+      ['rice', 180, 'g', 'rinsed; brown takes longer'],
       ['onions', 3, 'pcs', 'thinly sliced'],
       ['olive oil', 6, 'tbsp'],
       ['water', 850, 'ml'],

@@ -10,7 +10,7 @@ export const dinner: RecipeDefinition[] = [
     required: [
       ['chicken', 550, 'g', 'boneless, sliced'],
       ['coconut milk', 400, 'ml'],
-      ['green curry paste', 3, 'tbsp'],
+      ['green curry paste', 45, 'g', '3 tbsp'],
       ['green beans', 200, 'g', 'halved'],
       ['fish sauce', 1.5, 'tbsp'],
       ['oil', 1, 'tbsp'],
@@ -18,7 +18,7 @@ export const dinner: RecipeDefinition[] = [
     ],
     optional: [
       ['basil', 15, 'g'],
-      ['rice', 280, 'g'],
+      ['rice', 280, 'g', 'brown takes longer'],
     ],
     steps: [
       'If serving rice, boil it for 11 minutes, then drain and cover.',
@@ -156,7 +156,7 @@ export const dinner: RecipeDefinition[] = [
     artwork: 'pineapple',
     seasons: ['summer'],
     required: [
-      ['rice', 240, 'g'],
+      ['rice', 240, 'g', 'brown takes longer'],
       ['pineapple', 250, 'g', 'a quarter of a fruit, diced'],
       ['cashews', 60, 'g'],
       ['onions', 1, 'pcs', 'chopped'],

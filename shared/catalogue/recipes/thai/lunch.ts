@@ -33,7 +33,7 @@ export const lunch: RecipeDefinition[] = [
     artwork: 'omelette',
     required: [
       ['eggs', 4, 'pcs'],
-      ['rice', 150, 'g'],
+      ['rice', 150, 'g', 'brown takes longer'],
       ['fish sauce', 2, 'tsp'],
       ['oil', 4, 'tbsp'],
     ],
