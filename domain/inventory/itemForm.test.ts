@@ -76,6 +76,18 @@ test('a cleared date stays cleared when another field is edited', () => {
   ).toBeNull();
 });
 
+test('a thawed unknown food keeps its estimate when it is renamed', () => {
+  const thawedItem = buildDraft({
+    name: 'Zorp',
+    location: 'fridge',
+    useBy: TODAY,
+    isUseByEstimated: true,
+  });
+  const values = { name: 'Zorbly', location: 'fridge', useBy: PROPOSED_USE_BY };
+
+  expect(parseForm(values, thawedItem).data.useBy).toBe(TODAY);
+});
+
 test('any quantity text is refused or in range', () => {
   const texts = fc.string({ unit: fc.constantFrom(...'0123456789.,/ x½gklb') });
   fc.assert(

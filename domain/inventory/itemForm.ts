@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { CalendarDate } from '../../shared/dates';
 import { CATEGORIES, LOCATIONS, UNITS } from '../../shared/enums';
-import { normalizeName } from '../../shared/foods';
+import { findFood, normalizeName } from '../../shared/foods';
 import type { DecimalSeparator } from '../../shared/numbers';
 import type { Amount, InputUnit } from '../../shared/units';
 import {
@@ -44,6 +44,9 @@ export function proposeFormUseBy(
   if (!storedItem) return proposeUseBy(values, values.purchasedAt);
   if (isFreezerMove(storedItem.location, values.location))
     return proposeUseByAfterMove(values, today);
+
+  // An unknown food has an estimate only from a freezer move, which no other field can replace.
+  if (!findFood(storedItem.name) && !findFood(values.name)) return storedItem.useBy;
 
   const isUnchanged =
     normalizeName(values.name) === normalizeName(storedItem.name) &&
