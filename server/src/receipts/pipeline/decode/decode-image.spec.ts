@@ -70,6 +70,13 @@ describe('decodeImage', () => {
     );
   });
 
+  it('refuses a progressive file that would take too much memory', async () => {
+    const file = await createImage(7000, 6000)
+      .png({ progressive: true, compressionLevel: 1 })
+      .toBuffer();
+    await expect(decodeImage(file)).rejects.toThrow('too large for a progressive file');
+  });
+
   it('refuses too many pixels from the header alone', async () => {
     const file = await createImage(9000, 8000).jpeg().toBuffer();
     await expect(decodeImage(file.subarray(0, 2000))).rejects.toMatchObject({

@@ -1,8 +1,10 @@
 import sharp from 'sharp';
+import { MAX_IMAGE_MEGAPIXELS } from '../../../../../shared/limits.js';
 import { MediaError } from '../../../media/media-error.js';
 import { toGrayImage, type GrayImage } from './gray-image.js';
 
-const MAX_MEGAPIXELS = 64;
+/** A progressive JPEG or interlaced PNG is held whole while it decodes, at up to two bytes a sample. */
+const MAX_PROGRESSIVE_SAMPLES = 160_000_000;
 const MAX_DECODED_PIXELS = 8_000_000;
 
 /** JPEG, PNG and WebP. Checking first keeps uploads away from sharp's other decoders, such as SVG. */
@@ -20,11 +22,21 @@ export async function decodeImage(file: Uint8Array): Promise<GrayImage> {
 
   // Phones write JPEGs with harmless warnings, which sharp's default `failOn` rejects.
   const pipeline = sharp(file, { autoOrient: true, failOn: 'truncated', limitInputPixels: false });
-  const { width, height } = (await pipeline.metadata().catch(throwDamagedImageError)).autoOrient;
-  if (width * height > MAX_MEGAPIXELS * 1e6) {
+  const { autoOrient, channels, isProgressive } = await pipeline
+    .metadata()
+    .catch(throwDamagedImageError);
+  const { width, height } = autoOrient;
+  if (width * height > MAX_IMAGE_MEGAPIXELS * 1e6) {
     throw new MediaError(
       'too_large',
-      `The image is ${width} × ${height} pixels. The limit is ${MAX_MEGAPIXELS} megapixels.`,
+      `The image is ${width} × ${height} pixels. The limit is ${MAX_IMAGE_MEGAPIXELS} megapixels.`,
+    );
+  }
+
+  if (isProgressive && width * height * channels > MAX_PROGRESSIVE_SAMPLES) {
+    throw new MediaError(
+      'too_large',
+      `At ${width} × ${height} pixels, the image is too large for a progressive file.`,
     );
   }
 

@@ -30,9 +30,10 @@ export function findHead(
     .at(-1);
 }
 
-/** True for the second food in "TUNA OLIVE OIL" and in "CUMIN SEASONING". */
+/** True for the second food in "TUNA OLIVE OIL", "CHEDDAR BAR" and "CUMIN SEASONING". */
 function isAccompaniment({ term }: TermMatch, previousMatch: TermMatch | undefined): boolean {
   const previousCategory = previousMatch?.term.food?.category;
+  if (previousCategory === 'dairy') return term.name === 'bar';
   if (previousCategory === 'spice') return ['seasoning', 'powder'].includes(term.name);
   return previousCategory === 'canned' && PACKING_LIQUIDS.includes(term.words.at(-1) ?? '');
 }

@@ -31,6 +31,7 @@ describe('food names', () => {
     ['SPINAGH', 'spinach'],
     ['GREENONIONS', 'green onions'],
     ['BAN ANAS', 'bananas'],
+    ['CORN FLAKES', 'cornflakes'],
   ])('repairs the misreading in "%s"', expectCheckedFood);
 
   it.each([
@@ -70,6 +71,9 @@ describe('food names', () => {
     ['HOT DOG BUNS', 'hot dog buns'],
     ['TEA BAGS', 'tea'],
     ['BAG SPINACH', 'spinach'],
+    ['GARLIC BULB', 'garlic'],
+    ['POLISH SAUSAGE', 'sausages'],
+    ['OPEN NATURE BACON', 'bacon'],
   ])('finds the food in "%s" despite a non-food word', expectCheckedFood);
 
   it.each([

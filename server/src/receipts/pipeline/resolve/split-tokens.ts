@@ -1,7 +1,7 @@
 import { splitWords, toSingular } from '../../../../../shared/foods/words.js';
 import { expandToken, isEnglishWord, isKnownToken, type Expansions } from './expand-token.js';
 import { getMisreadingLikelihood } from './rate-spelling.js';
-import { KNOWN_WORDS, MEANINGS_BY_ABBREVIATION } from './vocabulary.js';
+import { KNOWN_WORD_PAIRS, KNOWN_WORDS, MEANINGS_BY_ABBREVIATION } from './vocabulary.js';
 
 export interface Token {
   text: string;
@@ -12,7 +12,7 @@ const MAX_TOKEN_COUNT = 14;
 const MAX_TOKEN_LENGTH = 32;
 const MIN_MISREAD_BROKEN_LENGTH = 7;
 /** A token that reads this well as one word is not split. */
-const MIN_WHOLE_WORD_LIKELIHOOD = 0.8;
+const MIN_WHOLE_WORD_LIKELIHOOD = 0.75;
 const LETTER_BY_DIGIT: Record<string, string> = { 0: 'o', 1: 'i', 5: 's' };
 const MILK_FAT = /(?<![\d.])(?:[12]|3\.25) ?%/g;
 
@@ -54,20 +54,18 @@ function joinBrokenWords(words: readonly string[]): string[] {
 }
 
 function isBrokenWord(first: string, second: string): boolean {
-  const wordCount = [first, second].filter(
-    part => part.length > 1 && KNOWN_WORDS.has(toSingular(part)),
-  ).length;
-  if (KNOWN_WORDS.has(toSingular(first + second))) return wordCount < 2;
+  if (KNOWN_WORDS.has(toSingular(first + second)))
+    return !KNOWN_WORD_PAIRS.has(`${first} ${toSingular(second)}`);
   // A broken word may also be misread.
   return (
-    wordCount === 0 &&
+    !KNOWN_WORDS.has(toSingular(first)) &&
     !isKnownToken(second) &&
     (first + second).length >= MIN_MISREAD_BROKEN_LENGTH &&
     Math.max(
       ...[...expandToken(first + second).keys()].map(word =>
         getMisreadingLikelihood(first + second, word),
       ),
-    ) >= 0.75
+    ) >= MIN_WHOLE_WORD_LIKELIHOOD
   );
 }
 

@@ -78,6 +78,12 @@ export const TERMS_BY_FIRST_WORD = groupValues(TERMS.map(term => [term.words[0] 
 
 export const KNOWN_WORDS = new Set(TERMS.flatMap(term => term.words));
 
+export const KNOWN_WORD_PAIRS = new Set(
+  TERMS.flatMap(({ words }) =>
+    words.slice(1).map((_, index) => words.slice(index, index + 2).join(' ')),
+  ),
+);
+
 export const BRAND_WORDS = new Set(
   TERMS.flatMap(({ kind, words }) => (kind === 'product_brand' && words.length === 1 ? words : [])),
 );

@@ -46,7 +46,7 @@ export const ABBREVIATIONS = `
   yogurt: yog ygt ygrt yogh yogrt ygr yo yghrt yogs; half and half: hh hnh; half: hlf hf; ice cream: ic icecrm icrm
   chicken: chkn chk ckn chick chic chix chx chik chckn ck; breast: brst brs bst bre brsts; thigh: thgh thi thg
   drumstick: drum drums drmstk drmstck dstick; wing: wng; tender: tndr tend; tenderloin: tndrln tloin; rotisserie: rotis rot
-  beef: bf bef; steak: stk; sirloin: srln sirl; ribeye: rbeye; chuck: chk chck; pork: prk; chop: chp; loin: ln
+  beef: bf bef; steak: stk; sirloin: srln sirl; ribeye: rbeye; chuck: chk chck; pack: pk; pork: prk pk; chop: chp; loin: ln
   shoulder: shldr shld; turkey: trky tky turk trk tur; bacon: bcn bac; sausage: ssg sausg sge ssge saus sau
   pepperoni: pepp pproni; prosciutto: prosc; bratwurst: brat brats; frank: frnk; burger: brgr bgr; hamburger: hmbrgr hamb hambrg
   meatball: mtball mtbl; patty: pty; fillet: flt fil fill flts; salmon: slmn salm sal; shrimp: shrmp shr; tilapia: tilap
@@ -56,7 +56,7 @@ export const ABBREVIATIONS = `
   popcorn: ppcrn pcorn; cereal: crl cer; granola: gran grnla; oatmeal: otml oatml; pancake: pnck pncke; waffle: wfl
   spaghetti: spag spgt spagh; macaroni: mac; fettuccine: fett; linguine: ling; noodle: ndl nood ndls; pasta: pst psta
   rice: rce; basmati: bas basm; jasmine: jas jasm; grinder: grndr grindr; grain: grn gr; long: lng; flour: flr; sugar: sug sgr sugr; granulated: gran
-  powder: pwdr pwd pdr powd; baking: bkg bkng bak; vanilla: van vnla vnl vanl; extract: ext extr; cinnamon: cinn cin
+  powdered: pwd powd pwdrd; powder: pwdr pwd pdr powd; baking: bkg bkng bak; vanilla: van vnla vnl vanl; extract: ext extr; cinnamon: cinn cin
   chocolate: chc choco chclt cho; caramel: crml; honey: hny hon; syrup: syr syrp; maple: mpl; preserves: pres prsrv
   peanut: pnt pnut; peanut butter: pb pbutter pbtr; almond: alm almd almnd; walnut: wlnt wal; cashew: cshw; pistachio: pist
   sauce: sce sc sau sauc; soup: sp; paste: pst; broth: brth; stock: stk stck; dressing: drsg drs dress drsng; vinegar: vin vngr vgr

@@ -48,7 +48,7 @@ export const PRODUCT_BRANDS = `
   crackers: ritz, triscuit, wheat thins, cheez it, goldfish, jacobs, ryvita, jatz, vita weat;
   cookies: oreo, chips ahoy, milano, keebler, biscoff; biscuits: mcvities, hobnobs, tim tam, arnotts, jaffa cakes, belvita;
   chocolate: hersheys, cadbury, lindt, lindor, ghirardelli, galaxy, toblerone, milka, ferrero, dairy milk, maltesers,
-    kit kat, kitkat, snickers, twix, reeses, kinder, m and ms, m and m, aero, crunchie, milky way, milky bar, mars, butterfinger, wispa, twirl, smarties;
+    kit kat, kitkat, snickers, twix, reeses, kinder, m and ms, m and m, aero, crunchie, milky way, milky bar, mars, butterfinger, wispa, twirl, dove chocolate, dove dark, smarties;
   candy: skittles, starburst, twizzlers, haribo, sour patch, jolly rancher, werthers, mentos, tic tac;
   chewing gum: trident, orbit, wrigleys; granola bars: nature valley, clif, larabar, kind bar, rxbar;
   yogurt: yoplait, dannon, danone, activia, stonyfield, noosa, siggis, muller, onken, liberte, iogo, astro, jalna, gogurt;
@@ -77,6 +77,7 @@ export const PRODUCT_BRANDS = `
   mandarins: cuties, halos; bread: daves killer; cooking spray: frylight;
   cakes: little debbie, lil debbie, hostess, entenmanns, mr kipling, tastykake; hard seltzer: white claw;
   macaroni and cheese: kraft dinner, kd, kraft mac; sandwiches: uncrustables; frozen yogurt: yasso;
+  sausages: polish sausage; hot dogs: corn dog, beef dog, turkey dog, veggie dog; cupcakes: fairy cakes;
   mushroom soup: cream of mushroom; bread: honey wheat; goat cheese: goat log; bell peppers: mixed pepper;
   ice cream: butter pecan, mint chocolate chip, rocky road, neapolitan, klondike, turkey hill;
   tortilla chips: tortilla strips, tortilla rounds; orange juice: simply orange
