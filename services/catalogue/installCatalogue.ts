@@ -1,11 +1,6 @@
 import { inventoryItemsTable } from '../../database/inventoryItems';
 import { catalogueSetting, recipesTable, type CatalogueState } from '../../database/recipes';
-import {
-  hasStaleName,
-  isOwnRecipe,
-  renormalizeIngredients,
-  renormalizeName,
-} from '../../domain/recipes/recipe';
+import { hasStaleName, renormalizeIngredients, renormalizeName } from '../../domain/recipes/recipe';
 // Metro inlines this import, so the recipes are evaluated only by a launch that installs them.
 import { recipes as bundledRecipes } from '../../shared/catalogue';
 import { CATALOGUE_REVISION } from '../../shared/catalogue/revision';
@@ -42,7 +37,7 @@ export function installCatalogue({
     writeCatalogueChanges(
       transaction,
       { recipes: bundledRecipes, deletedRecipeIds: storedRecipes.map(({ id }) => id) },
-      new Set(storedRecipes.filter(isOwnRecipe).map(({ id }) => id)),
+      storedRecipes,
       device.clock.now().toISOString(),
     );
     catalogueSetting.set(transaction, {

@@ -1,5 +1,4 @@
 import { catalogueSetting, recipesTable, type CatalogueState } from '../../database/recipes';
-import { isOwnRecipe } from '../../domain/recipes/recipe';
 import type { AppServices } from '../appServices';
 import { catalogueUpdateSchema } from './catalogueUpdateSchema';
 import { installCatalogue } from './installCatalogue';
@@ -39,7 +38,7 @@ export async function refreshCatalogue(services: AppServices): Promise<boolean> 
     writeCatalogueChanges(
       transaction,
       { recipes: update.recipes, deletedRecipeIds },
-      new Set(storedRecipes.filter(isOwnRecipe).map(({ id }) => id)),
+      storedRecipes,
       refreshedAt,
     );
     const { revision, serverTime } = update;

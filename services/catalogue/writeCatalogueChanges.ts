@@ -1,15 +1,20 @@
 import type { Transaction } from '../../database';
 import { recipesTable } from '../../database/recipes';
-import { renormalizeIngredients } from '../../domain/recipes/recipe';
+import {
+  isOwnRecipe,
+  renormalizeIngredients,
+  type StoredRecipe,
+} from '../../domain/recipes/recipe';
 import type { CatalogueUpdate } from '../../shared/catalogue/types';
 
-/** Queues the changes of `update`, except for those that name one of `ownRecipeIds`. */
+/** Queues the changes of `update`, except for those to an own recipe among `storedRecipes`. */
 export function writeCatalogueChanges(
   transaction: Transaction,
   update: Pick<CatalogueUpdate, 'recipes' | 'deletedRecipeIds'>,
-  ownRecipeIds: ReadonlySet<string>,
+  storedRecipes: readonly StoredRecipe[],
   fetchedAt: string,
 ): void {
+  const ownRecipeIds = new Set(storedRecipes.filter(isOwnRecipe).map(({ id }) => id));
   recipesTable.delete(
     transaction,
     update.deletedRecipeIds.filter(id => !ownRecipeIds.has(id)),
