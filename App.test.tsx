@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { compileNativeCss, NATIVE_STYLE_OPTIONS } from './scripts/release/nativeStyles';
 import { seedItems } from './test-utils/items';
@@ -49,4 +50,10 @@ test('a colour class follows a change of theme', async () => {
   expect(await screen.findByRole('radio', { name: 'Dark', checked: true })).toHaveStyle({
     backgroundColor: COLORS.dark.text,
   });
+});
+
+test('a class reaches the view inside a KeyboardAvoidingView', () => {
+  render(<KeyboardAvoidingView testID="body" behavior="padding" className="flex-1" />);
+
+  expect(screen.getByTestId('body')).toHaveStyle({ flexGrow: 1 });
 });
