@@ -11,8 +11,8 @@ import { Icon } from './Icon';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-/** Invisible, but not 0: TalkBack skips a view that is fully transparent. */
-const OVERLAY_OPACITY = 0.01;
+/** Invisible, but not 0 on Android: TalkBack skips a view that is fully transparent. */
+const OVERLAY_OPACITY = Platform.OS === 'android' ? 0.01 : 0;
 
 interface SelectFieldProps<Value extends string> extends FieldProps {
   options: readonly Option<Value>[];
