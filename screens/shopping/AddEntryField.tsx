@@ -28,7 +28,7 @@ export function AddEntryField({ text, onChangeText }: AddEntryFieldProps) {
   return (
     <TextField
       label="Add to the list"
-      placeholder="Bread, 2 L milk, 6 eggs"
+      placeholder="2 L milk, eggs"
       className="mt-3"
       value={text}
       error={error}

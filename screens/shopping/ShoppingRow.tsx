@@ -51,7 +51,7 @@ export const ShoppingRow = memo(function ShoppingRow({
         >
           <CheckMark isChecked={isBought} />
           {!isLargeText && <Artwork name={getFoodArtwork(entry.name)} size={28} />}
-          <View className="flex-1 items-start gap-0.5">
+          <View className="flex-1 gap-0.5">
             <Text
               variant="label"
               color={isBought ? 'textMuted' : 'text'}
@@ -68,7 +68,11 @@ export const ShoppingRow = memo(function ShoppingRow({
                 {note}
               </Text>
             )}
-            {warning !== undefined && <Badge label={warning} tone="danger" />}
+            {warning !== undefined && (
+              <View className="items-start">
+                <Badge label={warning} tone="danger" />
+              </View>
+            )}
           </View>
         </Pressable>
         <IconButton
