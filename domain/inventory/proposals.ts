@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate } from '../../shared/dates';
 import type { Category, Location } from '../../shared/enums';
-import { findFood } from '../../shared/foods';
+import { findStoredFood, findStoredFood } from '../../shared/foods';
 import type { ItemDraft } from './item';
 import { getDefaultShelfLifeDays } from './urgency';
 
@@ -10,13 +10,13 @@ type StoredFood = Pick<ItemDraft, 'name' | 'category' | 'location'>;
 
 /** Returns the lexicon's category and location for `name`, or those for an unknown food. */
 export function proposeStorage(name: string): { category: Category; location: Location } {
-  const food = findFood(name);
+  const food = findStoredFood(name);
   return { category: food?.category ?? 'other', location: food?.location ?? 'pantry' };
 }
 
 /** Returns an estimated use-by date; null for an unknown food, whose category default applies. */
 export function proposeUseBy(item: StoredFood, purchasedAt: CalendarDate): CalendarDate | null {
-  return findFood(item.name) ? addDays(purchasedAt, getShelfLifeDays(item)) : null;
+  return findStoredFood(item.name) ? addDays(purchasedAt, getShelfLifeDays(item)) : null;
 }
 
 /**
@@ -37,7 +37,7 @@ export function isFreezerMove(source: Location, destination: Location): boolean 
 }
 
 export function isMeatOrFish({ name, category }: StoredFood): boolean {
-  const traits = findFood(name)?.traits ?? [];
+  const traits = findStoredFood(name)?.traits ?? [];
   return (
     category === 'meat' ||
     category === 'fish' ||
@@ -47,7 +47,7 @@ export function isMeatOrFish({ name, category }: StoredFood): boolean {
 }
 
 function getShelfLifeDays(item: StoredFood): number {
-  const food = findFood(item.name);
+  const food = findStoredFood(item.name);
   const knownDays = food?.shelfLifeDays[item.location];
   if (typeof knownDays === 'number') return knownDays;
   if (item.location === 'freezer') return getDefaultShelfLifeDays(item);
