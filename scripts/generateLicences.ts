@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import appManifest from '../package.json';
 import { buildBundle } from './release/buildBundle';
 import { runScript } from './runScript';
 
@@ -15,6 +16,8 @@ interface Notice {
 interface Manifest {
   name: string;
   license?: string;
+  /** The form that older packages use. */
+  licenses?: { type: string }[];
   author?: string | { name: string };
 }
 
@@ -58,33 +61,41 @@ function readAssetNotices(): Notice[] {
   ];
 }
 
-/** Returns the directory of each package that has a module in a release bundle. */
-function listBundledPackages(): string[] {
-  const directories = (['android', 'ios'] as const)
+/** Returns the directories of the bundled packages and of dependencies that are native code only. */
+function listShippedPackages(): string[] {
+  const bundledDirectories = (['android', 'ios'] as const)
     .flatMap(platform => buildBundle(platform, EXAMPLE_API_URL).modulePaths)
     .flatMap(modulePath => /^.*node_modules\/(?:@[^/]+\/)?[^/]+/.exec(modulePath)?.[0] ?? []);
-  return [...new Set(directories)];
+  const dependencyDirectories = Object.keys(appManifest.dependencies)
+    .filter(name => name !== 'patch-package')
+    .map(name => `node_modules/${name}`);
+  return [...new Set([...bundledDirectories, ...dependencyDirectories])];
+}
+
+/** Returns the standard terms under the author's name, for an MIT package with no licence file. */
+function composeMitText({ name, author }: Manifest): string {
+  const authorName = typeof author === 'string' ? author.replace(/ [<(].*/, '') : author?.name;
+  const mitText = readParagraphs('node_modules/react/LICENSE');
+  const terms = mitText.slice(mitText.indexOf('Permission is hereby granted'));
+  return `Copyright (c) ${authorName ?? `the authors of ${name}`}\n\n${terms}`;
 }
 
 function readPackageNotice(directory: string): Notice {
-  const { name, license, author } = JSON.parse(
-    readFileSync(`${directory}/package.json`, 'utf8'),
-  ) as Manifest;
+  const manifest = JSON.parse(readFileSync(`${directory}/package.json`, 'utf8')) as Manifest;
+  const name = directory.replace(/^.*node_modules\//, '');
+  const licence = manifest.license ?? manifest.licenses?.[0]?.type ?? 'Own licence';
   const text = readdirSync(directory)
     .filter(fileName => NOTICE_FILE_PATTERN.test(fileName))
     .map(fileName => readParagraphs(`${directory}/${fileName}`))
     .join('\n\n');
-  if (text !== '') return { name, licence: license ?? 'Own licence', text };
-  if (license === undefined) throw new Error(`The package in ${directory} states no licence.`);
-
-  const authorName = typeof author === 'string' ? author.replace(/ [<(].*/, '') : author?.name;
-  const credit = authorName === undefined ? name : `${name}, by ${authorName},`;
-  return { name, licence: license, text: `${credit} is published under the ${license} licence.` };
+  if (text !== '') return { name, licence, text };
+  if (licence === 'MIT') return { name, licence, text: composeMitText(manifest) };
+  throw new Error(`The package in ${directory} has no licence file (licence: ${licence}).`);
 }
 
 runScript(() => {
   const noticesByName = new Map(
-    listBundledPackages()
+    listShippedPackages()
       .map(readPackageNotice)
       .map(notice => [notice.name, notice]),
   );
