@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate } from '../../shared/dates';
 import type { Category, Location } from '../../shared/enums';
-import { findStoredFood, findStoredFood } from '../../shared/foods';
+import { findStoredFood } from '../../shared/foods';
 import type { ItemDraft } from './item';
 import { getDefaultShelfLifeDays } from './urgency';
 
