@@ -21,7 +21,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     const id = nextIdRef.current++;
     // A toast with an action stays, so that a second delete does not end the first one's undo.
     setToasts(current =>
-      [...current.filter(({ action }) => action), { ...toast, id }].slice(-MAX_TOAST_COUNT),
+      [...current.filter(({ action }) => action && !toast.replacesAll), { ...toast, id }].slice(
+        -MAX_TOAST_COUNT,
+      ),
     );
     AccessibilityInfo.announceForAccessibility(toast.message);
   }, []);

@@ -3,6 +3,8 @@ import { createContext, useContext } from 'react';
 export interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
+  /** Also dismisses the toasts that offer an action, whose data no longer exists. */
+  replacesAll?: boolean;
 }
 
 export const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);

@@ -29,6 +29,7 @@ export function useDeleteData() {
             status === 'signed_in'
               ? 'Your account and data are deleted.'
               : 'Your data is deleted from this phone.',
+          replacesAll: true,
         });
       },
       // The dialog shows the failure.

@@ -36,7 +36,7 @@ export function useRestore() {
     isExclusive: true,
     onSuccess: () => {
       setPickedFile(null);
-      showToast({ message: 'Your backup is restored.' });
+      showToast({ message: 'Your backup is restored.', replacesAll: true });
     },
     // The sheet shows the failure.
     onError: () => undefined,
