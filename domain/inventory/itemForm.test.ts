@@ -88,6 +88,14 @@ test('a thawed unknown food keeps its estimate when it is renamed', () => {
   expect(parseForm(values, thawedItem).data.useBy).toBe(TODAY);
 });
 
+test('an item that is renamed as cooked gets an estimate of days', () => {
+  const dryItem = buildDraft({ name: 'Quinoa', useBy: '2028-01-01', isUseByEstimated: true });
+
+  const { data } = parseForm({ name: 'Cooked quinoa', useBy: PROPOSED_USE_BY }, dryItem);
+
+  expect(countDaysBetween(TODAY, data.useBy)).toBe(4);
+});
+
 test('any quantity text is refused or in range', () => {
   const texts = fc.string({ unit: fc.constantFrom(...'0123456789.,/ x½gklb') });
   fc.assert(

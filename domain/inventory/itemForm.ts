@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { CalendarDate } from '../../shared/dates';
 import { CATEGORIES, LOCATIONS, UNITS } from '../../shared/enums';
-import { findFood, normalizeName } from '../../shared/foods';
 import type { DecimalSeparator } from '../../shared/numbers';
 import type { Amount, InputUnit } from '../../shared/units';
 import {
@@ -45,14 +44,10 @@ export function proposeFormUseBy(
   if (isFreezerMove(storedItem.location, values.location))
     return proposeUseByAfterMove(values, today);
 
-  // An unknown food has an estimate only from a freezer move, which no other field can replace.
-  if (!findFood(storedItem.name) && !findFood(values.name)) return storedItem.useBy;
-
-  const isUnchanged =
-    normalizeName(values.name) === normalizeName(storedItem.name) &&
-    values.location === storedItem.location &&
-    values.purchasedAt === storedItem.purchasedAt;
-  return isUnchanged ? storedItem.useBy : proposeUseBy(values, values.purchasedAt);
+  // The stored date may be cleared or count from a freezer move, so only a new estimate replaces it.
+  const estimate = proposeUseBy(values, values.purchasedAt);
+  const isUnchanged = estimate === proposeUseBy(storedItem, storedItem.purchasedAt);
+  return isUnchanged ? storedItem.useBy : estimate;
 }
 
 export function createItemFormSchema(
