@@ -46,6 +46,13 @@ describe('amounts', () => {
     expect(summarize(text)).toEqual([expected]);
   });
 
+  it.each(['a dozen eggs and five hundred', 'a dozen eggs, five hundred'])(
+    'ignores the amount with no name in "%s"',
+    text => {
+      expect(summarize(text)).toEqual(['12 pcs Eggs']);
+    },
+  );
+
   it('lets the decimal separator settle 1,500', () => {
     const [line] = parseItemList('1,500 kg flour', { today, decimalSeparator: ',' });
     expect(line.quantity).toBe(1.5);
@@ -101,6 +108,7 @@ describe('names', () => {
 describe('corrections', () => {
   it.each([
     ['two, sorry, three lemons', ['3 pcs Lemons']],
+    ['two… lemons', ['2 pcs Lemons']],
     ['two, um, lemons', ['2 pcs Lemons']],
     ['four apples, no, make that six apples, and a lime', ['6 pcs Apples', '1 pcs Lime']],
     ['two kilos of sugar, sorry, three', ['3 kg Sugar']],

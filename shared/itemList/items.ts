@@ -21,7 +21,7 @@ type AmountPhrase = Extract<ItemPhrase, { kind: 'amount' }>;
 const isSeparator = (phrase: ItemPhrase) =>
   phrase.kind === 'punctuation' || phrase.kind === 'conjunction';
 
-/** Splits at commas and conjunctions, except inside "two, sorry, three" and "two, um, lemons". */
+/** Splits at conjunctions and commas, except inside "two, sorry, three" and "two, um, lemons". */
 function splitClauses(phrases: readonly ItemPhrase[]): ItemPhrase[][] {
   const clauses: ItemPhrase[][] = [];
   let clause: ItemPhrase[] = [];
@@ -31,7 +31,7 @@ function splitClauses(phrases: readonly ItemPhrase[]): ItemPhrase[][] {
       neighbour => neighbour?.kind === 'hesitation' || neighbour?.kind === 'correction',
     );
     if (phrase.kind === 'amount' || phrase.kind === 'name') isAmountOpen = phrase.kind === 'amount';
-    if (isSeparator(phrase) && !(isAmountOpen && isInterruption)) {
+    if (isSeparator(phrase) && !(phrase.kind === 'punctuation' && isAmountOpen && isInterruption)) {
       clauses.push(clause);
       clause = [];
     }
@@ -70,6 +70,11 @@ class ItemCollector {
         this.addPhrase(phrase);
       }
       if (isAmountTrailing) this.attachOpenAmount();
+    }
+    // In "six eggs and five hundred" the amount belongs to an item that was never named.
+    const isNewItem = clause[0]?.kind === 'conjunction' || this.lastItem?.amount !== undefined;
+    if (isNewItem && !this.isCorrecting && !clause.some(({ kind }) => kind === 'name')) {
+      this.openAmount = undefined;
     }
     this.attachOpenAmount();
   }

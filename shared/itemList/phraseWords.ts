@@ -15,7 +15,7 @@ export const LOCATION_WORDS: ReadonlyMap<string, Location> = new Map([
 
 export const CONJUNCTIONS = splitPhrases('and, plus, with, also, then, as well as');
 
-export const HESITATIONS = splitPhrases('um, umm, uh, uhh, er, erm, ah, hmm, oh, like');
+export const HESITATIONS = splitPhrases('um, umm, uh, uhh, er, erm, ah, hmm, oh, like, ...');
 
 /** Words that carry nothing about an item. Apostrophes are omitted, as in tokens. */
 export const FILLERS = splitPhrases(

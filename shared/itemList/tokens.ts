@@ -23,6 +23,7 @@ const TOKEN = new RegExp(
     // A leading point is decimal in "milk .5 l", but a full stop in "milk.2 eggs".
     `(?:(?<![${LETTER}])\\.)?\\d+(?:[.,/]\\d+)*`,
     `(?:['’](?=n))?[${LETTER}]+(?:['’][${LETTER}]+)*`,
+    '\\.{3}',
     '[,;:.!?|\\t&+/×*@$£€]',
   ].join('|'),
   'gi',

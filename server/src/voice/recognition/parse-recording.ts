@@ -2,21 +2,36 @@ import type { CalendarDate } from '../../../../shared/dates.js';
 import { parseItemList } from '../../../../shared/itemList/index.js';
 import type { ParsedRecording } from '../../../../shared/parsedLine.js';
 import { decodeAudio } from './audio/decode-audio.js';
+import { isolateVoice } from './audio/isolate-voice.js';
+import { prepareUtterances } from './audio/prepare-utterances.js';
+import { rateLines } from './confidence.js';
 import { createListGrammar } from './grammar/list-grammar.js';
-import { listSpokenFoods } from './grammar/spoken-foods.js';
+import { listSpokenFoods, type SpokenFoods } from './grammar/spoken-foods.js';
 import { loadSoundSwallowerEngine } from './sound-swallower-engine.js';
 import type { SpeechEngine } from './speech-engine.js';
+import { createTranscript } from './transcript.js';
 
-let enginePromise: Promise<SpeechEngine> | undefined;
+interface Recognizer {
+  engine: SpeechEngine;
+  spokenFoods: SpokenFoods;
+}
 
-function getEngine(): Promise<SpeechEngine> {
-  enginePromise ??= loadSoundSwallowerEngine(createListGrammar([...listSpokenFoods().values()]));
-  return enginePromise;
+let recognizerPromise: Promise<Recognizer> | undefined;
+
+async function loadRecognizer(): Promise<Recognizer> {
+  const spokenFoods = listSpokenFoods();
+  const engine = await loadSoundSwallowerEngine(createListGrammar([...spokenFoods.values()]));
+  return { engine, spokenFoods };
+}
+
+function getRecognizer(): Promise<Recognizer> {
+  recognizerPromise ??= loadRecognizer();
+  return recognizerPromise;
 }
 
 /** Loads the engine ahead of the first recording. */
 export async function warmUpEngine(): Promise<void> {
-  await getEngine();
+  await getRecognizer();
 }
 
 /** Recognizes the foods that `audio` lists. Throws `MediaError` for a file that is unusable. */
@@ -24,11 +39,10 @@ export async function parseRecording(
   audio: Uint8Array,
   today: CalendarDate,
 ): Promise<ParsedRecording> {
-  const samples = await decodeAudio(audio);
-  const engine = await getEngine();
-  const transcript = engine
-    .recognize(samples)
-    .map(phrase => phrase.text)
-    .join(' ');
-  return { transcript, lines: parseItemList(transcript, { today }) };
+  const voice = await isolateVoice(await decodeAudio(audio));
+  const { engine, spokenFoods } = await getRecognizer();
+  const phrases = prepareUtterances(voice).flatMap(utterance => engine.recognize(utterance));
+  const transcript = createTranscript(phrases, spokenFoods);
+  const lines = rateLines(parseItemList(transcript.text, { today }), transcript, spokenFoods);
+  return { transcript: lines.length > 0 ? transcript.text : '', lines };
 }

@@ -1,4 +1,4 @@
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -13,42 +13,48 @@ const MODEL_DIRECTORY = path.join(
   'model/en-us',
 );
 
-export const SEARCH_SETTINGS: Config = {
-  lw: 9,
-  beam: 1e-80,
-  pbeam: 1e-80,
-  wbeam: 1e-52,
-  maxhmmpf: 3000,
+/** Sphinx's language weight, pruning thresholds and number of Gaussians scored for a state. */
+const SEARCH_SETTINGS: Config = {
+  lw: 7.5,
+  beam: 1e-62,
+  pbeam: 1e-58,
+  wbeam: 1e-50,
+  maxhmmpf: 3500,
+  topn: 3,
   bestpath: false,
 };
 
 /** The decoder prints probabilities with three decimals. */
 const MIN_PROBABILITY = 0.0005;
 
+async function createDecoder(config: Config): Promise<Decoder> {
+  const soundSwallower = await createModule();
+  const decoder = new soundSwallower.Decoder({
+    hmm: MODEL_DIRECTORY,
+    loglevel: 'FATAL',
+    ...config,
+  });
+  await decoder.initialize();
+  return decoder;
+}
+
+/** Returns a pronouncer over the model's own dictionary, which lists variants as `word(2)`. */
 export async function loadPronouncer(): Promise<Pronouncer> {
-  return new Pronouncer(await readFile(path.join(MODEL_DIRECTORY, 'dict.txt'), 'utf8'));
+  const decoder = await createDecoder({});
+  return new Pronouncer(word =>
+    ['', '(2)', '(3)', '(4)'].map(suffix => decoder.lookup_word(word + suffix)).filter(Boolean),
+  );
 }
 
 /** Weighted grammars load only from a file: the decoder ignores `lw` for one given as a string. */
-async function createDecoder(grammar: readonly Transition[]): Promise<Decoder> {
+async function createGrammarDecoder(grammar: readonly Transition[]): Promise<Decoder> {
   const directory = await mkdtemp(path.join(tmpdir(), 'stillgood-grammar-'));
   try {
     const fsg = path.join(directory, 'list.fsg');
     const dict = path.join(directory, 'list.dict');
     await writeFile(fsg, formatGrammar(grammar));
     await writeFile(dict, formatDictionary(grammar, await loadPronouncer()));
-
-    const soundSwallower = await createModule();
-    const decoder = new soundSwallower.Decoder({
-      hmm: MODEL_DIRECTORY,
-      fsg,
-      dict,
-      samprate: SAMPLE_RATE,
-      loglevel: 'FATAL',
-      ...SEARCH_SETTINGS,
-    });
-    await decoder.initialize();
-    return decoder;
+    return await createDecoder({ fsg, dict, samprate: SAMPLE_RATE, ...SEARCH_SETTINGS });
   } finally {
     await rm(directory, { recursive: true });
   }
@@ -67,7 +73,7 @@ function toRecognizedPhrase({ t: word, b: start, d: duration, p }: Segment): Rec
 export async function loadSoundSwallowerEngine(
   grammar: readonly Transition[],
 ): Promise<SpeechEngine> {
-  const decoder = await createDecoder(grammar);
+  const decoder = await createGrammarDecoder(grammar);
   return {
     recognize(samples) {
       decoder.start();

@@ -1,12 +1,11 @@
-import libsamplerate from '@alexanderolsen/libsamplerate-js';
 import decode from '@audio/decode';
-import { SAMPLE_RATE } from '../speech-engine.js';
 import {
   createDamagedError,
   createTooLongError,
   inspectAudio,
   MAX_DURATION_SECONDS,
 } from './inspect-audio.js';
+import type { MonoAudio } from './resample.js';
 
 /** Encoder delay and padding make the decoded audio this much shorter than declared, at most. */
 const MAX_MISSING_SECONDS = 0.5;
@@ -23,20 +22,8 @@ function mixToMono(channels: readonly Float32Array[]): Float32Array {
   return mono;
 }
 
-async function resample(samples: Float32Array, sampleRate: number): Promise<Float32Array> {
-  if (sampleRate === SAMPLE_RATE) return samples;
-  const converter = await libsamplerate.create(1, sampleRate, SAMPLE_RATE, {
-    converterType: libsamplerate.ConverterType.SRC_SINC_FASTEST,
-  });
-  try {
-    return converter.simple(samples);
-  } finally {
-    converter.destroy();
-  }
-}
-
-/** Decodes a recording in memory to mono samples at `SAMPLE_RATE`, or throws `MediaError`. */
-export async function decodeAudio(file: Uint8Array): Promise<Float32Array> {
+/** Decodes a recording in memory, or throws `MediaError`. */
+export async function decodeAudio(file: Uint8Array): Promise<MonoAudio> {
   const declaredSeconds = await inspectAudio(file);
   const { channelData, sampleRate } = await decode(file).catch(() => {
     throw createDamagedError();
@@ -47,5 +34,5 @@ export async function decodeAudio(file: Uint8Array): Promise<Float32Array> {
     throw createDamagedError();
   }
   if (sampleCount / sampleRate > MAX_DURATION_SECONDS) throw createTooLongError();
-  return resample(mixToMono(channelData), sampleRate);
+  return { samples: mixToMono(channelData), sampleRate };
 }

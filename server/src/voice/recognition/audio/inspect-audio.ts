@@ -1,6 +1,8 @@
 import {
   BufferSource,
   Input,
+  Logging,
+  LogLevel,
   MP4,
   PCM_AUDIO_CODECS,
   QTFF,
@@ -21,6 +23,9 @@ const MAX_PACKET_COUNT = MAX_DURATION_SECONDS * 100;
 const CODECS: readonly string[] = ['aac', 'opus', ...PCM_AUDIO_CODECS];
 /** RIFF sizes that a recorder writes when it does not know the length yet. */
 const MIN_PLACEHOLDER_RIFF_SIZE = 0x7f000000;
+
+// Its warnings quote bytes of the upload, and bypass the server's logger.
+Logging.level = LogLevel.Silent;
 
 export function createDamagedError(): MediaError {
   return new MediaError('unreadable', 'The recording is incomplete or damaged. Record it again.');

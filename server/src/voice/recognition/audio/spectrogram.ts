@@ -1,11 +1,14 @@
 import FFT from 'fft.js';
 import { SAMPLE_RATE } from '../speech-engine.js';
+import { getMean } from './statistics.js';
 
 const WINDOW_LENGTH = 512;
-export const HOP_LENGTH = 128;
+const HOP_LENGTH = 128;
 export const FRAMES_PER_SECOND = SAMPLE_RATE / HOP_LENGTH;
 export const BIN_COUNT = WINDOW_LENGTH / 2 + 1;
 export const HERTZ_PER_BIN = SAMPLE_RATE / WINDOW_LENGTH;
+export const MIN_SPEECH_HERTZ = 130;
+export const MAX_SPEECH_HERTZ = 3700;
 
 const fft = new FFT(WINDOW_LENGTH);
 const hannWindow = Float32Array.from(
@@ -56,6 +59,13 @@ export function toSamples(frames: readonly Frame[]): Float32Array {
     }
   }
   return samples;
+}
+
+/** Returns the mean power of `frame` in the band that the acoustic model hears. */
+export function getSpeechPower({ power }: Frame): number {
+  return getMean(
+    power.subarray(MIN_SPEECH_HERTZ / HERTZ_PER_BIN, MAX_SPEECH_HERTZ / HERTZ_PER_BIN),
+  );
 }
 
 /** Returns `frame` with the amplitude of each bin multiplied by its gain. */

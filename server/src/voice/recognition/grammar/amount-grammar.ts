@@ -14,15 +14,15 @@ const HUNDREDS = ['a', ...DIGITS].map(digit => `${digit} hundred`);
 
 /** Containers whose name is not also short for something else, as "pk" is. */
 const SPOKEN_CONTAINERS = [...CONTAINER_WORDS].filter(word => /[aeiou]/.test(word));
-const USUAL_CONTAINER = /^(bag|bottle|box|bunch|can|carton|jar|loa|pack|tin|tub(?!e))/;
+const USUAL_CONTAINER = /^(bag|bottle|box|bunch|can|carton|jar|loaf|loaves|pack|tin|tub)(e?s)?$/;
 
 function connectContainers(from: string, probability: number, isPlural: boolean): Transition[] {
   const words = SPOKEN_CONTAINERS.filter(word => word.endsWith('s') === isPlural);
   const usualWords = words.filter(word => USUAL_CONTAINER.test(word));
   const otherWords = words.filter(word => !USUAL_CONTAINER.test(word));
   return [
-    ...connectStates(from, 'container', 0.8 * probability, usualWords),
-    ...connectStates(from, 'container', 0.2 * probability, otherWords),
+    ...connectStates(from, 'container', 0.88 * probability, usualWords),
+    ...connectStates(from, 'container', 0.12 * probability, otherWords),
   ];
 }
 
@@ -31,6 +31,7 @@ const NUMBERS = [
   connectStates('item', 'one', 0.2, 'a'),
   connectStates('item', 'one', 0.08, 'one'),
   connectStates('item', 'one', 0.01, 'an'),
+  connectStates('item', 'severalOf', 0.015, 'a dozen'),
   connectStates('item', 'fraction', 0.03, 'half a'),
   connectStates(
     'item',
@@ -41,7 +42,8 @@ const NUMBERS = [
   connectStates('item', 'several', 0.25, listCardinals(2, 6)),
   connectStates('item', 'several', 0.08, listCardinals(7, 12)),
   connectStates('item', 'several', 0.02, listCardinals(13, 19)),
-  connectStates('item', 'several', 0.015, 'a couple of, a few'),
+  connectStates('item', 'several', 0.008, 'a couple of'),
+  connectStates('item', 'severalOf', 0.003, 'a few'),
   connectStates('item', 'tens', 0.03, TENS),
   connectStates('tens', 'several', 0.6),
   connectStates('tens', 'several', 0.4, DIGITS),
@@ -73,7 +75,7 @@ const UNITS = [
   connectStates('one', 'unit', 0.3),
   connectStates('one', 'severalOf', 0.04, 'dozen'),
   connectStates('one', 'container', 0.005, 'six pack, four pack, twelve pack'),
-  connectStates('one', 'several', 0.005),
+  connectStates('one', 'several', 0.02),
   connectStates('one', 'hundreds', 0.005, HUNDREDS.slice(1)),
   connectContainers('one', 0.3, false),
 
@@ -89,13 +91,14 @@ const UNITS = [
   connectStates('unit', 'measure', 0.13, 'cup, teaspoon, tablespoon, ounce'),
 
   connectStates('several', 'severalOf', 0.45),
-  connectStates('several', 'units', 0.33),
+  connectStates('several', 'units', 0.27),
   connectStates('several', 'hundreds', 0.02),
-  connectStates('several', 'severalOf', 0.015, 'dozen'),
+  connectStates('several', 'severalOf', 0.006, 'dozen'),
   connectStates('several', 'container', 0.02, 'slices, pieces, cloves, fillets'),
   connectStates('several', 'size', 0.01, 'ounce, litre, pound, kilo, pint'),
   connectStates('several', 'hundred', 0.003, HUNDREDS.slice(1)),
-  connectContainers('several', 0.15, true),
+  connectStates('several', 'container', 0.04, 'cans'),
+  connectContainers('several', 0.2, true),
 
   connectStates('decimal', 'units', 0.95),
   connectStates('decimal', 'severalOf', 0.02),
@@ -110,7 +113,8 @@ const UNITS = [
   connectStates('hundreds', 'volume', 0.22, 'millilitres'),
   connectStates('hundreds', 'volume', 0.02, 'mils'),
   connectStates('hundreds', 'size', 0.05, 'gram, millilitre'),
-  connectStates('size', 'measureOf', 0.2),
+  connectStates('size', 'measureOf', 0.05),
+  connectStates('size', 'amountOnly', 0.05),
   connectContainers('size', 0.4, false),
   connectContainers('size', 0.4, true),
 ];

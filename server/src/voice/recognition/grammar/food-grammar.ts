@@ -1,5 +1,5 @@
 import type { FoodForm, SpokenFood } from './spoken-foods.js';
-import { connectStates, type Transition } from './transitions.js';
+import { addEntryState, connectStates, type Transition } from './transitions.js';
 
 const FORMS: readonly FoodForm[] = ['plural', 'singular', 'solid', 'liquid'];
 
@@ -15,33 +15,20 @@ const FORM_PROBABILITIES: Record<string, Record<FoodForm, number>> = {
 };
 
 const MODIFIERS = 'fresh, frozen, large, small, big, organic, ripe, whole, sliced, red, green';
-const MODIFIER_PROBABILITY = 0.01;
+const MODIFIER_PROBABILITY = 0.02;
 
-/**
- * The decoder applies a word's probability only at its last phone. Foods are therefore entered
- * through a state for each frequency tier, which lets it drop rare foods early.
- */
-const TIER_MIN_WEIGHTS = [0.2, 0];
-
-function sumWeights(spokenFoods: readonly SpokenFood[]): number {
-  return spokenFoods.reduce((sum, { weight }) => sum + weight, 0);
-}
+/** Foods of a similar frequency share an entry state. */
+const TIER_MIN_WEIGHTS = [0.1, 0.008, 0];
 
 function connectForm(form: FoodForm, formFoods: readonly SpokenFood[]): Transition[] {
-  const formWeight = sumWeights(formFoods);
-  return TIER_MIN_WEIGHTS.flatMap((minWeight, tierIndex) => {
-    const tierFoods = formFoods.filter(
-      ({ weight }) => weight >= minWeight && weight < (TIER_MIN_WEIGHTS[tierIndex - 1] ?? Infinity),
-    );
-    if (tierFoods.length === 0) return [];
-    const tierState = `${form}Tier${tierIndex}`;
-    const maxWeight = Math.max(...tierFoods.map(({ weight }) => weight));
-    return [
-      ...connectStates(form, tierState, maxWeight / formWeight),
-      ...tierFoods.flatMap(({ phrase, weight }) =>
-        connectStates(tierState, 'afterFood', weight / maxWeight, [phrase]),
-      ),
-    ];
+  const formWeight = formFoods.reduce((sum, { weight }) => sum + weight, 0);
+  return TIER_MIN_WEIGHTS.flatMap((_, tier) => {
+    const transitions = formFoods
+      .filter(({ weight }) => TIER_MIN_WEIGHTS.findIndex(minWeight => weight >= minWeight) === tier)
+      .flatMap(({ phrase, weight }) =>
+        connectStates(form, 'afterFood', weight / formWeight, [phrase]),
+      );
+    return addEntryState(`${form}Tier${tier}`, transitions);
   });
 }
 

@@ -1,4 +1,5 @@
 import { AMOUNT_TRANSITIONS } from './amount-grammar.js';
+import { CHATTER_TRANSITIONS } from './chatter-grammar.js';
 import { DETAIL_TRANSITIONS } from './detail-grammar.js';
 import { createFoodTransitions } from './food-grammar.js';
 import type { SpokenFood } from './spoken-foods.js';
@@ -6,7 +7,7 @@ import { connectStates, FINAL_STATE, START_STATE, type Transition } from './tran
 
 const USUAL_OPENINGS = 'add, i bought, i got, i have, we have, put';
 const OTHER_OPENINGS =
-  "we got, we bought, i've got, we've got, i just bought, i just got, i picked up, we picked up, i also got, i also bought, " +
+  "we got, we bought, i've got, we've got, i just bought, i just got, i picked up, we picked up, i also got, i also have, we also have, i've bought, i also bought, " +
   "there's, there is, there are, please add, can you add, can i get, can i have, i'd like, i need, we need, get me, give me, bought, got";
 
 const OPENINGS = [
@@ -19,7 +20,7 @@ const OPENINGS = [
 ];
 
 const ITEMS = [
-  connectStates('item', 'noAmount', 0.12),
+  connectStates('item', 'noAmount', 0.2),
   connectStates('item', 'noAmount', 0.05, 'some'),
   connectStates('item', 'noAmount', 0.01, 'the, more, some more, a bit of, a little, a lot of'),
   connectStates('item', 'item', 0.02, 'um, uh'),
@@ -28,7 +29,7 @@ const ITEMS = [
 
 const CONTINUATIONS = [
   connectStates('afterFood', 'item', 0.3, 'and'),
-  connectStates('afterFood', 'item', 0.25),
+  connectStates('afterFood', 'item', 0.35),
   connectStates('afterFood', 'item', 0.02, 'and then, and also, plus, then, with, oh and'),
   connectStates('afterFood', START_STATE, 0.01),
   connectStates('afterFood', 'correction', 0.03),
@@ -54,6 +55,7 @@ export function createListGrammar(spokenFoods: readonly SpokenFood[]): Transitio
   return [
     ...[...OPENINGS, ...ITEMS, ...CONTINUATIONS].flat(),
     ...AMOUNT_TRANSITIONS,
+    ...CHATTER_TRANSITIONS,
     ...DETAIL_TRANSITIONS,
     ...createFoodTransitions(spokenFoods),
   ];

@@ -1,6 +1,8 @@
+import { recipes } from '../../../../../shared/catalogue/index.js';
 import { commonFoodNames } from '../../../../../shared/foods/data/commonFoodNames.js';
-import { foldName, foods, type Food } from '../../../../../shared/foods/index.js';
+import { findFood, foldName, foods, type Food } from '../../../../../shared/foods/index.js';
 import { toPlural, toSingular } from '../../../../../shared/foods/words.js';
+import { EVERYDAY_PHRASES } from './everyday-phrases.js';
 
 /** Decides which amounts a name tends to follow: "six", "a", "a kilo of" or "a litre of". */
 export type FoodForm = 'plural' | 'singular' | 'solid' | 'liquid';
@@ -12,50 +14,74 @@ export interface SpokenFood {
   weight: number;
 }
 
-const GENERAL_FOOD_WEIGHT = 0.1;
-const VARIETY_WEIGHT = 0.05;
-const ALIAS_FACTOR = 0.3;
-const UNUSUAL_PLURAL_FACTOR = 0.2;
+export type SpokenFoods = ReadonlyMap<string, SpokenFood>;
 
-function getFoodWeight(food: Food): number {
+const EVERYDAY_WEIGHT = 0.4;
+const RECIPE_FOOD_WEIGHT = 0.05;
+const OTHER_FOOD_WEIGHT = 0.01;
+const ALIAS_FACTOR = 0.1;
+/** For an alias that shortens the name, as "tuna" does "canned tuna". */
+const SHORT_NAME_FACTOR = 0.5;
+/** For "two yogurts", where the lexicon has the singular and sells the food by mass or volume. */
+const PACK_PLURAL_FACTOR = 0.05;
+
+function getFoodWeight(food: Food, recipeFoods: ReadonlySet<Food | null>): number {
   if (commonFoodNames.has(food.name)) return 1;
-  return food.covers === null ? GENERAL_FOOD_WEIGHT : VARIETY_WEIGHT;
+  return recipeFoods.has(food) ? RECIPE_FOOD_WEIGHT : OTHER_FOOD_WEIGHT;
+}
+
+function getNameFactor(food: Food, name: string): number {
+  if (name === food.name) return 1;
+  if (` ${food.name} `.includes(` ${name} `)) return SHORT_NAME_FACTOR;
+  return ALIAS_FACTOR;
 }
 
 function inflectLastWord(phrase: string, inflect: (word: string) => string): string {
   return phrase.replace(/\w+$/, word => inflect(word));
 }
 
+function isEverydayPhrase(phrase: string): boolean {
+  return [toSingular, toPlural].some(inflect =>
+    EVERYDAY_PHRASES.has(inflectLastWord(phrase, inflect)),
+  );
+}
+
 function listForms(food: Food, phrase: string, weight: number): SpokenFood[] {
+  const isCounted = food.unit === 'pcs';
   const singular = inflectLastWord(phrase, toSingular);
   if (singular !== phrase) {
-    return [
-      { phrase, form: 'plural', weight },
-      { phrase: singular, form: 'singular', weight },
-    ];
+    const isSoldSingly = isCounted || ['produce', 'meat', 'fish'].includes(food.category);
+    const singularWeight = weight * (isCounted ? 1 : ALIAS_FACTOR);
+    const written: SpokenFood = { phrase, form: 'plural', weight };
+    return isSoldSingly
+      ? [written, { phrase: singular, form: 'singular', weight: singularWeight }]
+      : [written];
   }
-  const written: SpokenFood = {
-    phrase,
-    form: food.unit === 'ml' || food.unit === 'l' ? 'liquid' : 'solid',
-    weight,
-  };
-  const plural = inflectLastWord(phrase, toPlural);
-  const isCounted = food.unit === 'pcs';
-  if (!isCounted && weight < GENERAL_FOOD_WEIGHT) return [written];
+
+  const isLiquid = food.unit === 'ml' || food.unit === 'l';
+  const written: SpokenFood = { phrase, form: isLiquid ? 'liquid' : 'solid', weight };
+  if (!isCounted && weight < EVERYDAY_WEIGHT) return [written];
+  const pluralWeight = weight * (isCounted ? 0.5 : PACK_PLURAL_FACTOR);
   return [
     written,
-    { phrase: plural, form: 'plural', weight: isCounted ? weight : weight * UNUSUAL_PLURAL_FACTOR },
+    { phrase: inflectLastWord(phrase, toPlural), form: 'plural', weight: pluralWeight },
   ];
 }
 
 /** Lists each way to say a food of the lexicon, by phrase. Names with digits are left out. */
-export function listSpokenFoods(): Map<string, SpokenFood> {
+export function listSpokenFoods(): SpokenFoods {
+  const recipeFoods = new Set(
+    recipes.flatMap(recipe => recipe.ingredients.map(({ name }) => findFood(name))),
+  );
   const spokenFoods = new Map<string, SpokenFood>();
   for (const food of foods) {
     for (const name of [food.name, ...food.aliases]) {
       const phrase = foldName(name);
       if (!/^[a-z ]+$/.test(phrase)) continue;
-      const weight = getFoodWeight(food) * (name === food.name ? 1 : ALIAS_FACTOR);
+      const weight = Math.max(
+        getFoodWeight(food, recipeFoods) * getNameFactor(food, name),
+        isEverydayPhrase(phrase) ? EVERYDAY_WEIGHT : 0,
+      );
       for (const spokenFood of listForms(food, phrase, weight)) {
         const knownWeight = spokenFoods.get(spokenFood.phrase)?.weight ?? 0;
         if (spokenFood.weight > knownWeight) spokenFoods.set(spokenFood.phrase, spokenFood);

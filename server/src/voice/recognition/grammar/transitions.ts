@@ -24,3 +24,28 @@ export function connectStates(
     probability: probability / phraseList.length,
   }));
 }
+
+/** The share of a vocabulary's log probability that `addEntryState` moves to its entry. */
+const ENTRY_SHARE = 0.7;
+
+/**
+ * Routes `transitions`, which leave one state, through `entryState`. The decoder applies the
+ * probability of a phrase only at its last phone; an entry lets it drop unlikely phrases early.
+ */
+export function addEntryState(
+  entryState: string,
+  transitions: readonly Transition[],
+): Transition[] {
+  const [first] = transitions;
+  if (!first) return [];
+  const entryProbability =
+    Math.max(...transitions.map(({ probability }) => probability)) ** ENTRY_SHARE;
+  return [
+    ...connectStates(first.from, entryState, entryProbability),
+    ...transitions.map(transition => ({
+      ...transition,
+      from: entryState,
+      probability: transition.probability / entryProbability,
+    })),
+  ];
+}

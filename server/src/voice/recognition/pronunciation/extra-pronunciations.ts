@@ -1,15 +1,50 @@
 /** Pronunciations that the American dictionary lacks and that spelling does not give. */
-export const EXTRA_PRONUNCIATIONS: Readonly<Record<string, readonly string[]>> = {
-  // Reduced forms of connected speech
-  and: ['AH N'],
-  of: ['AH'],
-  hundred: ['HH AH N D R AH D'],
-  // British forms
-  banana: ['B AH N AA N AH'],
-  bananas: ['B AH N AA N AH Z'],
-  basil: ['B AE Z AH L'],
-  half: ['HH AA F'],
-  oregano: ['AO R IH G AA N OW'],
-  pasta: ['P AE S T AH'],
-  yogurt: ['Y AA G AH T'],
-};
+export const EXTRA_PRONUNCIATIONS: ReadonlyMap<string, readonly string[]> = new Map(
+  Object.entries({
+    // Reduced forms of connected speech
+    and: ['AH N'],
+    of: ['AH'],
+
+    // British and other widespread variants
+    baguette: ['B AH G EH T'],
+    banana: ['B AH N AA N AH'],
+    basil: ['B AE Z AH L'],
+    fillet: ['F IH L EY'],
+    half: ['HH AA F'],
+    kilo: ['K IY L OW'],
+    oregano: ['AO R IH G AA N OW'],
+    pasta: ['P AE S T AH'],
+    quinoa: ['K W IH N OW AH'],
+    yogurt: ['Y AA G AH T'],
+    zucchini: ['Z AH K IY N IY'],
+
+    // Irregular spellings
+    agave: ['AH G AA V EY'],
+    aioli: ['AY OW L IY'],
+    basmati: ['B AA S M AA T IY', 'B AE Z M AA T IY'],
+    challah: ['HH AA L AH'],
+    ciabatta: ['CH AH B AA T AH'],
+    courgette: ['K AO R ZH EH T'],
+    couscous: ['K UW S K UW S'],
+    currant: ['K ER AH N T'],
+    edamame: ['EH D AH M AA M EY'],
+    fizzy: ['F IH Z IY'],
+    fraiche: ['F R EH SH'],
+    gyoza: ['G IY OW Z AH'],
+    litre: ['L IY T ER'],
+    meringue: ['M ER AE NG'],
+    muesli: ['M Y UW Z L IY'],
+    nectarine: ['N EH K T ER IY N'],
+    paella: ['P AY EY AH'],
+    penne: ['P EH N EY'],
+    queso: ['K EY S OW'],
+    ribeye: ['R IH B AY'],
+    shallot: ['SH AE L AH T', 'SH AH L AA T'],
+    shiitake: ['SH IY T AA K IY'],
+    sockeye: ['S AA K AY'],
+    tagliatelle: ['T AE L Y AH T EH L IY'],
+    tarragon: ['T EH R AH G AA N'],
+    tzatziki: ['T S AE T S IY K IY'],
+    veg: ['V EH JH'],
+  }),
+);

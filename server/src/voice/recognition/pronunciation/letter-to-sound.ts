@@ -4,6 +4,7 @@
  */
 const RULES: readonly (readonly [pattern: string, phones: string])[] = [
   ['(?<=([^aeiou]))\\1', ''],
+  ["'", ''],
   ['ettes?$', 'EH T'],
   ['(?<=[^aeiou])le(?=s?$)', 'AH L'],
   ['(?<=[aeiou].*[^aeiou])e(?=s?$)', ''],

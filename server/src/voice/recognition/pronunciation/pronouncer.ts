@@ -1,19 +1,25 @@
+import { toSingular } from '../../../../../shared/foods/words.js';
 import { EXTRA_PRONUNCIATIONS } from './extra-pronunciations.js';
 import { guessPronunciation } from './letter-to-sound.js';
 
-const MAX_PHRASE_PRONUNCIATIONS = 4;
-const MIN_COMPOUND_PART_LENGTH = 4;
+const MAX_PHRASE_PRONUNCIATIONS = 6;
+const MIN_COMPOUND_PART_LENGTH = 3;
 
 function addPluralEnding(phones: string): string {
   if (/\b(S|Z|SH|ZH|CH|JH)$/.test(phones)) return `${phones} IH Z`;
   return /\b(P|T|K|F|TH)$/.test(phones) ? `${phones} S` : `${phones} Z`;
 }
 
+function addPastEnding(phones: string): string {
+  if (/\b(T|D)$/.test(phones)) return `${phones} IH D`;
+  return /\b(P|K|F|S|SH|CH)$/.test(phones) ? `${phones} T` : `${phones} D`;
+}
+
 function joinPronunciations(parts: readonly (readonly string[])[]): string[] {
   return parts.reduce<string[]>(
     (heads, tails) =>
-      heads
-        .flatMap(head => tails.map(tail => `${head} ${tail}`.trim()))
+      tails
+        .flatMap(tail => heads.map(head => `${head} ${tail}`.trim()))
         .slice(0, MAX_PHRASE_PRONUNCIATIONS),
     [''],
   );
@@ -21,51 +27,48 @@ function joinPronunciations(parts: readonly (readonly string[])[]): string[] {
 
 /** Gives any phrase its ARPAbet pronunciations, from a dictionary where possible. */
 export class Pronouncer {
-  private readonly dictionary = new Map<string, string[]>();
-
-  /** `dictionaryText` is in CMU format: one `word PHONES` or `word(2) PHONES` a line. */
-  constructor(dictionaryText: string) {
-    for (const [, word = '', phones = ''] of dictionaryText.matchAll(/^([^ (\n]+)\S* (.+)$/gm)) {
-      this.addPronunciations(word, [phones]);
-    }
-    for (const [word, pronunciations] of Object.entries(EXTRA_PRONUNCIATIONS)) {
-      this.addPronunciations(word, pronunciations);
-    }
-  }
+  constructor(private readonly lookUpInDictionary: (word: string) => readonly string[]) {}
 
   /** `phrase` holds lower-case words, separated by single spaces. */
   pronouncePhrase(phrase: string): string[] {
-    return joinPronunciations(phrase.split(' ').map(word => this.pronounceWord(word)));
-  }
-
-  private addPronunciations(word: string, pronunciations: readonly string[]): void {
-    this.dictionary.set(word, [...(this.dictionary.get(word) ?? []), ...pronunciations]);
+    const parts = phrase.split(' ').map(word => this.pronounceWord(word));
+    // An open vowel at the end of a word is unstressed, whatever its spelling suggests.
+    return [...new Set(joinPronunciations(parts).map(phones => phones.replace(/ A[AE]$/, ' AH')))];
   }
 
   private pronounceWord(word: string): readonly string[] {
-    return (
-      this.lookUpWord(word) ??
-      this.lookUpCompound(word) ?? [guessPronunciation(word.replaceAll("'", ''))]
-    );
+    const singular = toSingular(word);
+    const plurals = singular === word ? [] : this.lookUpWord(singular).map(addPluralEnding);
+    const listed = [...new Set([...this.lookUpWord(word), ...plurals])];
+    if (listed.length > 0) return listed;
+    return singular === word
+      ? this.deriveWord(word)
+      : this.deriveWord(singular).map(addPluralEnding);
   }
 
-  /** Also finds the plural of a listed word, and the singular of a listed plural. */
-  private lookUpWord(word: string): readonly string[] | undefined {
-    const singular = this.dictionary.get(word.replace(/(?<=[^s])s$|(?<=o|s|x|ch|sh)es$/, ''));
-    return (
-      this.dictionary.get(word) ??
-      singular?.map(addPluralEnding) ??
-      this.dictionary.get(`${word}s`)?.map(phones => phones.replace(/ [SZ]$/, ''))
-    );
+  private lookUpWord(word: string): readonly string[] {
+    return [...this.lookUpInDictionary(word), ...(EXTRA_PRONUNCIATIONS.get(word) ?? [])];
   }
 
-  private lookUpCompound(word: string): readonly string[] | undefined {
+  /** Pronounces an unlisted word from its plural, its stem, its two parts or its spelling. */
+  private deriveWord(word: string): readonly string[] {
+    const stems = word.endsWith('ed')
+      ? [word.slice(0, -1), word.slice(0, -2), word.slice(0, -3)]
+      : [];
+    const derivations = [
+      this.lookUpWord(`${word}s`).map(phones => phones.replace(/ [SZ]$/, '')),
+      ...stems.map(stem => this.lookUpWord(stem).map(addPastEnding)),
+      this.lookUpCompound(word),
+    ];
+    return derivations.find(derivation => derivation.length > 0) ?? [guessPronunciation(word)];
+  }
+
+  private lookUpCompound(word: string): readonly string[] {
     const lastIndex = word.length - MIN_COMPOUND_PART_LENGTH;
-    for (let index = lastIndex; index >= MIN_COMPOUND_PART_LENGTH; index--) {
-      const head = this.dictionary.get(word.slice(0, index));
-      const tail = this.lookUpWord(word.slice(index));
-      if (head && tail) return joinPronunciations([head, tail]);
+    for (let index = lastIndex; index > MIN_COMPOUND_PART_LENGTH; index--) {
+      const parts = [word.slice(0, index), word.slice(index)].map(part => this.lookUpWord(part));
+      if (parts.every(part => part.length > 0)) return joinPronunciations(parts);
     }
-    return undefined;
+    return [];
   }
 }
