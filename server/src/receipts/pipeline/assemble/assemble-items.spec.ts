@@ -159,6 +159,25 @@ describe('the subtotal', () => {
     expect(receipt).toMatchObject({ lines: { length: 4 }, subtotal: 10.5 });
   });
 
+  it('is not a product that happens to cost as much as those above it', () => {
+    const receipt = parseText(
+      'RICE  4.00',
+      'BREAD  3.00',
+      'TEA  2.00',
+      'JAM  1.50',
+      'SALMON  10.50',
+    );
+    expect(receipt.lines).toHaveLength(5);
+  });
+
+  it('is not needed to keep a coded product whose price was not read', () => {
+    expect(getPrices(parseText('111222 RICE  4.00', '333444 BREAD', '555666 TEA  2.00'))).toEqual([
+      4,
+      null,
+      2,
+    ]);
+  });
+
   it('supplies no price when much of the receipt is outside the photo', () => {
     expect(getPrices(parseText('RICE  4.00', 'BREAD', 'SUBTOTAL  59.00'))).toEqual([4, null]);
   });

@@ -16,7 +16,7 @@ export function assembleItems(
   rows: readonly ReceiptRow[],
   isProduct: (description: string) => boolean,
 ): ReconciledItems {
-  const { body, summary } = splitSections(rows);
+  const { body, summary } = splitSections(rows, isProduct);
   const collectedItems = collectItems(body);
   attachDetails(collectedItems, body);
 
@@ -43,7 +43,7 @@ export function assembleItems(
 
 /**
  * An unpriced row is a purchase whose price was not read if it names a product and money is
- * unaccounted for. Otherwise it continues the description above it.
+ * unaccounted for or, with no subtotal, it has a code. Otherwise it continues the description above.
  */
 function resolveUnpricedItems(
   { items, subtotalCents }: ReconciledItems,
@@ -51,7 +51,10 @@ function resolveUnpricedItems(
 ): ReceiptItem[] {
   const missingCents = subtotalCents === null ? 0 : subtotalCents - getPaidTotal(items);
   const unreadItems = items.filter(
-    item => missingCents > 0 && item.cents === null && isProduct(item.description),
+    item =>
+      item.cents === null &&
+      (subtotalCents === null ? item.code !== null : missingCents > 0) &&
+      isProduct(item.description),
   );
 
   const isOnePriceMissing = unreadItems.length === 1 && canBeOnePrice(missingCents, items);
@@ -73,6 +76,7 @@ function resolveUnpricedItems(
 /** Money can also be unaccounted for because rows are outside the photo, or other prices are misread. */
 function canBeOnePrice(missingCents: number, items: readonly ReceiptItem[]): boolean {
   return (
+    missingCents > 0 &&
     missingCents <= 2 * Math.max(...items.map(item => item.cents ?? 0)) &&
     getMean(items.map(item => item.confidence)) >= MIN_CONFIDENCE_FOR_INFERENCE
   );

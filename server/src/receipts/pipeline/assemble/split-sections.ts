@@ -10,8 +10,11 @@ export interface ReceiptSections {
   summary: ReceiptRow[];
 }
 
-export function splitSections(classifiedRows: readonly ReceiptRow[]): ReceiptSections {
-  const rows = markMisreadSubtotal(classifiedRows);
+export function splitSections(
+  classifiedRows: readonly ReceiptRow[],
+  isProduct: (description: string) => boolean,
+): ReceiptSections {
+  const rows = markMisreadSubtotal(classifiedRows, isProduct);
   const summaryIndex = findSummaryIndex(rows);
   return { body: rows.slice(0, summaryIndex), summary: rows.slice(summaryIndex) };
 }
@@ -20,14 +23,21 @@ export function isPricedRow(row: ReceiptRow): boolean {
   return row.cents !== null && (row.kind === 'item' || row.kind === 'detail');
 }
 
-/** A price that equals the sum of several prices above it is a subtotal, whatever its label reads. */
-function markMisreadSubtotal(rows: readonly ReceiptRow[]): readonly ReceiptRow[] {
+/** A price that equals the sum of several prices above it is a subtotal, unless it names a product. */
+function markMisreadSubtotal(
+  rows: readonly ReceiptRow[],
+  isProduct: (description: string) => boolean,
+): readonly ReceiptRow[] {
   let sumCents = 0;
   let priceCount = 0;
   for (const [index, row] of rows.slice(0, findSummaryIndex(rows)).entries()) {
     if (row.kind === 'discount') sumCents -= row.cents ?? 0;
     if (!isPricedRow(row)) continue;
-    if (priceCount >= MIN_SUMMED_PRICE_COUNT && row.cents === sumCents)
+    if (
+      priceCount >= MIN_SUMMED_PRICE_COUNT &&
+      row.cents === sumCents &&
+      !isProduct(row.description)
+    )
       return rows.with(index, { ...row, kind: 'subtotal' });
     sumCents += row.cents ?? 0;
     priceCount++;

@@ -1,50 +1,60 @@
 import { distance } from 'fastest-levenshtein';
 import type { RowKind } from './receipt-row.js';
 
-const CARD = `(?:US)?(?:VISA|MASTERCARD|MCARD|MAESTRO|AMEX|AMERICANEXPRESS|DISCOVER|DISCV|DEBIT|CREDIT|INTERAC|EFTPOS|EFT|EBT|SNAP|WIC|FOODSTAMPS?|CONTACTLESS|APPLEPAY|GOOGLEPAY|PAYPAL|CARD|CASH|CHECK|CHEQUE|CHANGE|TENDER|TENDERED|TEND|PAYMENT|PAID|AMOUNT|ROUNDING)`;
-const TAX = `(?:TAX|TAXES|VAT|GST|HST|PST|QST|TPS|TVQ)`;
+const PAYMENT_WORD = `(?:${[
+  '(?:US)?(?:DEBIT|CREDIT)|VISA|MASTERCARD|MCARD|MAESTRO|AMEX|AMERICANEXPRESS|DISCOVER|DISCV|CARD',
+  'INTERAC|EFTPOS|EFT|EBT|SNAP|WIC|FOODSTAMPS?|CONTACTLESS|APPLEPAY|GOOGLEPAY|PAYPAL',
+  'CASH|CHECK|CHEQUE|CHANGE|TENDER|TENDERED|TEND|PAYMENT|PAID|AMOUNT|ROUNDING',
+].join('|')})`;
+const TAX_PREFIX =
+  '(?:[A-Z]|TOTAL|SALES|STATE|CITY|COUNTY|LOCAL|FOOD|ESTIMATED|[A-Z]{2}(?:SALES)?)';
+const TAX_NAME = '(?:TAX[A-Z]?|TAXES|VAT[A-Z]?|GST|HST|PST|QST|TPS|TVQ)';
+const TOTAL_PREFIX =
+  '(?:ORDER|GRAND|SALES?|NET|YOUR|ESTIMATED|PURCHASE|TRANSACTION|BASKET|INVOICE)';
+const TOTAL_SUFFIX =
+  '(?:DUE|TOPAY|PURCHASE|SALES?|AMOUNT|PAID|COST|FOR.*|ITEMS?|INC.*|AUD|USD|CAD|GBP|EUR)';
 
 /**
  * Patterns for a whole label, which is matched by its letters alone because spaces are unreliable.
  * A product that only contains such a word ("COLGATE TOTAL") matches none.
  */
 const LABEL_PATTERNS: readonly [RowKind, RegExp][] = [
-  [
-    'subtotal',
-    /^(?:ITEMS?|ORDER|YOUR|MERCHANDISE|MERCH)?(?:SUBTOTAL|SUBTTL|SUBTOT|SBTL)(?:ITEMS?|AFTER.*|BEFORE.*)?$|^(?:NETSALES|GOODS|ITEMS?TOTAL|TOTALBEFORE.*)$/,
-  ],
-  [
-    'total',
-    /^(?:ORDER|GRAND|SALES?|NET|YOUR|ESTIMATED|PURCHASE|TRANSACTION|BASKET|INVOICE)?TOTAL(?:DUE|TOPAY|PURCHASE|SALES?|AMOUNT|PAID|COST|FOR.*|ITEMS?|INC.*|AUD|USD|CAD|GBP|EUR)?$|^(?:TAX)?BAL(?:ANCE)?(?:DUE|TOPAY|BEFORE.*)?$|^(?:AMOUNTDUE|AMTDUE|TOPAY|AMOUNTTOPAY)$/,
-  ],
-  [
-    'tax',
-    new RegExp(
-      `^(?:[A-Z]|TOTAL|SALES|STATE|CITY|COUNTY|LOCAL|FOOD|ESTIMATED|[A-Z]{2}(?:SALES)?)?${TAX}(?:(?<=TAX|VAT)[A-Z]|PAID|TOTAL|DUE|AMOUNT|RATE|ON|INC.*)?$|^[A-Z]?TAXABLE$`,
-    ),
-  ],
-  ['payment', new RegExp(`^${CARD}+(?:DUE|BACK|PURCHASE|SALE|CHIP|X*)$|^TENDERED`)],
+  ['subtotal', /^(?:ITEMS?|ORDER|YOUR|MERCH(?:ANDISE)?)?SUBTOTAL(?:ITEMS?|AFTER.*|BEFORE.*)?$/],
+  ['subtotal', /^(?:SUBTTL|SUBTOT|SBTL|NETSALES|GOODS|ITEMS?TOTAL|TOTALBEFORE.*)$/],
+  ['total', new RegExp(`^${TOTAL_PREFIX}?TOTAL${TOTAL_SUFFIX}?$`)],
+  ['total', /^(?:TAX)?BAL(?:ANCE)?(?:DUE|TOPAY|BEFORE.*)?$/],
+  ['total', /^(?:AMOUNTDUE|AMTDUE|TOPAY|AMOUNTTOPAY)$/],
+  ['tax', new RegExp(`^${TAX_PREFIX}?${TAX_NAME}(?:PAID|TOTAL|DUE|AMOUNT|RATE|ON|INC.*)?$`)],
+  ['tax', /^[A-Z]?TAXABLE$/],
+  ['payment', new RegExp(`^${PAYMENT_WORD}+(?:DUE|BACK|PURCHASE|SALE|CHIP|X*)$|^TENDERED`)],
   ['detail', /^(?:REDUCED|REDUCEDPRICE|REDUCEDTO|NOW|NEWPRICE|NETPRICE|YOURPRICE)$/],
   [
     'regular_price',
-    /^(?:REG|REGULAR|ORIG|ORIGINAL|RETAIL|NORMAL|LIST|FULL)(?:PRICE|PRC)?(?:EA|EACH)?$|^WAS(?:NOW)?$/,
+    /^(?:REG(?:ULAR)?|ORIG(?:INAL)?|RETAIL|NORMAL|LIST|FULL)(?:PRICE|PRC)?(?:EA|EACH)?$/,
   ],
+  ['regular_price', /^WAS(?:NOW)?$/],
 ];
 
-/** Patterns for words anywhere in a row. */
+/** Patterns for words anywhere in a row. The first match wins. */
 const KEYWORD_PATTERNS: readonly [RowKind, RegExp][] = [
   ['void', /\b(?:VOID(?:ED)?|CANCEL+ED|ITEM CANCEL|CORRECTION|ITEM REMOVED)\b/],
-  [
-    'other',
-    /^\(?[GT]\)|\bGROSS\b|TOTAL ?(?:SAV|DISC|COUPON|PROMO|NUMBER)|(?:SAVINGS?|DISCOUNTS?) ?TOTAL|ITEMS? ?(?:SOLD|COUNT|PURCHASED)|(?:NUMBER|NO) OF ITEMS|\b(?:POINTS|CASHIER|OPEN(?! NA?T)|HOURS|TEL|PHONE|FAX|BOB COUNT|OF BASKET|AGE VERIF\w*|OUT OF STOCK|UNAVAILABLE|RETURN BY|THANK YOU|TRANSACTION)\b|\d\d ?PTS|^(?:ITEM|PLU|UPC|SKU|QTY|EA|EACH|LB|KG|NET|WT|FOR|(?:EA )?OR|LMT|LIMIT|PRICE|YOU PAY|PRICE YOU PAY|AUD|USD|CAD|GBP|EUR)$|DESCRIPTION/,
-  ],
-  [
-    'saving',
-    /S ?A ?V ?I ?N ?G ?S?\b|YOU ?SAVED?|\bSAVED?\b|^(?:ON )?SALE(?: PRICE)?$|PRICE REDUCED|^ROLLBACK$/,
-  ],
+  // Gross and tare weights.
+  ['other', /^\(?[GT]\)|\bGROSS\b/],
+  // Sums of savings, items and loyalty points.
+  ['other', /TOTAL ?(?:SAV|DISC|COUPON|PROMO|NUMBER)|(?:SAVINGS?|DISCOUNTS?) ?TOTAL/],
+  ['other', /ITEMS? ?(?:SOLD|COUNT|PURCHASED)|(?:NUMBER|NO) OF ITEMS|\bPOINTS\b|\d\d ?PTS/],
+  // The shop's details and the till's notices.
+  ['other', /\b(?:CASHIER|OPEN(?! NA?T)|HOURS|TEL|PHONE|FAX|THANK YOU|TRANSACTION|RETURN BY)\b/],
+  ['other', /\b(?:BOB COUNT|OF BASKET|AGE VERIF\w*|OUT OF STOCK|UNAVAILABLE)\b/],
+  // Column headings, and what is left of a row without its numbers.
+  ['other', /^(?:PRICE|YOU PAY|PRICE YOU PAY|AUD|USD|CAD|GBP|EUR)$|DESCRIPTION/],
+  ['other', /^(?:ITEM|PLU|UPC|SKU|QTY|EA|EACH|LB|KG|NET|WT|FOR|(?:EA )?OR|LMT|LIMIT)$/],
+  ['saving', /S ?A ?V ?I ?N ?G ?S?\b|YOU ?SAVED?|\bSAVED?\b/],
+  ['saving', /^(?:ON )?SALE(?: PRICE)?$|PRICE REDUCED|^ROLLBACK$/],
+  ['discount', /COUPON|CPNS?\b|DISCOUNT|\bDISC\b|\bPROMO(?:TION)?S?\b|(?:%|\d) ?OFF\b|\bTPD\b/],
   [
     'discount',
-    /COUPON|CPNS?\b|DISCOUNT|\bDISC\b|\bPROMO(?:TION)?S?\b|MULTI ?(?:BUY|SAVE)|\bBOGO\b|(?:%|\d) ?OFF\b|MARKDOWN|PRICE CUT|\bTPD\b|MEAL DEAL|LIDL PLUS|(?:CLUBCARD|NECTAR|MEMBER) PRICE/,
+    /MULTI ?(?:BUY|SAVE)|\bBOGO\b|MARKDOWN|PRICE CUT|MEAL DEAL|(?:CLUBCARD|NECTAR|MEMBER) PRICE/,
   ],
 ];
 

@@ -7,6 +7,7 @@ import { levelBoxes, type LevelledBox } from './level-boxes.js';
 const MAX_VERTICAL_OFFSET = 0.6;
 const MAX_OVERLAP = 1.2;
 const MAX_DISTANCE_FROM_TEXT = 3;
+const MAX_SPECK_WIDTH = 1.3;
 const MAX_FRAGMENT_WIDTH = 3;
 
 /** Groups boxes into printed rows, top to bottom and each left to right. */
@@ -34,7 +35,8 @@ function removeSpecks(boxes: readonly LevelledBox[], boxHeight: number): Levelle
   const left = Math.min(...wordBoxes.map(box => box.left)) - MAX_DISTANCE_FROM_TEXT * boxHeight;
   const right = Math.max(...wordBoxes.map(box => box.right)) + MAX_DISTANCE_FROM_TEXT * boxHeight;
   return boxes.filter(
-    ({ box, center }) => box.width > 1.3 * box.height || (center.x > left && center.x < right),
+    ({ box, center }) =>
+      box.width > MAX_SPECK_WIDTH * box.height || (center.x > left && center.x < right),
   );
 }
 

@@ -72,6 +72,6 @@ export const IMPLIED_FOODS = `
   oats: quaker; barbecue sauce: sweet baby rays, stubbs; mayonnaise: hellmanns, best foods, dukes; cooking spray: pam;
   apples: gala, fuji, honeycrisp, braeburn, mcintosh, envy, ambrosia, jazz, cosmic crisp, granny smith;
   oranges: navel, valencia; pears: bartlett, anjou, bosc, conference; potatoes: russets, yukon, maris piper, king edward;
-  tomatoes: roma, campari, truss; avocados: hass; sweet onions: vidalia; bananas: chiquita, cavendish; blueberries: blues;
+  tomatoes: roma, campari, truss; avocados: hass; corn: sweet corn; sweet onions: vidalia; bananas: chiquita, cavendish; blueberries: blues;
   mushrooms: bella, baby bella, closed cup; soup: bisque, chowder; black pepper: pepper grinder
 `;
