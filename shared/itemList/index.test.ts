@@ -36,10 +36,10 @@ describe('amounts', () => {
     ['a quarter pound of ham', '113.398 g Ham'],
     ['1 lb 4 oz beef', '566.99 g Beef'],
     ['12 fl. oz. cream', '354.882 ml Cream'],
-    ['two 400 gram cans of tomatoes', '800 g Tomatoes'],
-    ['two four hundred gram cans of tomatoes', '800 g Tomatoes'],
+    ['two 400 gram cans of tomatoes', '800 g Canned tomatoes'],
+    ['two four hundred gram cans of tomatoes', '800 g Canned tomatoes'],
     ['2 x 400g chickpeas', '800 g Chickpeas'],
-    ['2 cans tomatoes (400 g)', '800 g Tomatoes'],
+    ['2 cans tomatoes (400 g)', '800 g Canned tomatoes'],
     ['two packs of six eggs', '12 pcs Eggs'],
     ['three cloves of garlic', '9 g Garlic'],
   ])('reads "%s"', (text, expected) => {
@@ -87,6 +87,15 @@ describe('names', () => {
     ['no added sugar jam', ['No added sugar jam']],
   ])('reads "%s"', (text, expected) => {
     expect(getField(text, 'name')).toEqual(expected);
+  });
+
+  it('names the canned food for a tin of a fresh one', () => {
+    expect(getField('2 tins tomatoes, a can of cola', 'name')).toEqual(['Canned tomatoes', 'Cola']);
+  });
+
+  it('marks household goods as not food', () => {
+    const text = 'loo roll\nbin bags\nwashing-up liquid\nrice paper';
+    expect(getField(text, 'isFood')).toEqual([false, false, false, true]);
   });
 
   it('keeps a food that the lexicon does not know', () => {

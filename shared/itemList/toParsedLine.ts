@@ -3,6 +3,7 @@ import { findFood } from '../foods/index.ts';
 import { MAX_NAME_LENGTH, MAX_PRICE, MAX_QUANTITY, MIN_QUANTITY } from '../limits.ts';
 import type { ParsedLine } from '../parsedLine.ts';
 import { fromBaseQuantity, toAmount, toBaseQuantity } from '../units.ts';
+import { isHouseholdGood } from './householdGoods.ts';
 import type { StatedItem } from './items.ts';
 import type { StatedAmount } from './readAmount.ts';
 
@@ -10,6 +11,17 @@ const KNOWN_FOOD_CONFIDENCE = 1;
 const UNKNOWN_FOOD_CONFIDENCE = 0.7;
 /** For a line with a value that is out of range or unreadable: it starts unchecked. */
 const DOUBTFUL_CONFIDENCE = 0.3;
+
+const CAN = /\b(cans?|tins?)\b/i;
+
+/** "Two tins of tomatoes" are canned tomatoes, which keep for years and not for a week. */
+function readName(row: string, { name, start, end }: StatedItem): string {
+  const writtenName = row.slice(name.start, name.end).replace(/\s+/g, ' ');
+  if (!CAN.test(`${row.slice(start, name.start)} ${row.slice(name.end, end)}`)) return writtenName;
+  const cannedName = `canned ${writtenName}`;
+  const cannedFood = findFood(cannedName);
+  return cannedFood && cannedFood !== findFood(writtenName) ? cannedName : writtenName;
+}
 
 function toSentenceCase(name: string): string {
   return name.charAt(0).toUpperCase() + name.slice(1).toLowerCase();
@@ -35,7 +47,7 @@ function getLineTotal({ price, amount }: StatedItem): number | null {
 }
 
 export function toParsedLine(row: string, item: StatedItem): ParsedLine {
-  const name = toSentenceCase(row.slice(item.name.start, item.name.end).replace(/\s+/g, ' '));
+  const name = toSentenceCase(readName(row, item));
   const { quantity, unit } = toAmount(item.amount?.quantity ?? 1, item.amount?.unit ?? 'pcs');
   const price = getLineTotal(item);
 
@@ -54,7 +66,7 @@ export function toParsedLine(row: string, item: StatedItem): ParsedLine {
     price: isPriceValid ? price : null,
     discount: 0,
     confidence: isValid ? nameConfidence : DOUBTFUL_CONFIDENCE,
-    isFood: true,
+    isFood: !isHouseholdGood(name),
     location: item.location ?? null,
     useBy: item.useBy ?? null,
   };

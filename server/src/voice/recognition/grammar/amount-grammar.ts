@@ -43,7 +43,7 @@ const NUMBERS = [
   connectStates('item', 'several', 0.08, listCardinals(7, 12)),
   connectStates('item', 'several', 0.02, listCardinals(13, 19)),
   connectStates('item', 'several', 0.008, 'a couple of'),
-  connectStates('item', 'severalOf', 0.003, 'a few'),
+  connectStates('item', 'severalOf', 0.001, 'a few'),
   connectStates('item', 'tens', 0.03, TENS),
   connectStates('tens', 'several', 0.6),
   connectStates('tens', 'several', 0.4, DIGITS),

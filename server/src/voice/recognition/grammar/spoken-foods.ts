@@ -24,6 +24,10 @@ const ALIAS_FACTOR = 0.1;
 const SHORT_NAME_FACTOR = 0.5;
 /** For "two yogurts", where the lexicon has the singular and sells the food by mass or volume. */
 const PACK_PLURAL_FACTOR = 0.05;
+/** For "two lettuces", where it has the singular and sells the food by the piece. */
+const PIECE_PLURAL_FACTOR = 0.2;
+/** For "a strawberry", where it has the plural and sells the food by mass. */
+const LOOSE_SINGULAR_FACTOR = 0.1;
 
 function getFoodWeight(food: Food, recipeFoods: ReadonlySet<Food | null>): number {
   if (commonFoodNames.has(food.name)) return 1;
@@ -40,10 +44,11 @@ function inflectLastWord(phrase: string, inflect: (word: string) => string): str
   return phrase.replace(/\w+$/, word => inflect(word));
 }
 
-function isEverydayPhrase(phrase: string): boolean {
-  return [toSingular, toPlural].some(inflect =>
-    EVERYDAY_PHRASES.has(inflectLastWord(phrase, inflect)),
-  );
+/** The list has each phrase in one number, and the other can be another food: "mint", "mints". */
+function isEverydayPhrase(phrase: string, food: Food): boolean {
+  return [toSingular, toPlural]
+    .map(inflect => inflectLastWord(phrase, inflect))
+    .some(form => EVERYDAY_PHRASES.has(form) && findFood(form) === food);
 }
 
 function listForms(food: Food, phrase: string, weight: number): SpokenFood[] {
@@ -51,7 +56,7 @@ function listForms(food: Food, phrase: string, weight: number): SpokenFood[] {
   const singular = inflectLastWord(phrase, toSingular);
   if (singular !== phrase) {
     const isSoldSingly = isCounted || ['produce', 'meat', 'fish'].includes(food.category);
-    const singularWeight = weight * (isCounted ? 1 : ALIAS_FACTOR);
+    const singularWeight = weight * (isCounted ? 1 : LOOSE_SINGULAR_FACTOR);
     const written: SpokenFood = { phrase, form: 'plural', weight };
     return isSoldSingly
       ? [written, { phrase: singular, form: 'singular', weight: singularWeight }]
@@ -61,7 +66,7 @@ function listForms(food: Food, phrase: string, weight: number): SpokenFood[] {
   const isLiquid = food.unit === 'ml' || food.unit === 'l';
   const written: SpokenFood = { phrase, form: isLiquid ? 'liquid' : 'solid', weight };
   if (!isCounted && weight < EVERYDAY_WEIGHT) return [written];
-  const pluralWeight = weight * (isCounted ? 0.5 : PACK_PLURAL_FACTOR);
+  const pluralWeight = weight * (isCounted ? PIECE_PLURAL_FACTOR : PACK_PLURAL_FACTOR);
   return [
     written,
     { phrase: inflectLastWord(phrase, toPlural), form: 'plural', weight: pluralWeight },
@@ -80,7 +85,7 @@ export function listSpokenFoods(): SpokenFoods {
       if (!/^[a-z ]+$/.test(phrase)) continue;
       const weight = Math.max(
         getFoodWeight(food, recipeFoods) * getNameFactor(food, name),
-        isEverydayPhrase(phrase) ? EVERYDAY_WEIGHT : 0,
+        isEverydayPhrase(phrase, food) ? EVERYDAY_WEIGHT : 0,
       );
       for (const spokenFood of listForms(food, phrase, weight)) {
         const knownWeight = spokenFoods.get(spokenFood.phrase)?.weight ?? 0;
