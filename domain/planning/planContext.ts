@@ -6,6 +6,7 @@ import type { PreparedRecipe } from '../matching/preparedRecipe';
 import { buildStockIndex, type StockIndex } from '../matching/stockIndex';
 import { compareText } from '../ordering';
 import type { Preferences } from '../preferences';
+import { isMainMeal, type PlannedMeal } from './plannedMeal';
 import type { Schedule } from './schedule';
 
 export interface PlanInput {
@@ -33,6 +34,18 @@ export function createPlanContext(input: PlanInput): PlanContext {
     recipesById: new Map(input.recipes.map(prepared => [prepared.recipe.id, prepared])),
     isRestricted: createRestrictionCheck(input.preferences),
   };
+}
+
+/** A breakfast, snack or dessert leaves its day open. A meal without an allowed recipe fills it. */
+export function hasMainMealOn(
+  context: PlanContext,
+  meals: readonly PlannedMeal[],
+  date: CalendarDate,
+): boolean {
+  return meals.some(meal => {
+    const recipe = context.recipesById.get(meal.recipeId)?.recipe;
+    return meal.date === date && (!recipe || isMainMeal(recipe));
+  });
 }
 
 /** Indexes the `items` that are still in date on `date`. A plan relies on no passed estimate. */

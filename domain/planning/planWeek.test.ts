@@ -108,6 +108,15 @@ describe('planning again', () => {
     expect(plan(household, [meal])).toEqual([meal]);
   });
 
+  test('plans a meal beside a locked dessert', () => {
+    const tart = buildDish('Tart', { apples: 300 }, { mealType: 'dessert' });
+    const meals = [buildMeal(tart, 0, { isLocked: true }), buildMeal(PILAF, 0)];
+    expect(plan({ ...household, recipes: [PILAF, SAAG, tart] }, meals)).toMatchObject([
+      { id: 'Pilaf:0', recipeTitle: 'Saag' },
+      { id: 'Tart:0', recipeTitle: 'Tart' },
+    ]);
+  });
+
   test('keeps the leftovers of a meal that was cooked yesterday', () => {
     const source = buildMeal(PILAF, -1, { cookEventId: 'event' });
     const meals = [source, buildMeal(PILAF, 0, { sourceMealId: source.id })];

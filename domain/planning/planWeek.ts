@@ -3,7 +3,7 @@ import { compareByScore } from '../matching/ranking';
 import { allocatePlan, recordMatch } from './allocatePlan';
 import { getAtRiskItems } from './atRisk';
 import { createMeal, MAX_LEFTOVER_DAYS } from './mealEdits';
-import type { PlanContext } from './planContext';
+import { hasMainMealOn, type PlanContext } from './planContext';
 import { getPlanDates, needsCooking, type PlannedMeal } from './plannedMeal';
 import { findCandidates, rankMeals } from './rankMeals';
 import { getScheduleDay } from './schedule';
@@ -24,12 +24,13 @@ interface OpenDay {
  */
 export function planWeek(context: PlanContext, meals: Meals, createId: () => string): Meals {
   const keptMeals = getKeptMeals(context, meals);
+  const replacedMeals = meals.filter(meal => needsCooking(meal) && !keptMeals.includes(meal));
   const openDays = getPlanDates(context.today)
     .filter(date => getScheduleDay(context.schedule, date).isCookingDay)
-    .filter(date => !keptMeals.some(meal => meal.date === date))
+    .filter(date => !hasMainMealOn(context, keptMeals, date))
     .map(date => {
       // A replanned day keeps its row and its servings, which may have been changed for guests.
-      const previousMeal = meals.find(meal => meal.date === date && needsCooking(meal));
+      const previousMeal = replacedMeals.find(meal => meal.date === date);
       const servings = previousMeal?.servings ?? context.preferences.householdSize;
       return { mealId: previousMeal?.id ?? createId(), date, servings };
     });

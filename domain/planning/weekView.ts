@@ -4,7 +4,7 @@ import type { RecipeMatch } from '../matching/matchRecipe';
 import type { StoredRecipe } from '../recipes/recipe';
 import { allocatePlan } from './allocatePlan';
 import { getOutlook, type ItemOutlook } from './atRisk';
-import type { PlanContext } from './planContext';
+import { hasMainMealOn, type PlanContext } from './planContext';
 import {
   compareMeals,
   getLeftovers,
@@ -31,6 +31,7 @@ export interface DayView {
   date: CalendarDate;
   isCookingDay: boolean;
   maxMinutes: number | null;
+  hasMainMeal: boolean;
   meals: MealView[];
 }
 
@@ -66,6 +67,7 @@ export function buildWeekView(
     date,
     isCookingDay: getScheduleDay(context.schedule, date).isCookingDay,
     maxMinutes: getMaxMinutes(context.schedule, date, context.preferences),
+    hasMainMeal: hasMainMealOn(context, meals, date),
     meals: meals
       .filter(meal => meal.date === date)
       .sort(compareMeals)
@@ -94,7 +96,7 @@ export function getRescuedFoods(
 export function isUnplanned(days: readonly DayView[]): boolean {
   const isReplaceable = ({ meal, state }: MealView) => state.kind === 'toCook' && !meal.isLocked;
   return (
-    days.some(day => day.isCookingDay && day.meals.length === 0) &&
+    days.some(day => day.isCookingDay && !day.hasMainMeal) &&
     !days.some(day => day.meals.some(isReplaceable))
   );
 }

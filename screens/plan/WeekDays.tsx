@@ -39,20 +39,20 @@ export function WeekDays({ plan }: { plan: WeekPlan }) {
                 onOpenOptions={() => setOpenMealId(view.meal.id)}
               />
             ))}
+            {!day.hasMainMeal && (
+              <Pressable
+                role="button"
+                aria-label={`Add a meal on ${formatWeekday(day.date)}`}
+                onPress={() => setAddingDate(day.date)}
+                className="min-h-[54px] flex-row items-center justify-center gap-2 rounded-card border-2 border-dashed border-border px-4 py-2 active:opacity-60"
+              >
+                <Icon icon={Plus} color="textMuted" size={18} />
+                <Text font="semibold" color="textMuted" className="shrink">
+                  Add a meal
+                </Text>
+              </Pressable>
+            )}
           </View>
-          {day.meals.length === 0 && (
-            <Pressable
-              role="button"
-              aria-label={`Add a meal on ${formatWeekday(day.date)}`}
-              onPress={() => setAddingDate(day.date)}
-              className="min-h-[54px] flex-row items-center justify-center gap-2 rounded-card border-2 border-dashed border-border px-4 py-2 active:opacity-60"
-            >
-              <Icon icon={Plus} color="textMuted" size={18} />
-              <Text font="semibold" color="textMuted" className="shrink">
-                Add a meal
-              </Text>
-            </Pressable>
-          )}
         </View>
       ))}
       {openMeal && <MealSheet plan={plan} view={openMeal} onClose={() => setOpenMealId(null)} />}
