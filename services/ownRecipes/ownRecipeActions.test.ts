@@ -1,9 +1,11 @@
 import { favouritesTable } from '../../database/favourites';
+import { plannedMealsTable } from '../../database/plannedMeals';
 import { recipesTable } from '../../database/recipes';
 import { recipeFormSchema, toImportedFormValues } from '../../domain/ownRecipes/recipeForm';
 import { parseRecipeText } from '../../domain/recipeImport';
 import { CATALOGUE_REVISION } from '../../shared/catalogue/revision';
 import { expectAtomic } from '../../test-utils/expectAtomic';
+import { TODAY } from '../../test-utils/fakeDevice';
 import { sendJson, startHttpServer } from '../../test-utils/httpServer';
 import { buildStock, matchIngredients } from '../../test-utils/matching';
 import { PILAF, seedCatalogue } from '../../test-utils/recipes';
@@ -11,6 +13,7 @@ import { PASTED_RECIPE } from '../../test-utils/recipeSources';
 import { createTestServices } from '../../test-utils/testServices';
 import { refreshCatalogue } from '../catalogue/refreshCatalogue';
 import { toggleFavourite } from '../catalogue/toggleFavourite';
+import { addMeal } from '../plan/mealActions';
 import { deleteOwnRecipe, saveOwnRecipe } from './ownRecipeActions';
 
 const draft = recipeFormSchema.parse(toImportedFormValues(parseRecipeText(PASTED_RECIPE)));
@@ -29,6 +32,15 @@ test('an edit replaces the recipe and keeps it a favourite', async () => {
     { id: recipe.id, title: 'Green rice' },
   ]);
   expect(await favouritesTable.getAll(services.database)).toHaveLength(1);
+});
+
+test('a new title reaches the recipe’s planned meals', async () => {
+  const { services, recipe } = await createServicesWithRecipe();
+  await addMeal(services, { recipe, date: TODAY, servings: 2 });
+  await saveOwnRecipe(services, { recipeId: recipe.id, draft: { ...draft, title: 'Green rice' } });
+  expect(await plannedMealsTable.getAll(services.database)).toMatchObject([
+    { recipeTitle: 'Green rice' },
+  ]);
 });
 
 test('a failed edit keeps the old recipe', async () => {
