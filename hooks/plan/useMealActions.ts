@@ -10,9 +10,9 @@ import {
   setMealServings,
   swapMeal,
 } from '../../services/plan/mealActions';
-import { hasChanges } from '../../services/plan/rowEdits';
+import { hasChanges } from '../../services/rowEdits';
 import { useAction } from '../useAction';
-import { useUndoableAction } from './useUndoableAction';
+import { useUndoableAction } from '../useUndoableAction';
 
 export function useWeekActions(hasMeals: boolean) {
   return {

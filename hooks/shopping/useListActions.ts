@@ -10,7 +10,7 @@ import {
   toggleTick,
 } from '../../services/shopping/listActions';
 import { capitalize, formatCount } from '../../utils/text';
-import { useUndoableAction } from '../plan/useUndoableAction';
+import { useUndoableAction } from '../useUndoableAction';
 import { useAction } from '../useAction';
 
 export function useAddTypedEntries(onAdded: () => void) {

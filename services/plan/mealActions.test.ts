@@ -17,7 +17,7 @@ import {
   removeMeal,
   setMealServings,
 } from './mealActions';
-import { undoRowEdit } from './rowEdits';
+import { undoRowEdit } from '../rowEdits';
 
 const RECIPES = ['Pilaf', 'Risotto', 'Paella'].map(title => buildDish(title, { rice: 200 }));
 const TOMORROW = addDays(TODAY, 1);

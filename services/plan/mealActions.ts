@@ -6,7 +6,7 @@ import { planWeek } from '../../domain/planning/planWeek';
 import type { CalendarDate } from '../../shared/dates';
 import type { AppServices } from '../appServices';
 import { createId } from '../createId';
-import { editRows } from './rowEdits';
+import { editRows } from '../rowEdits';
 
 type Services = Pick<AppServices, 'database'>;
 type Meals = readonly PlannedMeal[];

@@ -12,7 +12,7 @@ import type { ParsedLine } from '../../shared/parsedLine';
 import type { AppServices } from '../appServices';
 import { createShoppingReview } from '../capture/createReview';
 import { createId } from '../createId';
-import { editRows } from '../plan/rowEdits';
+import { editRows } from '../rowEdits';
 
 type Services = Pick<AppServices, 'database'>;
 type Entries = readonly ShoppingEntry[];

@@ -1,7 +1,7 @@
 import type { Transaction } from '../../database';
 import { shoppingEntriesTable } from '../../database/shoppingEntries';
 import { markPurchased } from '../../domain/shopping/listEdits';
-import { editRows } from '../plan/rowEdits';
+import { editRows } from '../rowEdits';
 
 /** Ticks the entries that a receipt's items cover, as already in the inventory. */
 export async function tickPurchasedEntries(

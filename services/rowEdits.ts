@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
-import type { Transaction } from '../../database';
-import type { Table } from '../../database/table';
-import type { AppServices } from '../appServices';
+import type { Transaction } from '../database';
+import type { Table } from '../database/table';
+import type { AppServices } from './appServices';
 
 /** The rows that an edit changed, as they were before it and after it. */
 export interface RowEdit<Entity extends { id: string }> {

@@ -1,8 +1,8 @@
-import { useDevice } from '../../contexts/ServicesContext';
-import { useShowToast } from '../../contexts/ToastContext';
-import type { AppServices } from '../../services/appServices';
-import { hasChanges, undoRowEdit, type RowEdit } from '../../services/plan/rowEdits';
-import { useAction } from '../useAction';
+import { useDevice } from '../contexts/ServicesContext';
+import { useShowToast } from '../contexts/ToastContext';
+import type { AppServices } from '../services/appServices';
+import { hasChanges, undoRowEdit, type RowEdit } from '../services/rowEdits';
+import { useAction } from './useAction';
 
 /** Binds an edit of rows to a toast that describes it and, if it changed anything, can undo it. */
 export function useUndoableAction<Entity extends { id: string }, Input = void>(
