@@ -1,6 +1,5 @@
 import { ScreenScrollView } from '../Screen';
-import { ScreenTitle } from '../ScreenTitle';
-import { Text } from '../Text';
+import { ScreenIntroduction } from '../ScreenIntroduction';
 import { PREFERENCE_TOPICS, type PreferenceTopicName } from './preferenceTopics';
 
 interface PreferencePageProps {
@@ -13,10 +12,7 @@ export function PreferencePage({ topicName, heading }: PreferencePageProps) {
   const topic = PREFERENCE_TOPICS[topicName];
   return (
     <ScreenScrollView>
-      <ScreenTitle title={topic[heading]} />
-      <Text color="textMuted" className="-mt-1.5 mb-4">
-        {topic.explanation}
-      </Text>
+      <ScreenIntroduction title={topic[heading]}>{topic.explanation}</ScreenIntroduction>
       <topic.Editor />
     </ScreenScrollView>
   );

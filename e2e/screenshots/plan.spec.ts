@@ -49,6 +49,8 @@ test('a planned week', async ({ app, page, captureScreen }) => {
   await app.open({ items: SAMPLE_PANTRY });
   await planWeek(page);
   await captureScreen('plan-week');
+  await page.getByRole('button', { name: 'Clear plan' }).scrollIntoViewIfNeeded();
+  await captureScreen('plan-week-end');
   await clickButton(page, /^Still at risk/);
   await captureScreen('plan-at-risk');
   await clickButton(page, 'Close');
@@ -70,6 +72,8 @@ test('leftovers and an empty day', async ({ app, page, captureScreen }) => {
   await waitForToastsToEnd(page);
   await scrollToHeading(page, 'Today');
   await captureScreen('plan-leftovers');
+  await clickButton(page, /^Add a meal/);
+  await captureScreen('plan-add-meal');
 });
 
 test('a cooked meal and an excluded one', async ({ app, page, captureScreen }) => {

@@ -36,7 +36,9 @@ test('reminders', async ({ device, page, captureScreen }) => {
   await device.setControls({ deniedPermissions: ['notifications'] });
   await page.getByRole('switch', { name: 'Remind me' }).click();
   await captureScreen('reminders-denied');
-  await device.setControls({ deniedPermissions: [] });
+  await device.setControls({ hasLargeText: true });
+  await captureScreen('reminders-denied-large-text');
+  await device.setControls({ deniedPermissions: [], hasLargeText: false });
   await page.getByRole('button', { name: 'Open settings' }).click();
   await captureScreen('reminders-on');
 });

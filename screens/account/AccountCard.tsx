@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useSignOut } from '../../hooks/account/useSignIn';
 import { useSession } from '../../hooks/useSession';
 import { useStackNavigation } from '../../navigation/stack';
@@ -35,12 +36,13 @@ export function AccountCard() {
   const navigation = useStackNavigation();
   const { status } = useSession();
   const signOut = useSignOut();
+  const isLargeText = useIsLargeText();
   const { icon, tone, title, detail } = APPEARANCES[status];
 
   return (
     <Card className="gap-3 p-3.5">
       <View className="flex-row items-center gap-3">
-        <IconTile icon={icon} tone={tone} />
+        {!isLargeText && <IconTile icon={icon} tone={tone} />}
         <View className="flex-1">
           <Text variant="cardTitle">{title}</Text>
           <Text variant="caption" color="textMuted">

@@ -4,7 +4,7 @@ import { Artwork } from '../../components/Artwork';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen, ScreenScrollView } from '../../components/Screen';
-import { ScreenTitle } from '../../components/ScreenTitle';
+import { ScreenIntroduction } from '../../components/ScreenIntroduction';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { TopBar } from '../../components/TopBar';
@@ -68,11 +68,11 @@ export function SignInCodeScreen({ navigation, route }: StackScreenProps<'SignIn
     >
       <TopBar />
       <ScreenScrollView>
-        <ScreenTitle title="Check your email" />
+        <ScreenIntroduction title="Check your email">
+          {'We sent a code to\n'}
+          <Text font="semibold">{email}</Text>
+        </ScreenIntroduction>
         <View className="gap-4">
-          <Text color="textMuted">
-            We sent a code to <Text font="semibold">{email}</Text>
-          </Text>
           {/* `maxLength` would cut off a pasted code that has spaces. */}
           <TextField
             label="Code"

@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { FormTextField } from '../../components/FormTextField';
 import { Icon } from '../../components/Icon';
 import { Screen, ScreenScrollView } from '../../components/Screen';
-import { ScreenTitle } from '../../components/ScreenTitle';
+import { ScreenIntroduction } from '../../components/ScreenIntroduction';
 import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
 import { useRequestCode } from '../../hooks/account/useSignIn';
@@ -26,9 +26,9 @@ const REASONS = {
 };
 
 const ASSURANCES = [
-  'No password. New here? Your first code creates your account.',
+  'Your first code creates your account.',
   'Your pantry stays on this phone.',
-  'We only ever email you sign-in codes.',
+  'No password, and no other email.',
 ];
 
 export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>) {
@@ -48,11 +48,10 @@ export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>) 
     <Screen footer={<Button label="Send code" isLoading={request.isPending} onPress={sendCode} />}>
       <TopBar dismissal="close" />
       <ScreenScrollView>
-        <ScreenTitle title={isExpired ? 'Sign in again' : 'Sign in'} />
+        <ScreenIntroduction title={isExpired ? 'Sign in again' : 'Sign in'}>
+          {REASONS[isExpired ? 'expired' : (next ?? 'none')]} We’ll email you a code.
+        </ScreenIntroduction>
         <View className="gap-4">
-          <Text color="textMuted">
-            {REASONS[isExpired ? 'expired' : (next ?? 'none')]} We’ll email you a code.
-          </Text>
           <FormTextField
             control={form.control}
             name="email"

@@ -69,7 +69,7 @@ test('a later Skip keeps allergens that were tapped in quick succession', async 
   fireEvent.press(screen.getByRole('checkbox', { name: 'Peanuts' }));
   fireEvent.press(screen.getByRole('checkbox', { name: 'Sesame' }));
 
-  await pressButton('Skip');
+  await pressButton('Skip all');
 
   await expectInventoryWith(app, { allergens: ['peanut', 'sesame'] });
 });
@@ -78,7 +78,7 @@ test('foods left in the field are avoided too', async () => {
   const app = await renderAllergyStep();
   fireEvent.changeText(screen.getByLabelText('Food to avoid'), 'olives, durian');
 
-  await pressButton('Skip');
+  await pressButton('Skip all');
 
   await expectInventoryWith(app, { avoidedFoods: ['olives', 'durian'] });
 });

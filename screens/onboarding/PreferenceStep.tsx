@@ -6,10 +6,10 @@ import {
   type PreferenceTopicName,
 } from '../../components/preferences/preferenceTopics';
 import { Screen } from '../../components/Screen';
+import { StepProgress } from '../../components/StepProgress';
 import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
 import { useCompleteOnboarding } from '../../hooks/account/useCompleteOnboarding';
-import { StepProgress } from '../../components/StepProgress';
 import type { OnboardingScreenProps } from './onboardingStack';
 
 export function PreferenceStep({ navigation, route }: OnboardingScreenProps<PreferenceTopicName>) {
@@ -41,7 +41,7 @@ export function PreferenceStep({ navigation, route }: OnboardingScreenProps<Pref
         actions={
           nextTopicName && (
             <Button
-              label="Skip"
+              label="Skip all"
               variant="plain"
               isCompact
               className="-mr-4"

@@ -49,12 +49,13 @@ export function IngredientRow({ ingredient, onPress }: IngredientRowProps) {
     </>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible className={ROW_CLASS_NAME}>
         {content}
       </View>
     );
+  }
   return (
     <Pressable
       role="button"

@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
@@ -16,7 +17,6 @@ import { useRecipeImport, type ImportKind } from '../../hooks/ownRecipes/useReci
 import type { StackScreenProps } from '../../navigation/types';
 import type { Option } from '../../utils/labels';
 import { FAILURE_MESSAGES } from './failureMessages';
-import { ImportIntroduction } from './ImportIntroduction';
 import { PageFailureCard } from './PageFailureCard';
 
 const KIND_OPTIONS: Option<ImportKind>[] = [
@@ -126,7 +126,14 @@ export function RecipeImportScreen({ navigation }: StackScreenProps<'RecipeImpor
               onPasteText={() => changeKind('text', findLink(texts[kind]))}
             />
           )}
-          {kind === 'link' && failure === null && <ImportIntroduction />}
+          {kind === 'link' && failure === null && (
+            <EmptyState
+              artwork="open-book"
+              accents={['tomato', 'herb', 'lemon', 'garlic']}
+              title="Just the recipe"
+              message="We pick out the ingredients and steps."
+            />
+          )}
         </View>
       </ScreenScrollView>
       {/* Unfocused, this screen is removed only by a save in the editor above it. */}

@@ -22,10 +22,8 @@ export function OutlookSheet({ title, items, onClose }: OutlookSheetProps) {
 
   function describeOutcome({ item, outcome, remainder }: ItemOutlook): string {
     if (outcome === 'usedUp') return `${formatAmount(item)}, used up`;
-    if (outcome === 'unused') return `${formatAmount(item)}, in no meal`;
-    return remainder
-      ? `${formatAmount(remainder)} left of ${formatAmount(item)}`
-      : 'Some may be left over';
+    if (outcome === 'unused') return `${formatAmount(item)}, not planned`;
+    return remainder ? `${formatAmount(remainder)} left over` : 'Some may be left over';
   }
 
   function openRecipes(itemId: string) {

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { plannedMealsTable } from '../../database/plannedMeals';
 import { addDays } from '../../shared/dates';
 import { TODAY } from '../../test-utils/fakeDevice';
+import { buildDish } from '../../test-utils/planning';
 import { planMeal, renderPlanTab, SAAG, SATAY } from '../../test-utils/planScreens';
 import { pressButton, renderRecipeDetail } from '../../test-utils/recipeScreens';
 
@@ -27,9 +28,9 @@ describe('planning the week', () => {
 
   test('says what it uses up and what is still at risk', async () => {
     await renderPlanTab({ items: [SPINACH, BANANAS], meals: [planMeal(SAAG, 0)] });
-    expect(screen.getByText('Uses up spinach')).toBeOnTheScreen();
+    expect(screen.getByText('Finishes the spinach')).toBeOnTheScreen();
     await pressButton(/Still at risk/);
-    expect(screen.getByText('3 pcs, in no meal')).toBeOnTheScreen();
+    expect(screen.getByText(/^3\spcs, not planned$/)).toBeOnTheScreen();
   });
 
   test('follows the stock when an item is used up', async () => {
@@ -95,7 +96,7 @@ describe('a meal', () => {
   test('can be removed and restored', async () => {
     await renderMealOptions();
     await pressButton('Remove from plan');
-    await screen.findByText('What’s cooking this week?');
+    await screen.findByText('What’s cooking?');
     await pressButton('Undo');
     expect(await findMeal('Saag', 'Wednesday')).toBeOnTheScreen();
   });
@@ -134,6 +135,37 @@ test('Recipe Detail adds its recipe to the plan at the chosen servings', async (
   expect(await plannedMealsTable.getAll(database)).toMatchObject([
     { recipeId: 'Saag', date: addDays(TODAY, 1), servings: 3 },
   ]);
+});
+
+describe('an own recipe', () => {
+  const STEW = buildDish('Stew', { spinach: 200, 'house blend': 5 }, { sourceId: 'user' });
+
+  test('is planned like any other', async () => {
+    await renderPlanTab({ recipes: [SATAY, STEW], items: [{ ...SPINACH, useBy: TODAY }] });
+    await pressButton('Plan my week');
+    expect(await findMeal('Stew', 'Wednesday')).toBeOnTheScreen();
+  });
+
+  test('with an unconfirmed ingredient is not planned for a household with an allergy', async () => {
+    await renderPlanTab({ recipes: [STEW], preferences: { allergens: ['peanut'] } });
+    await pressButton('Plan my week');
+    expect(await screen.findByText(/No recipe fits/)).toBeOnTheScreen();
+  });
+
+  test('is planned for a household with an allergy once its ingredient is confirmed', async () => {
+    await renderPlanTab({
+      recipes: [{ ...STEW, confirmedIngredientNames: ['house blend'] }],
+      preferences: { allergens: ['peanut'] },
+    });
+    await pressButton('Plan my week');
+    expect(await findMeal('Stew', 'Wednesday')).toBeOnTheScreen();
+  });
+});
+
+test('a day with only a dessert still offers a meal', async () => {
+  const crumble = buildDish('Crumble', { apples: 300 }, { mealType: 'dessert' });
+  await renderPlanTab({ recipes: [SAAG, crumble], meals: [planMeal(crumble, 0)] });
+  expect(screen.getByRole('button', { name: 'Add a meal on Wednesday' })).toBeOnTheScreen();
 });
 
 describe('the schedule', () => {

@@ -35,7 +35,7 @@ export function PlanSummary({ plan: { outlook, matches }, entries, onOpenList }:
       <CardList className="mt-3">
         {usedItems.length > 0 && (
           <ListRow
-            title={`Uses ${usedItems.length} of ${formatCount(outlook.length, 'expiring food')}`}
+            title={`Uses ${formatCount(usedItems.length, 'expiring food')}`}
             subtitle={describeUses(usedItems)}
             leading={<IconTile icon={Leaf} tone="success" />}
             onPress={() => setOpenSheet('used')}
@@ -83,19 +83,19 @@ function describeItems(items: readonly ItemOutlook[]): string {
   return describeFoods(items.map(({ item }) => item.name));
 }
 
-/** "Uses up spinach and milk", or "Part of the bread" when nothing is finished. */
+/** "Finishes the spinach and milk", or "Part of the bread" when nothing is finished. */
 function describeUses(usedItems: readonly ItemOutlook[]): string {
   const usedUpItems = usedItems.filter(({ outcome }) => outcome === 'usedUp');
   return usedUpItems.length > 0
-    ? `Uses up ${describeItems(usedUpItems)}`
+    ? `Finishes the ${describeItems(usedUpItems)}`
     : `Part of the ${describeItems(usedItems)}`;
 }
 
-/** "Bananas, and the rest of the milk". */
+/** "Bananas and milk", or "The rest of the milk" when every food is in a meal. */
 function describeRisks(atRiskItems: readonly ItemOutlook[]): string {
   const unusedItems = atRiskItems.filter(({ outcome }) => outcome === 'unused');
   const partlyUsedItems = atRiskItems.filter(({ outcome }) => outcome === 'partlyUsed');
-  const restText =
-    partlyUsedItems.length > 0 ? `the rest of the ${describeItems(partlyUsedItems)}` : '';
-  return capitalize([describeItems(unusedItems), restText].filter(Boolean).join(', and '));
+  return unusedItems.length > 0
+    ? capitalize(describeItems([...unusedItems, ...partlyUsedItems]))
+    : `The rest of the ${describeItems(partlyUsedItems)}`;
 }

@@ -1,10 +1,8 @@
 import { View } from 'react-native';
+import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
-import { Screen, ScreenScrollView } from '../../components/Screen';
-import { ScreenTitle } from '../../components/ScreenTitle';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
-import { TopBar } from '../../components/TopBar';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useToday } from '../../contexts/TodayContext';
 import { getPlanDates } from '../../domain/planning/plannedMeal';
@@ -12,13 +10,15 @@ import { getMaxMinutes, getScheduleDay } from '../../domain/planning/schedule';
 import { MAX_MINUTES_OPTIONS } from '../../domain/preferences';
 import { useSchedule, useUpdateScheduleDay } from '../../hooks/plan/useSchedule';
 import { usePreferences } from '../../hooks/useSetting';
+import type { StackScreenProps } from '../../navigation/types';
+import { SettingsPage } from '../settings/SettingsPage';
 
 const TIME_OPTIONS = MAX_MINUTES_OPTIONS.map(value => ({
   value,
   label: value === null ? 'Any' : `${value} min`,
 }));
 
-export function ScheduleScreen() {
+export function ScheduleScreen({ navigation }: StackScreenProps<'Schedule'>) {
   const { formatWeekday } = useFormatter();
   const today = useToday();
   const schedule = useSchedule();
@@ -26,39 +26,36 @@ export function ScheduleScreen() {
   const updateDay = useUpdateScheduleDay();
 
   return (
-    <Screen>
-      <TopBar />
-      <ScreenScrollView>
-        <ScreenTitle
-          title="When do you cook?"
-          subtitle="The same every week. Your plan and the Recipes tab keep to each day’s time."
-        />
-        <CardList>
-          {getPlanDates(today).map(date => {
-            const { isCookingDay } = getScheduleDay(schedule, date);
-            return (
-              <View key={date}>
-                <SwitchRow
-                  title={formatWeekday(date)}
-                  subtitle={isCookingDay ? undefined : 'Day off'}
-                  value={isCookingDay}
-                  onChange={value => updateDay.run({ date, changes: { isCookingDay: value } })}
-                />
-                {isCookingDay && (
-                  <View className="px-3 pb-3">
-                    <SegmentedControl<number | null>
-                      label={`Time on ${formatWeekday(date)}`}
-                      options={TIME_OPTIONS}
-                      value={getMaxMinutes(schedule, date, preferences)}
-                      onChange={maxMinutes => updateDay.run({ date, changes: { maxMinutes } })}
-                    />
-                  </View>
-                )}
-              </View>
-            );
-          })}
-        </CardList>
-      </ScreenScrollView>
-    </Screen>
+    <SettingsPage
+      title="Cooking schedule"
+      introduction="It repeats every week. Your plan and recipes keep to each day’s time."
+      footer={<Button label="Done" onPress={() => navigation.goBack()} />}
+    >
+      <CardList>
+        {getPlanDates(today).map(date => {
+          const { isCookingDay } = getScheduleDay(schedule, date);
+          return (
+            <View key={date}>
+              <SwitchRow
+                title={formatWeekday(date)}
+                subtitle={isCookingDay ? undefined : 'Day off'}
+                value={isCookingDay}
+                onChange={value => updateDay.run({ date, changes: { isCookingDay: value } })}
+              />
+              {isCookingDay && (
+                <View className="px-3 pb-3">
+                  <SegmentedControl<number | null>
+                    label={`Time on ${formatWeekday(date)}`}
+                    options={TIME_OPTIONS}
+                    value={getMaxMinutes(schedule, date, preferences)}
+                    onChange={maxMinutes => updateDay.run({ date, changes: { maxMinutes } })}
+                  />
+                </View>
+              )}
+            </View>
+          );
+        })}
+      </CardList>
+    </SettingsPage>
   );
 }

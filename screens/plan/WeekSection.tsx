@@ -67,7 +67,7 @@ export function WeekSection({ plan, entries, sectionControl, onOpenList }: WeekS
             <Banner
               tone="danger"
               className="mt-3"
-              message={`${formatCount(unavailableCount, 'meal')} can no longer be cooked as planned.`}
+              message={`${formatCount(unavailableCount, 'meal')} can’t be cooked as planned.`}
               action={{ label: 'Replan', onPress: fillWeek }}
             />
           )}
@@ -95,11 +95,11 @@ export function WeekSection({ plan, entries, sectionControl, onOpenList }: WeekS
         <EmptyState
           artwork="shallow-pan-of-food"
           accents={['carrot', 'spiral-calendar', 'brown-mushroom', 'tomato']}
-          title="What’s cooking this week?"
+          title="What’s cooking?"
           message={
             outlook.length > 0
-              ? `You have ${formatCount(outlook.length, 'food')} to use within seven days. Plan your meals around the most urgent.`
-              : 'Get a meal a day that fits your time, uses what you have and keeps the shopping short.'
+              ? `Get a meal a day that starts with your ${formatCount(outlook.length, 'expiring food')}.`
+              : 'Get a meal a day that fits your time and uses what you have.'
           }
         >
           {planButton}

@@ -10,6 +10,7 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../contexts/ServicesContext';
+import { USE_SOON_DAYS } from '../../domain/inventory/urgency';
 import { useReminderPreview } from '../../hooks/reminders/useReminderPreview';
 import { useReminderSettings } from '../../hooks/reminders/useReminderSettings';
 import { SettingsPage } from './SettingsPage';
@@ -22,13 +23,13 @@ export function RemindersScreen() {
   return (
     <SettingsPage
       title="Reminders"
-      introduction="At most one a day, and only when something needs using."
+      introduction="At most one a day, and only when food needs using."
     >
       {reminders.isBlocked && (
         <Banner
           tone="warning"
           icon={BellOff}
-          message="Notifications are off for Stillgood, so reminders can’t reach you."
+          message="Notifications are off for Stillgood."
           action={{ label: 'Open settings', onPress: reminders.allowNotifications }}
           className="mb-3"
         />
@@ -36,7 +37,7 @@ export function RemindersScreen() {
       <CardList>
         <SwitchRow
           title="Remind me"
-          subtitle="About food with 3 days or less to go"
+          subtitle={`From ${USE_SOON_DAYS} days before use-by`}
           value={reminders.isEnabled}
           onChange={reminders.setIsEnabled}
         />

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen, ScreenScrollView } from '../../components/Screen';
-import { ScreenTitle } from '../../components/ScreenTitle';
-import { Text } from '../../components/Text';
+import { ScreenIntroduction } from '../../components/ScreenIntroduction';
 import { TopBar } from '../../components/TopBar';
 
 interface SettingsPageProps {
@@ -16,10 +15,7 @@ export function SettingsPage({ title, introduction, footer, children }: Settings
     <Screen footer={footer}>
       <TopBar />
       <ScreenScrollView>
-        <ScreenTitle title={title} />
-        <Text color="textMuted" className="-mt-1.5 mb-4">
-          {introduction}
-        </Text>
+        <ScreenIntroduction title={title}>{introduction}</ScreenIntroduction>
         {children}
       </ScreenScrollView>
     </Screen>

@@ -45,7 +45,7 @@ export function ShoppingList({ view, isRestricted, header }: ShoppingListProps) 
           artwork="shopping-cart"
           accents={['lemon', 'milk-carton', 'baguette-bread', 'avocado']}
           title="Your list is empty"
-          message="Type what you need, or tap the basket on a recipe to add what it’s missing."
+          message="Type what you need, or tap the basket on a recipe."
         />
       }
       ListFooterComponent={

@@ -36,20 +36,21 @@ export function ShoppingSection({
   const isListBehind = useMemo(() => isListBehindPlan(entries, matches), [entries, matches]);
   const hasPlanNeeds = entries.some(({ needs }) => needs.some(({ source }) => source?.isPlanned));
   const neededCount = entries.length - view.boughtEntries.length;
-  const doneText = entries.length > 0 ? 'All bought' : 'Nothing on the list';
+  const doneText = entries.length > 0 ? 'All bought' : 'Nothing to buy';
 
   const header = (
     <>
       <ScreenTitle
         title="Plan"
-        subtitle={neededCount > 0 ? `${formatCount(neededCount, 'thing')} to buy` : doneText}
+        subtitle={neededCount > 0 ? `${formatCount(neededCount, 'item')} to buy` : doneText}
         actions={
-          <IconButton
-            icon={Share}
-            label="Share list"
-            isDisabled={neededCount === 0}
-            onPress={() => share.run(formatShoppingList(view.groups, formatter))}
-          />
+          neededCount > 0 && (
+            <IconButton
+              icon={Share}
+              label="Share list"
+              onPress={() => share.run(formatShoppingList(view.groups, formatter))}
+            />
+          )
         }
       />
       {sectionControl}

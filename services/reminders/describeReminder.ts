@@ -1,4 +1,5 @@
 import type { DueFood } from '../../domain/reminders/planReminders';
+import { toMidSentenceName } from '../../utils/foodName';
 import { capitalize, formatCount, formatList } from '../../utils/text';
 
 const MAX_NAMED_FOOD_COUNT = 3;
@@ -12,10 +13,10 @@ function formatTimeLeft({ daysLeft, isEstimate }: DueFood): string {
 export function describeReminder(foods: readonly DueFood[]): { title: string; body: string } {
   const phrases = foods
     .slice(0, MAX_NAMED_FOOD_COUNT)
-    .map(food => `${capitalize(food.name)} (${formatTimeLeft(food)})`);
+    .map(food => `${toMidSentenceName(food.name)} (${formatTimeLeft(food)})`);
   if (foods.length > phrases.length) phrases.push(`${foods.length - phrases.length} more`);
   return {
     title: `${formatCount(foods.length, 'food')} to use soon`,
-    body: `${formatList(phrases)}. See what you can cook.`,
+    body: `${capitalize(formatList(phrases))}. See what you can cook.`,
   };
 }

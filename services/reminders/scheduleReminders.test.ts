@@ -58,7 +58,7 @@ test('a reminder names three foods and counts the rest', async () => {
 
   expect(reminder).toMatchObject({
     title: '5 foods to use soon',
-    body: 'Spinach (today), Milk (tomorrow), Ham (3 days) and 2 more. See what you can cook.',
+    body: 'Spinach (today), milk (tomorrow), ham (3 days) and 2 more. See what you can cook.',
   });
 });
 

@@ -16,7 +16,7 @@ export function BackupScreen() {
   return (
     <SettingsPage
       title="Backup"
-      introduction="Your pantry lives only on this phone. Keep a copy somewhere safe, or take it to a new one."
+      introduction="Keep a copy of your data somewhere safe, or take it to a new phone."
     >
       <View className="gap-2.5">
         <ActionCard
@@ -29,7 +29,7 @@ export function BackupScreen() {
         <ActionCard
           icon={ArchiveRestore}
           title="Restore a backup"
-          description="You’ll see what changes first"
+          description="See what changes first"
           onPress={pick.run}
         />
         {pickedFile && pickedFile.status !== 'valid' && (

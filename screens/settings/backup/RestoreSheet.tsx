@@ -69,7 +69,7 @@ export function RestoreSheet({
     >
       <Text color="textMuted">
         Saved on {formatDate(toCalendarDate(createdAt))} at {formatTime(createdAt)}. It replaces
-        your preferences, your settings and everything below. This can’t be undone.
+        your settings and everything below, and can’t be undone.
       </Text>
       {currentAllergies !== restoredAllergies && (
         <Banner

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { SectionList } from 'react-native';
+import { SectionList, View } from 'react-native';
 import { CardSegment } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
-import { ScreenTitle } from '../../../components/ScreenTitle';
+import { ScreenIntroduction } from '../../../components/ScreenIntroduction';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
@@ -28,7 +28,11 @@ export function LicencesScreen() {
         stickySectionHeadersEnabled={false}
         initialNumToRender={18}
         ListHeaderComponent={
-          <ScreenTitle title="Licences" subtitle="With thanks to everyone who shares their work" />
+          <View className="-mb-4">
+            <ScreenIntroduction title="Licences">
+              With thanks to everyone who shares their work.
+            </ScreenIntroduction>
+          </View>
         }
         renderSectionHeader={({ section }) => <SectionHeading title={section.title} />}
         renderItem={({ item, index, section }) => (
