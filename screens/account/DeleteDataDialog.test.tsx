@@ -37,7 +37,7 @@ test('the app starts over with none of the old data', async () => {
 
   await pressButton('Get started');
   expect(screen.getByRole('radio', { name: '2 people' })).toBeChecked();
-  await pressButton('Skip');
+  await pressButton('Skip all');
   expect(await screen.findByText('Your pantry is empty')).toBeOnTheScreen();
 });
 
