@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { useId, useState } from 'react';
+import { memo, useId, useState } from 'react';
 import { Image, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import type { Recipe } from '../../shared/catalogue/types';
@@ -46,7 +46,12 @@ interface RecipeCoverProps {
 }
 
 /** The recipe's photo, over a drawn cover that shows until the photo loads or if it fails. */
-export function RecipeCover({ recipe, shape, height, insets }: RecipeCoverProps) {
+export const RecipeCover = memo(function RecipeCover({
+  recipe,
+  shape,
+  height,
+  insets,
+}: RecipeCoverProps) {
   const scheme = useScheme();
   const [failedImageUrl, setFailedImageUrl] = useState<string | null>(null);
   const { plateSize, accentSize, accents } = LAYOUTS[shape];
@@ -96,7 +101,7 @@ export function RecipeCover({ recipe, shape, height, insets }: RecipeCoverProps)
       )}
     </View>
   );
-}
+});
 
 function Gradient({ colors: [startColor, endColor] }: { colors: readonly [string, string] }) {
   const id = useId();

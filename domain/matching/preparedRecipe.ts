@@ -21,7 +21,19 @@ export interface PreparedRecipe {
   foldedTitle: string;
 }
 
+// Shared by every screen, and dropped with the recipe when it changes.
+const preparedRecipes = new WeakMap<StoredRecipe, PreparedRecipe>();
+
 export function prepareRecipe(recipe: StoredRecipe): PreparedRecipe {
+  let prepared = preparedRecipes.get(recipe);
+  if (prepared === undefined) {
+    prepared = { recipe, demands: listDemands(recipe), foldedTitle: foldName(recipe.title) };
+    preparedRecipes.set(recipe, prepared);
+  }
+  return prepared;
+}
+
+function listDemands(recipe: StoredRecipe): Demand[] {
   const demands: Demand[] = [];
   recipe.ingredients.forEach((ingredient, index) => {
     const { normalizedName, optional: isOptional } = ingredient;
@@ -39,7 +51,7 @@ export function prepareRecipe(recipe: StoredRecipe): PreparedRecipe {
       });
     }
   });
-  return { recipe, demands: demands.sort(compareDemands), foldedTitle: foldName(recipe.title) };
+  return demands.sort(compareDemands);
 }
 
 /** Prepares the recipes that `restrictions` allow. Every list of suggestions starts from these. */

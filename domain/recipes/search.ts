@@ -1,9 +1,14 @@
 import { foldName, getCoveredNames, normalizeName } from '../../shared/foods';
+import { memoize } from '../../shared/foods/memoize';
 import type { PreparedRecipe } from '../matching/preparedRecipe';
 import type { StoredRecipe } from './recipe';
 
 // Built on the first search, and dropped with the recipe when the catalogue changes.
 const searchTexts = new WeakMap<StoredRecipe, string>();
+
+// Recipes share most of their ingredients, so each name is converted once.
+const getWords = memoize(name => ` ${foldName(name)}`);
+const getFoodKeys = memoize(normalizedName => `${getCoveredNames(normalizedName).join('|')}|`);
 
 /**
  * Returns the recipes in which every word of `query` starts a word of the title, cuisine, meal type
@@ -19,7 +24,7 @@ export function searchRecipes<T extends PreparedRecipe>(recipes: readonly T[], q
   const titleMatches: T[] = [];
   const otherMatches: T[] = [];
   for (const prepared of recipes) {
-    const text = getSearchText(prepared.recipe);
+    const text = getSearchText(prepared);
     const lastIndex = findLastPrefixIndex(text, prefixes);
     if (lastIndex >= 0 && lastIndex < text.indexOf('\n')) titleMatches.push(prepared);
     else if (lastIndex >= 0 || text.includes(foodKey)) otherMatches.push(prepared);
@@ -39,13 +44,16 @@ function findLastPrefixIndex(text: string, prefixes: readonly string[]): number 
 }
 
 /** The first line holds the title's words, the second all other words, the third the food names. */
-function getSearchText(recipe: StoredRecipe): string {
+function getSearchText({ recipe, foldedTitle }: PreparedRecipe): string {
   let text = searchTexts.get(recipe);
   if (text === undefined) {
-    const { title, cuisine, mealType, ingredients } = recipe;
-    const details = [cuisine, mealType, ...ingredients.map(({ name }) => name)].join(' ');
-    const foodNames = ingredients.flatMap(({ normalizedName }) => getCoveredNames(normalizedName));
-    text = ` ${foldName(title)}\n ${foldName(details)}\n|${foodNames.join('|')}|`;
+    let words = `${getWords(recipe.cuisine)}${getWords(recipe.mealType)}`;
+    let foodKeys = '';
+    for (const { name, normalizedName } of recipe.ingredients) {
+      words += getWords(name);
+      foodKeys += getFoodKeys(normalizedName);
+    }
+    text = ` ${foldedTitle}\n${words}\n|${foodKeys}`;
     searchTexts.set(recipe, text);
   }
   return text;

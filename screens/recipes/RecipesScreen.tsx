@@ -1,5 +1,5 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, RefreshControl, type ListRenderItemInfo } from 'react-native';
 import { Button } from '../../components/Button';
 import { RecipeCard } from '../../components/recipes/RecipeCard';
@@ -33,9 +33,10 @@ export function RecipesScreen() {
   const { filters, changeFilters } = useSuggestionFilters();
   const [expandedSectionNames, setExpandedSectionNames] = useState<SectionName[]>([]);
 
+  const appliedFilters = useDeferredValue(filters);
   const suggestions = useMemo(
-    () => groupSuggestions(rankedRecipes ?? [], filters),
-    [rankedRecipes, filters],
+    () => groupSuggestions(rankedRecipes ?? [], appliedFilters),
+    [rankedRecipes, appliedFilters],
   );
   const rows = buildSuggestionRows(suggestions, expandedSectionNames);
   const hiddenCount = suggestions.cookNow.hiddenCount + suggestions.almost.hiddenCount;

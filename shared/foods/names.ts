@@ -33,6 +33,6 @@ export function coversIngredient(stockName: string, ingredientName: string): boo
   return getCoveredNames(normalizeName(stockName)).includes(normalizeName(ingredientName));
 }
 
-export function isStaple(name: string): boolean {
-  return STAPLE_NAMES.some(stapleName => coversIngredient(name, stapleName));
-}
+export const isStaple = memoize(name =>
+  STAPLE_NAMES.some(stapleName => coversIngredient(name, stapleName)),
+);

@@ -40,9 +40,16 @@ export function RecipeBrowserScreen({ navigation, route }: StackScreenProps<'Rec
   const [filters, setFilters] = useState(NO_FILTERS);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
+  const deferredFilters = useDeferredValue(filters);
 
-  const foundRecipes = searchRecipes(collectionRecipes ?? [], deferredQuery);
-  const visibleRecipes = foundRecipes.filter(({ recipe }) => passesFilters(recipe, filters));
+  const foundRecipes = useMemo(
+    () => searchRecipes(collectionRecipes ?? [], deferredQuery),
+    [collectionRecipes, deferredQuery],
+  );
+  const visibleRecipes = useMemo(
+    () => foundRecipes.filter(({ recipe }) => passesFilters(recipe, deferredFilters)),
+    [foundRecipes, deferredFilters],
+  );
   const hiddenCount = foundRecipes.length - visibleRecipes.length;
   const showsWithheld = collection.name === 'own' && withheldEntries.length > 0;
 
@@ -68,12 +75,14 @@ export function RecipeBrowserScreen({ navigation, route }: StackScreenProps<'Rec
             : 'Try a dish, an ingredient or a cuisine.'
         }
       >
-        {hiddenCount > 0 && (
+        {hiddenCount > 0 ? (
           <Button
             label="Clear filters"
             variant="secondary"
             onPress={() => setFilters(NO_FILTERS)}
           />
+        ) : (
+          <Button label="Show everything" variant="secondary" onPress={() => setQuery('')} />
         )}
       </EmptyState>
     );
@@ -115,10 +124,12 @@ export function RecipeBrowserScreen({ navigation, route }: StackScreenProps<'Rec
               collection={collection}
               onChange={name => navigation.replaceParams({ collection: name })}
             />
-            <FilterChips
-              filters={filters}
-              onChange={changes => setFilters({ ...filters, ...changes })}
-            />
+            {collectionRecipes?.length !== 0 && (
+              <FilterChips
+                filters={filters}
+                onChange={changes => setFilters({ ...filters, ...changes })}
+              />
+            )}
             {visibleRecipes.length > 0 && (
               <Text aria-live="polite" variant="caption" color="textMuted" className="pb-2 pt-1.5">
                 {formatCount(visibleRecipes.length, 'recipe')}

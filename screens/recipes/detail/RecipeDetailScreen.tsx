@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
+import { Deferred } from '../../../components/Deferred';
 import { EmptyState } from '../../../components/EmptyState';
 import { LoadingState } from '../../../components/LoadingState';
 import { RecipeCover } from '../../../components/recipes/RecipeCover';
@@ -117,25 +118,27 @@ function RecipeDetail({
           style={{ marginTop: -SHEET_OVERLAP }}
         >
           <RecipeSummary recipe={recipe} />
-          <SectionHeading
-            title="Ingredients"
-            trailing={
-              <View className="max-w-full py-1">
-                <Stepper
-                  value={servings}
-                  onChange={setServings}
-                  maximum={MAX_SERVINGS}
-                  noun={['serving', 'servings']}
-                />
-              </View>
-            }
-          />
-          <IngredientList match={match} />
-          <View className="mt-2">
-            <SectionHeading title="Steps" detail={formatCount(recipe.steps.length, 'step')} />
-          </View>
-          <StepList steps={recipe.steps} />
-          <SourceLink url={recipe.sourceUrl} />
+          <Deferred>
+            <SectionHeading
+              title="Ingredients"
+              trailing={
+                <View className="max-w-full py-1">
+                  <Stepper
+                    value={servings}
+                    onChange={setServings}
+                    maximum={MAX_SERVINGS}
+                    noun={['serving', 'servings']}
+                  />
+                </View>
+              }
+            />
+            <IngredientList match={match} />
+            <View className="mt-2">
+              <SectionHeading title="Steps" detail={formatCount(recipe.steps.length, 'step')} />
+            </View>
+            <StepList steps={recipe.steps} />
+            <SourceLink url={recipe.sourceUrl} />
+          </Deferred>
         </View>
       </ScrollView>
     </Screen>
