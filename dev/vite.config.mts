@@ -64,7 +64,8 @@ export default defineConfig(({ mode }) => ({
     },
   },
   optimizeDeps: {
-    include: ['nativewind/jsx-dev-runtime', 'react-native-svg'],
+    // The dependency scan does not follow the SQLite worker, which imports sql.js.
+    include: ['nativewind/jsx-dev-runtime', 'react-native-svg', 'sql.js'],
     // Each newly imported icon would otherwise restart the optimizer and reload the page.
     exclude: ['lucide-react-native'],
     rolldownOptions: {

@@ -1,52 +1,28 @@
-import { Mutex } from 'async-mutex';
-import { createStore, get, set } from 'idb-keyval';
-import initSqlJs, { type Database } from 'sql.js';
-import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
-import type { Sqlite, SqlRow, SqlStatement } from '../../platform/sqlite';
+import { wrap } from 'comlink';
+import type { Sqlite } from '../../platform/sqlite';
+import type { OpenConnection } from './sqlite.worker';
 
-const FILE_KEY = 'stillgood.db';
-const fileStore = createStore('database', 'files');
+let bridgeCallCount = 0;
 
-function selectRows(database: Database, { sql, parameters }: SqlStatement): SqlRow[] {
-  const statement = database.prepare(sql, parameters);
-  try {
-    const rows: SqlRow[] = [];
-    while (statement.step()) rows.push(statement.getAsObject() as SqlRow);
-    return rows;
-  } finally {
-    statement.free();
-  }
+/** Counts the calls that would cross to native code on a phone. */
+export function getBridgeCallCount(): number {
+  return bridgeCallCount;
 }
 
-function runTransaction(database: Database, statements: SqlStatement[]): void {
-  // `export` reopens the connection, which resets this setting.
-  database.run('PRAGMA foreign_keys = ON');
-  database.run('BEGIN');
-  try {
-    for (const { sql, parameters } of statements) database.run(sql, parameters);
-    database.run('COMMIT');
-  } catch (error) {
-    database.run('ROLLBACK');
-    throw error;
-  }
-}
-
-/** SQLite in WebAssembly. A write resolves, and becomes readable, once it is in IndexedDB. */
+/** SQLite in WebAssembly. It runs in a worker, as a phone runs it off the JavaScript thread. */
 export const sqlite: Sqlite = {
   async open() {
-    const [sqlJs, file] = await Promise.all([
-      initSqlJs({ locateFile: () => wasmUrl }),
-      get<Uint8Array>(FILE_KEY, fileStore),
-    ]);
-    const database = new sqlJs.Database(file);
-    const mutex = new Mutex();
+    const worker = new Worker(new URL('./sqlite.worker.ts', import.meta.url), { type: 'module' });
+    const connection = await wrap<OpenConnection>(worker)();
     return {
-      select: statement => mutex.runExclusive(() => selectRows(database, statement)),
-      executeBatch: statements =>
-        mutex.runExclusive(() => {
-          runTransaction(database, statements);
-          return set(FILE_KEY, database.export(), fileStore);
-        }),
+      select(statement) {
+        bridgeCallCount += 1;
+        return connection.select(statement);
+      },
+      executeBatch(statements) {
+        bridgeCallCount += 1;
+        return connection.executeBatch(statements);
+      },
     };
   },
 };
