@@ -4,7 +4,7 @@ import { MediaError } from '../../../media/media-error.js';
 import { toGrayImage, type GrayImage } from './gray-image.js';
 
 /** A progressive JPEG or interlaced PNG is held whole while it decodes, at up to two bytes a sample. */
-const MAX_PROGRESSIVE_SAMPLES = 160_000_000;
+const MAX_PROGRESSIVE_SAMPLES = 110_000_000;
 const MAX_DECODED_PIXELS = 8_000_000;
 
 /** JPEG, PNG and WebP. Checking first keeps uploads away from sharp's other decoders, such as SVG. */
@@ -22,7 +22,7 @@ export async function decodeImage(file: Uint8Array): Promise<GrayImage> {
 
   // Phones write JPEGs with harmless warnings, which sharp's default `failOn` rejects.
   const pipeline = sharp(file, { autoOrient: true, failOn: 'truncated', limitInputPixels: false });
-  const { autoOrient, channels, isProgressive } = await pipeline
+  const { autoOrient, channels, chromaSubsampling, isProgressive } = await pipeline
     .metadata()
     .catch(throwDamagedImageError);
   const { width, height } = autoOrient;
@@ -33,7 +33,8 @@ export async function decodeImage(file: Uint8Array): Promise<GrayImage> {
     );
   }
 
-  if (isProgressive && width * height * channels > MAX_PROGRESSIVE_SAMPLES) {
+  const samplesPerPixel = chromaSubsampling === '4:2:0' ? 1.5 : channels;
+  if (isProgressive && width * height * samplesPerPixel > MAX_PROGRESSIVE_SAMPLES) {
     throw new MediaError(
       'too_large',
       `At ${width} × ${height} pixels, the image is too large for a progressive file.`,
