@@ -19,6 +19,7 @@ import { TextField } from '../TextField';
 import { useListChoice } from './useListChoice';
 
 const MAX_SUGGESTION_COUNT = 4;
+const COMMON_DISLIKES = ['mushrooms', 'olives', 'anchovies', 'blue cheese', 'aubergine'];
 
 export function AvoidedFoodsEditor() {
   const { avoidedFoods } = usePreferences();
@@ -27,7 +28,10 @@ export function AvoidedFoodsEditor() {
   const isScreenFocused = useIsFocused();
   const [text, setText] = useState('');
   const typedNames = splitFoodNames(text);
-  const suggestions = typedNames.length === 1 ? searchFoods(text, MAX_SUGGESTION_COUNT) : [];
+  const suggestedNames =
+    typedNames.length === 1
+      ? searchFoods(text, MAX_SUGGESTION_COUNT).map(({ name }) => name)
+      : COMMON_DISLIKES.filter(name => !avoidedFoods.includes(name));
 
   function addFoods(names: string[]) {
     if (names.length === 0) return;
@@ -41,9 +45,24 @@ export function AvoidedFoodsEditor() {
 
   return (
     <View className="gap-2">
+      {/* Above the field, where the keyboard cannot cover it, and always of the same height. */}
+      <View className="min-h-12 justify-center">
+        <ChipRow>
+          {suggestedNames.map(name => (
+            <Chip
+              key={name}
+              kind="action"
+              icon={Plus}
+              label={capitalize(name)}
+              accessibleName={`Avoid ${name}`}
+              onPress={() => addFoods([name])}
+            />
+          ))}
+        </ChipRow>
+      </View>
       <TextField
         label="Food to avoid"
-        placeholder="Olives, mushrooms…"
+        placeholder="Type any food"
         value={text}
         maxLength={MAX_NAME_LENGTH}
         autoCorrect={false}
@@ -63,20 +82,6 @@ export function AvoidedFoodsEditor() {
           </View>
         }
       />
-      {suggestions.length > 0 && (
-        <ChipRow>
-          {suggestions.map(({ food, name }) => (
-            <Chip
-              key={food.name}
-              kind="action"
-              icon={Plus}
-              label={capitalize(name)}
-              accessibleName={`Avoid ${name}`}
-              onPress={() => addFoods([name])}
-            />
-          ))}
-        </ChipRow>
-      )}
       {avoidedFoods.length > 0 && (
         <CardList>
           {avoidedFoods.map(name => (

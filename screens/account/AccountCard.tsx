@@ -21,14 +21,14 @@ const APPEARANCES = {
   expired: {
     icon: UserRoundX,
     tone: 'warning',
-    title: 'Your sign-in has run out',
+    title: 'Sign-in has run out',
     detail: 'Your pantry is safe. Scanning and voice need a new code.',
   },
   signed_in: {
     icon: UserRoundCheck,
     tone: 'success',
     title: 'Signed in',
-    detail: 'Receipt scanning, voice and new recipes are on.',
+    detail: 'Scanning, voice and new recipes are on.',
   },
 } as const;
 

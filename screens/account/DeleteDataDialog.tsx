@@ -11,7 +11,8 @@ const LOCAL_DATA = 'your inventory, recipes, plan, savings and preferences';
 const MESSAGES = {
   signed_in: `This deletes your account, and ${LOCAL_DATA} on this phone. It can’t be undone.`,
   signed_out: `This deletes ${LOCAL_DATA} from this phone. It can’t be undone. If you have an account, sign in first to delete that too.`,
-  expired: `Your sign-in has run out, so your account can’t be deleted yet. Sign in again to delete it along with ${LOCAL_DATA}.`,
+  expired:
+    'Your sign-in has run out, so your account can’t be deleted yet. You can still delete what’s on this phone, which can’t be undone.',
 };
 
 function describeFailure(error: Error, isOnline: boolean): string | null {
@@ -29,45 +30,34 @@ export function DeleteDataDialog({ onClose }: { onClose: () => void }) {
   const deletion = useDeleteData();
   const status = deletion.sessionStatus;
   const failure = deletion.error && describeFailure(deletion.error, isOnline);
-  const failureBanner = failure && <Banner tone="danger" message={failure} className="mt-1" />;
-  const dialogProps = {
-    title: 'Delete your data?',
-    message: MESSAGES[status],
-    isPending: deletion.isPending,
-    onCancel: () => {
-      if (!deletion.isPending) onClose();
-    },
-  };
+  const confirmLabel = status === 'expired' ? 'Delete from phone only' : 'Delete everything';
 
-  if (status === 'expired') {
-    return (
-      <ConfirmDialog
-        {...dialogProps}
-        confirmLabel="Sign in again"
-        onConfirm={() => {
-          onClose();
-          navigation.navigate('SignIn');
-        }}
-      >
-        {failureBanner}
-        <Button
-          label="Delete from phone only"
-          variant="danger"
-          className="-mb-3 mt-3"
-          isDisabled={deletion.isPending}
-          onPress={deletion.run}
-        />
-      </ConfirmDialog>
-    );
+  function openSignIn() {
+    onClose();
+    navigation.navigate('SignIn');
   }
+
   return (
     <ConfirmDialog
-      {...dialogProps}
+      title="Delete your data?"
+      message={MESSAGES[status]}
+      confirmLabel={failure ? 'Retry' : confirmLabel}
       isDestructive
-      confirmLabel={failure ? 'Retry' : 'Delete everything'}
+      isPending={deletion.isPending}
       onConfirm={deletion.run}
+      onCancel={() => {
+        if (!deletion.isPending) onClose();
+      }}
     >
-      {failureBanner}
+      {failure && <Banner tone="danger" message={failure} className="mt-1" />}
+      {status === 'expired' && (
+        <Button
+          label="Sign in again"
+          className="-mb-3 mt-3"
+          isDisabled={deletion.isPending}
+          onPress={openSignIn}
+        />
+      )}
     </ConfirmDialog>
   );
 }

@@ -83,6 +83,15 @@ test('foods left in the field are avoided too', async () => {
   await expectInventoryWith(app, { avoidedFoods: ['olives', 'durian'] });
 });
 
+test('a common dislike is avoided with one tap', async () => {
+  const app = await renderAllergyStep();
+
+  await pressButton('Avoid olives');
+  await pressButton('Skip all');
+
+  await expectInventoryWith(app, { avoidedFoods: ['olives'] });
+});
+
 test('Android’s back button returns to the previous step', async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderAllergyStep();

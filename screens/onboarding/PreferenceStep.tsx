@@ -1,4 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { PreferencePage } from '../../components/preferences/PreferencePage';
 import {
@@ -35,7 +36,7 @@ export function PreferenceStep({ navigation, route }: OnboardingScreenProps<Pref
       <TopBar
         center={
           <Text variant="caption" font="semibold" color="textMuted">
-            Step {stepIndex + 1} of {stepCount}
+            {stepIndex + 1} of {stepCount}
           </Text>
         }
         actions={
@@ -50,7 +51,9 @@ export function PreferenceStep({ navigation, route }: OnboardingScreenProps<Pref
           )
         }
       />
-      <StepProgress stepIndex={stepIndex} stepCount={stepCount} />
+      <View className="pb-2">
+        <StepProgress stepIndex={stepIndex} stepCount={stepCount} />
+      </View>
       <PreferencePage topicName={route.name} heading="question" />
     </Screen>
   );

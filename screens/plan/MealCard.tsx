@@ -10,6 +10,8 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../contexts/FormatterContext';
+import { useToday } from '../../contexts/TodayContext';
+import { needsCooking, type PlannedMeal } from '../../domain/planning/plannedMeal';
 import type { MealView } from '../../domain/planning/weekView';
 import { useStackNavigation } from '../../navigation/stack';
 import { formatCount, formatList, formatMinutes } from '../../utils/text';
@@ -55,7 +57,14 @@ export function MealCard({ view, onOpenOptions }: { view: MealView; onOpenOption
 
 function MealDetails({ view: { meal, state } }: { view: MealView }) {
   const { formatWeekday } = useFormatter();
+  const today = useToday();
   const servingsText = formatCount(meal.servings, 'serving');
+
+  function describeSource(sourceMeal: PlannedMeal | undefined): string {
+    if (!sourceMeal) return '';
+    const isOverdue = sourceMeal.date < today && needsCooking(sourceMeal);
+    return ` from ${formatWeekday(sourceMeal.date)}${isOverdue ? ', if you cooked it' : ''}`;
+  }
 
   switch (state.kind) {
     case 'toCook': {
@@ -78,11 +87,7 @@ function MealDetails({ view: { meal, state } }: { view: MealView }) {
       return (
         <DetailLine
           badge={<Badge label="Leftovers" tone="primary" icon={Refrigerator} />}
-          text={
-            state.sourceMeal
-              ? `${servingsText} from ${formatWeekday(state.sourceMeal.date)}`
-              : servingsText
-          }
+          text={servingsText + describeSource(state.sourceMeal)}
         />
       );
     case 'cooked':

@@ -162,6 +162,12 @@ describe('an own recipe', () => {
   });
 });
 
+test('leftovers of a past meal that was never finished are shown as uncertain', async () => {
+  const source = planMeal(SAAG, -1);
+  await renderPlanTab({ meals: [source, { ...planMeal(SAAG, 0), sourceMealId: source.id }] });
+  expect(screen.getByText('2 servings from Tuesday, if you cooked it')).toBeOnTheScreen();
+});
+
 test('a day with only a dessert still offers a meal', async () => {
   const crumble = buildDish('Crumble', { apples: 300 }, { mealType: 'dessert' });
   await renderPlanTab({ recipes: [SAAG, crumble], meals: [planMeal(crumble, 0)] });

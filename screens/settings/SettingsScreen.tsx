@@ -51,7 +51,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
           <SettingsRow
             icon={CalendarClock}
             title="Cooking schedule"
-            subtitle="The days you cook, and for how long"
+            subtitle="Which days, and how long"
             onPress={() => navigation.navigate('Schedule')}
           />
           <SettingsRow
@@ -93,7 +93,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
           <SettingsRow
             icon={ScrollText}
             title="Licences"
-            subtitle="The work Stillgood is built on"
+            subtitle="What Stillgood is built on"
             onPress={() => navigation.navigate('Licences')}
           />
         </CardList>
