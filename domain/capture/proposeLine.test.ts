@@ -88,3 +88,11 @@ test('any parsed line gives a valid item', () => {
     }),
   );
 });
+
+test.each([
+  ['Garlic', { quantity: 50, unit: 'g' }],
+  ['Sourdough bread', { quantity: 700, unit: 'g' }],
+  ['Cumin', { quantity: 20, unit: 'tsp' }],
+])('a pack of %s is proposed in the unit kind that recipes use', (name, amount) => {
+  expect(propose({ ...ONE_PACK, name }).draft).toMatchObject(amount);
+});

@@ -45,3 +45,15 @@ test('stock that breaks a restriction has no row', () => {
   const items = [buildStock('chicken stock', 1, 'l')];
   expect(getRows([buildIngredient('stock', 200, 'ml')], items, { diets: ['vegan'] })).toEqual([]);
 });
+
+test.each([
+  ['onions', [2, 'pcs'], [1.36, 'kg'], { quantity: 300, unit: 'g' }],
+  ['onions', [2, 'pcs'], [200, 'g'], { quantity: 200, unit: 'g' }],
+  ['carrots', [250, 'g'], [6, 'pcs'], { quantity: 3, unit: 'pcs' }],
+  ['garlic', [10, 'g'], [1, 'pcs'], { quantity: 0.2, unit: 'pcs' }],
+  ['carrots', [1, 'cup'], [6, 'pcs'], null],
+  ['rice', [200, 'g'], [1, 'pcs'], null],
+])('%s, %j of %j in stock, is estimated as %j', (name, needed, stocked, estimatedAmount) => {
+  const rows = getRows([buildIngredient(name, ...needed)], [buildStock(name, ...stocked)]);
+  expect(rows).toMatchObject([{ defaultAmount: null, estimatedAmount }]);
+});

@@ -1,4 +1,5 @@
-import { BASE_UNITS, type Amount } from '../../shared/units';
+import { findFood } from '../../shared/foods';
+import { BASE_UNITS, getUnitKind, toBaseQuantity, type Amount } from '../../shared/units';
 import type { InventoryItem } from '../inventory/item';
 import type { LineMatch } from '../matching/allocation';
 import type { RecipeMatch } from '../matching/matchRecipe';
@@ -12,6 +13,8 @@ export interface DeductionRow {
   defaultAmount: Amount | null;
   /** The scaled amount of the first line that the item serves. */
   recipeAmount: Amount | null;
+  /** `recipeAmount` in an `unmeasured` item's unit kind, offered as a shortcut and never applied. */
+  estimatedAmount: Amount | null;
 }
 
 /** Returns one row for each item that cooking `match` may have used, in recipe order. */
@@ -24,15 +27,35 @@ export function buildDeductionRows(match: RecipeMatch): DeductionRow[] {
       if (rowsByItemId.has(entry.item.id)) continue;
       const quantity = allocatedQuantities.get(entry.item.id);
       const unmeasuredKind = line.supply.expired.includes(entry) ? 'expired' : 'unmeasured';
+      const kind = quantity ? 'measured' : unmeasuredKind;
       rowsByItemId.set(entry.item.id, {
         item: entry.item,
-        kind: quantity ? 'measured' : unmeasuredKind,
+        kind,
         defaultAmount: quantity ? { quantity, unit: BASE_UNITS[entry.unitKind] } : null,
         recipeAmount: line.amount,
+        estimatedAmount: kind === 'unmeasured' ? estimateUsedAmount(line.amount, entry) : null,
       });
     }
   }
   return [...rowsByItemId.values()];
+}
+
+/** Converts between pieces and grams by the food's typical piece, up to the amount in stock. */
+function estimateUsedAmount(recipeAmount: Amount | null, entry: StockEntry): Amount | null {
+  const pieceGrams = findFood(entry.item.name)?.pieceGrams;
+  if (!recipeAmount || !pieceGrams) return null;
+  const recipeKind = getUnitKind(recipeAmount.unit);
+  if (recipeKind === entry.unitKind || [recipeKind, entry.unitKind].includes('volume')) return null;
+
+  const recipeQuantity = toBaseQuantity(recipeAmount.quantity, recipeAmount.unit);
+  const quantity =
+    recipeKind === 'count' ? recipeQuantity * pieceGrams : roundPieces(recipeQuantity / pieceGrams);
+  return { quantity: Math.min(quantity, entry.baseQuantity), unit: BASE_UNITS[entry.unitKind] };
+}
+
+/** Rounds to whole pieces, and less than one piece up to a tenth. */
+function roundPieces(pieceCount: number): number {
+  return pieceCount < 1 ? Math.ceil(pieceCount * 10) / 10 : Math.round(pieceCount);
 }
 
 function getCandidateEntries({ allocations, supply, status }: LineMatch): StockEntry[] {

@@ -29,7 +29,7 @@ function multiplyAmount({ quantity, unit }: Amount, count: number): Amount {
 
 function isInStockKind(name: string, amount: Amount): boolean {
   const food = findFood(name);
-  return food !== null && getUnitKind(food.unit) === getUnitKind(amount.unit);
+  return food !== null && getUnitKind(food.packSize.unit) === getUnitKind(amount.unit);
 }
 
 function getPartAmount(name: string, noun: string, count: number): Amount | null {

@@ -69,18 +69,10 @@ describe('every ingredient', () => {
     expect(invalidLines.map(formatLine)).toEqual([]);
   });
 
-  it('uses the unit kind in which its food is sold, or a documented exception', () => {
-    const isDeductible = line => getUnitKind(line.unit) === getUnitKind(findFood(line.name).unit);
-    const isPowder = name => findFood(name).artwork === 'spice-jar';
-    const isSpoonOfPowder = line =>
-      ['tsp', 'tbsp'].includes(line.unit) && (isPowder(line.name) || isStaple(line.name));
-    const isWholeSpice = line => line.unit === 'pcs' && findFood(line.name).category === 'spice';
-    const isPartOfPiece = line =>
-      line.unit === 'g' && findFood(line.name).unit === 'pcs' && line.note !== null;
-
+  it('can be deducted from a typical pack of its food, unless it is a staple', () => {
     const invalidLines = measuredLines.filter(
-      line =>
-        ![isDeductible, isSpoonOfPowder, isWholeSpice, isPartOfPiece].some(check => check(line)),
+      ({ name, unit }) =>
+        !isStaple(name) && getUnitKind(unit) !== getUnitKind(findFood(name).packSize.unit),
     );
     expect(invalidLines.map(formatLine)).toEqual([]);
   });

@@ -1,5 +1,6 @@
 import type { ArtworkName } from '../artwork.ts';
 import type { Category, Location, Unit } from '../enums.ts';
+import type { Amount } from '../units.ts';
 import { addImpliedTraits, selectAllergens, selectTraits, type Component } from './components.ts';
 import type { Food } from './types.ts';
 
@@ -12,6 +13,9 @@ export interface FoodProperties {
   days: readonly [pantry: number | null, fridge: number | null, freezer: number | null];
   /** The typical pack. Its unit is the food's unit, except that a pack in kg gives g. */
   pack: PackSize;
+  /** The same pack in the unit kind that recipes use, if that differs: a head of garlic in g. */
+  recipePack?: PackSize;
+  pieceGrams?: number;
   art: ArtworkName;
   /** Allergens and traits. Replaces the inherited list; implied traits are added. */
   contains?: readonly Component[];
@@ -41,8 +45,19 @@ export const CANNED = {
 
 type FoodAttributes = Omit<Food, 'name' | 'aliases' | 'covers'>;
 
+function parsePackSize(packSize: PackSize): Amount {
+  const [quantity, unit] = packSize.split(' ') as [string, Unit];
+  return { quantity: Number(quantity), unit };
+}
+
+/** An entry with its own pack is another size of thing: garlic paste has no heads. */
+function inheritProperties(inherited: FoodProperties, entry: DetailedEntry): FoodProperties {
+  const resetSizes = entry.pack ? { recipePack: undefined, pieceGrams: undefined } : {};
+  return { ...inherited, ...resetSizes, ...entry };
+}
+
 function toAttributes(properties: FoodProperties): FoodAttributes {
-  const [quantity, packUnit] = properties.pack.split(' ') as [string, Unit];
+  const packUnit = parsePackSize(properties.pack).unit;
   const [pantry, fridge, freezer] = properties.days;
   const components = addImpliedTraits(properties.contains ?? []).filter(
     component => !(properties.isLactoseFree && component === 'lactose'),
@@ -52,7 +67,8 @@ function toAttributes(properties: FoodProperties): FoodAttributes {
     location: properties.location,
     unit: packUnit === 'kg' ? 'g' : packUnit,
     shelfLifeDays: { pantry, fridge, freezer },
-    packSize: { quantity: Number(quantity), unit: packUnit },
+    packSize: parsePackSize(properties.recipePack ?? properties.pack),
+    pieceGrams: properties.pieceGrams ?? null,
     allergens: selectAllergens(components),
     traits: selectTraits(components),
     artwork: properties.art,
@@ -81,7 +97,7 @@ export function defineFoods(defaults: FoodProperties, entries: readonly FoodEntr
         addFood(entry, inheritedAttributes, covers);
         continue;
       }
-      const properties = { ...inherited, ...entry };
+      const properties = inheritProperties(inherited, entry);
       const name = addFood(entry.names, toAttributes(properties), covers);
       if (entry.varieties) addEntries(entry.varieties, properties, name);
     }

@@ -28,6 +28,17 @@ describe('findStoredFood', () => {
     expect(findStoredFood(name)).toBe(findFood(name));
   });
 
+  it.each([
+    ['kids yoghurts', 'yogurt'],
+    ['Hill Farm butcher’s chicken thighs', 'chicken thighs'],
+  ])('stores the unknown %s like %s', (name, kind) => {
+    expect(findStoredFood(name)).toBe(findFood(kind));
+  });
+
+  it('does not store an unknown preserved food like a fresh one', () => {
+    expect(findStoredFood('Hill Farm dried beef')).toBeNull();
+  });
+
   it('returns null for an unknown food', () => {
     expect(findStoredFood('cooked moon dust')).toBeNull();
   });

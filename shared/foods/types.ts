@@ -14,11 +14,14 @@ export interface Food {
   covers: string | null;
   category: Category;
   location: Location;
-  /** The unit in which the food is sold and deducted. */
+  /** The unit in which the food is sold. */
   unit: Unit;
   /** Days from purchase; null where the food is not kept in that location. */
   shelfLifeDays: Readonly<Record<Location, number | null>>;
+  /** The typical pack, in the unit kind that recipes use, so that it can be deducted. */
   packSize: Amount;
+  /** The typical mass of one piece, for a food that is both counted and weighed. */
+  pieceGrams: number | null;
   allergens: readonly Allergen[];
   traits: readonly FoodTrait[];
   artwork: ArtworkName;

@@ -15,6 +15,8 @@ const breads = defineFoods(
     {
       names:
         'bread, loaf, loaf of bread, bread loaf, loaf bread, sandwich bread, toast, toastie bread, country loaf, peasant bread, tin loaf, pullman loaf, texas toast',
+      recipePack: '700 g',
+      pieceGrams: 700,
       varieties: [
         'white bread, white loaf, white sandwich bread, bloomer',
         'whole wheat bread, wholemeal bread, brown bread, wheat bread, wholemeal loaf, wholegrain bread, multigrain bread, granary bread, seeded bread, seeded loaf, seven-grain bread, oat bread',
@@ -23,15 +25,19 @@ const breads = defineFoods(
         {
           names:
             'baguette, french bread, french stick, crusty bread, country bread, italian bread, rustic bread, baguette bread',
+          recipePack: '300 g',
+          pieceGrams: 300,
           days: [2, null, 90],
           art: 'baguette-bread',
         },
         {
           names: 'ciabatta, ciabatta bread, ciabatta rolls',
+          recipePack: '300 g',
+          pieceGrams: 300,
           days: [3, null, 90],
           art: 'baguette-bread',
         },
-        'focaccia, focaccia bread',
+        { names: 'focaccia, focaccia bread', recipePack: '300 g', pieceGrams: 300 },
         { names: 'soda bread', contains: ['gluten', 'milk'] },
         { names: 'brioche, brioche bread, brioche loaf', contains: ENRICHED },
         { names: 'challah, challah bread, egg bread', contains: ['gluten', 'egg'] },

@@ -189,9 +189,15 @@ const chocolates = defineFoods(
 const bakingAids = defineFoods(
   { ...PANTRY, days: [730, null, null], pack: '100 g', art: 'spice-jar' },
   [
-    { names: 'baking powder, double-acting baking powder', days: [360, null, null], pack: '170 g' },
+    {
+      names: 'baking powder, double-acting baking powder',
+      recipePack: '40 tsp',
+      days: [360, null, null],
+      pack: '170 g',
+    },
     {
       names: 'baking soda, bicarbonate of soda, bicarb, bicarb soda, sodium bicarbonate',
+      recipePack: '40 tsp',
       pack: '200 g',
     },
     {

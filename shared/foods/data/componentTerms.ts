@@ -150,7 +150,7 @@ export const componentTerms: readonly TermGroup[] = [
   {
     contains: ['peanut'],
     terms: [
-      'arachis, arachide, goobers, beer nuts, bamba, cacahuetes, pb, pb2, peanut flour',
+      'arachis, arachide, goobers, beer nuts, bamba, cacahuetes, pb2, peanut flour',
       'peanutty, maafe, kare-kare, nutter butter, skippy, jif, cracker jack',
     ],
   },

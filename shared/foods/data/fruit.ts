@@ -5,6 +5,8 @@ const freshFruit = defineFoods(
   [
     {
       names: 'apples, eating apples, dessert apples',
+      pack: '4 pcs',
+      pieceGrams: 180,
       days: [21, 35, 240],
       art: 'red-apple',
       varieties: [
@@ -19,13 +21,21 @@ const freshFruit = defineFoods(
     },
     {
       names: 'pears, conference pears, bartlett pears, bosc pears, anjou pears, packham pears',
+      pack: '4 pcs',
+      pieceGrams: 180,
       days: [5, 10, 60],
       art: 'pear',
       varieties: ['asian pears, nashi pears', { names: 'canned pears', ...CANNED }],
     },
-    { names: 'bananas, cavendish bananas', days: [5, 7, 75], art: 'banana' },
+    {
+      names: 'bananas, cavendish bananas',
+      pack: '5 pcs',
+      pieceGrams: 160,
+      days: [5, 7, 75],
+      art: 'banana',
+    },
     { names: 'plantains, green plantains', days: [7, 5, 300], art: 'banana' },
-    { names: 'avocados, hass avocados, avocado pears', art: 'avocado' },
+    { names: 'avocados, hass avocados, avocado pears', pieceGrams: 170, art: 'avocado' },
     {
       names: 'lemon juice, juice of lemon, juice of a lemon, meyer lemon juice',
       category: 'other',
@@ -36,6 +46,7 @@ const freshFruit = defineFoods(
         {
           names:
             'lemons, lemon zest, zest of lemon, zest and juice of lemon, juice and zest of lemon, lemon zest and juice, lemon juice and zest, lemon rind, lemon peel',
+          pieceGrams: 100,
           category: 'produce',
           location: 'fridge',
           pack: '1 pcs',
@@ -53,6 +64,7 @@ const freshFruit = defineFoods(
         {
           names:
             'limes, lime zest, zest of lime, zest and juice of lime, juice and zest of lime, lime zest and juice, lime juice and zest, lime rind, lime peel, key limes, key lime zest',
+          pieceGrams: 65,
           category: 'produce',
           location: 'fridge',
           pack: '1 pcs',
@@ -63,6 +75,8 @@ const freshFruit = defineFoods(
     {
       names:
         'oranges, navel oranges, valencia oranges, orange zest, zest of orange, zest and juice of orange, juice and zest of orange, orange zest and juice, orange juice and zest, orange rind, orange peel, orange segments',
+      pack: '4 pcs',
+      pieceGrams: 180,
       days: [10, 21, null],
       art: 'tangerine',
       varieties: [
@@ -93,15 +107,23 @@ const freshFruit = defineFoods(
         { names: 'frozen peaches', ...FROZEN, pack: '450 g' },
       ],
     },
-    { names: 'plums, damsons, greengages, red plums, black plums', art: 'plum' },
+    {
+      names: 'plums, damsons, greengages, red plums, black plums',
+      pack: '6 pcs',
+      pieceGrams: 70,
+      art: 'plum',
+    },
     { names: 'apricots', varieties: [{ names: 'canned apricots', ...CANNED }] },
     {
       names: 'mangoes, mangos',
+      pieceGrams: 330,
       art: 'mango',
       varieties: [{ names: 'frozen mango', ...FROZEN, pack: '500 g' }],
     },
     {
       names: 'pineapple, pineapple rings',
+      recipePack: '900 g',
+      pieceGrams: 900,
       days: [2, 6, 300],
       art: 'pineapple',
       varieties: [

@@ -9,9 +9,10 @@ const poultry = defineFoods({ ...MEAT, days: [null, 2, 270], pack: '600 g', art:
     varieties: [
       {
         names: 'chicken breasts, chicken fillets, chicken cutlets, chicken breast meat',
+        pieceGrams: 200,
         art: 'chicken-breast',
         varieties: [
-          'chicken tenders, chicken tenderloins, chicken mini fillets',
+          { names: 'chicken tenders, chicken tenderloins, chicken mini fillets', pieceGrams: 50 },
           {
             names: 'frozen chicken breasts',
             ...FROZEN,
@@ -20,7 +21,7 @@ const poultry = defineFoods({ ...MEAT, days: [null, 2, 270], pack: '600 g', art:
           },
         ],
       },
-      'chicken thighs, chicken thigh cutlets',
+      { names: 'chicken thighs, chicken thigh cutlets', pieceGrams: 120 },
       'chicken drumsticks, drumsticks',
       'chicken legs, chicken leg quarters, chicken marylands',
       {

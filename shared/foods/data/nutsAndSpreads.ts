@@ -70,7 +70,7 @@ const spreads = defineFoods({ ...PANTRY, days: [365, 180, null], pack: '340 g', 
     art: 'nut-butter-jar',
     contains: ['tree_nut', 'peanut'],
     varieties: [
-      { names: 'peanut butter, creamy peanut butter, peanut paste', contains: ['peanut'] },
+      { names: 'peanut butter, creamy peanut butter, peanut paste, pb', contains: ['peanut'] },
       { names: 'almond butter, creamy almond butter', contains: ['tree_nut'] },
       { names: 'cashew butter', contains: ['tree_nut'] },
       { names: 'sunflower seed butter, sunflower butter, sunbutter, seed butter', contains: [] },

@@ -7,7 +7,13 @@ const FRESH = {
   pack: '30 g',
   art: 'herb',
 } as const;
-const SPICE = { category: 'spice', location: 'pantry', pack: '45 g', art: 'spice-jar' } as const;
+const SPICE = {
+  category: 'spice',
+  location: 'pantry',
+  pack: '45 g',
+  recipePack: '20 tsp',
+  art: 'spice-jar',
+} as const;
 
 const freshHerbs = defineFoods({ ...FRESH, days: [2, 7, 45] }, [
   {
@@ -74,7 +80,7 @@ const driedHerbs = defineFoods({ ...SPICE, days: [540, null, null], pack: '15 g'
       'herbes de provence, herbs de provence',
     ],
   },
-  'bay leaves, bay',
+  { names: 'bay leaves, bay', recipePack: '20 pcs' },
   'marjoram, marjoram leaves',
   'dried basil, dried basil leaves',
   'dried parsley, parsley flakes',
@@ -86,11 +92,11 @@ const driedHerbs = defineFoods({ ...SPICE, days: [540, null, null], pack: '15 g'
   'dried cilantro',
   'savory, summer savory',
   'lavender, lavender flowers, lavender buds',
-  'bouquet garni',
+  { names: 'bouquet garni', recipePack: '8 pcs' },
   'rose petals, rose buds',
-  'hibiscus, hibiscus flowers',
+  { names: 'hibiscus, hibiscus flowers', pack: '100 g' },
   'chamomile, chamomile flowers',
-  'corn husks',
+  { names: 'corn husks', pack: '170 g' },
   'filé powder, gumbo filé',
   'dried fenugreek leaves, kasuri methi, fenugreek leaves',
   { names: 'dried chives', contains: ['allium'] },
@@ -100,7 +106,7 @@ const spices = defineFoods({ ...SPICE, days: [900, null, null] }, [
   { names: 'cumin, ground cumin, cumin powder', varieties: ['cumin seeds, jeera'] },
   { names: 'ground coriander, coriander powder, dried coriander', varieties: ['coriander seeds'] },
   'cinnamon, ground cinnamon, cinnamon powder',
-  'cinnamon sticks, cinnamon quills, cassia bark, stick cinnamon',
+  { names: 'cinnamon sticks, cinnamon quills, cassia bark, stick cinnamon', recipePack: '6 pcs' },
   'turmeric, turmeric powder, haldi',
   'ground ginger, ginger powder, dried ginger, powdered ginger',
   'nutmeg',
@@ -108,7 +114,7 @@ const spices = defineFoods({ ...SPICE, days: [900, null, null] }, [
   'cloves, clove powder',
   'allspice, allspice berries',
   'cardamom, cardamom pods, green cardamom, green cardamom pods, cardamom seeds, cardamom powder, black cardamom',
-  'star anise, star anise pods',
+  { names: 'star anise, star anise pods', recipePack: '10 pcs' },
   'aniseed, anise, anise seeds',
   'fennel seeds, ground fennel',
   'caraway seeds, caraway',
@@ -119,9 +125,9 @@ const spices = defineFoods({ ...SPICE, days: [900, null, null] }, [
   'juniper berries',
   'sumac',
   'grains of paradise',
-  'dried limes, black limes',
+  { names: 'dried limes, black limes', recipePack: '6 pcs' },
   'mahlab',
-  'licorice root',
+  { names: 'licorice root', pack: '45 g' },
   'fennel pollen',
   'curing salt, pink curing salt',
   'meat tenderizer',
@@ -186,7 +192,11 @@ const chiliSpices = defineFoods({ ...SPICE, days: [730, null, null], contains: [
       "aleppo pepper, pul biber, urfa pepper, urfa biber, espelette pepper, piment d'espelette, aleppo chili, aleppo chili flakes, aleppo pepper flakes",
     ],
   },
-  'dried chilies, dried red chilies, ancho chilies, guajillo chilies, chiles de árbol, pasilla chilies, dried chili peppers, new mexico chilies, árbol chilies, kashmiri chilies, morita chilies',
+  {
+    names:
+      'dried chilies, dried red chilies, ancho chilies, guajillo chilies, chiles de árbol, pasilla chilies, dried chili peppers, new mexico chilies, árbol chilies, kashmiri chilies, morita chilies',
+    pack: '45 g',
+  },
 ]);
 
 const blends = defineFoods({ ...SPICE, days: [540, null, null] }, [
@@ -222,7 +232,7 @@ const blends = defineFoods({ ...SPICE, days: [540, null, null] }, [
       'seasoning, all-purpose seasoning, seasoning blend, seasoning mix, spice mix, spice rub, grill seasoning, montreal steak seasoning, greek seasoning, chicken seasoning, dry rub, blackening seasoning',
     contains: ['allium', 'nightshade'],
     varieties: [
-      'taco seasoning, taco seasoning mix, fajita seasoning',
+      { names: 'taco seasoning, taco seasoning mix, fajita seasoning', pack: '30 g' },
       'cajun seasoning, creole seasoning, cajun spice',
       'jerk seasoning',
       'seasoned salt, seasoning salt, chicken salt',
@@ -241,8 +251,8 @@ const blends = defineFoods({ ...SPICE, days: [540, null, null] }, [
     art: 'leafy-green',
     varieties: ['nori, nori sheets, seaweed sheets'],
   },
-  { names: 'bonito flakes, katsuobushi', contains: ['fish'] },
-  { names: 'dried shrimp', contains: ['crustacean'] },
+  { names: 'bonito flakes, katsuobushi', pack: '40 g', contains: ['fish'] },
+  { names: 'dried shrimp', pack: '100 g', contains: ['crustacean'] },
   {
     names: 'crispy onions, fried onions, fried shallots, crispy shallots, crispy fried onions',
     pack: '100 g',

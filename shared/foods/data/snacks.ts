@@ -18,7 +18,8 @@ const savorySnacks = defineFoods(
       ],
     },
     {
-      names: 'tortilla chips, corn chips, nacho chips, corn tortilla chips, fritos',
+      names:
+        'tortilla chips, corn chips, nacho chips, corn tortilla chips, tortilla strips, fritos',
       pack: '200 g',
       varieties: [
         { names: 'cheese tortilla chips, doritos', contains: ['milk', 'allium', 'nightshade'] },

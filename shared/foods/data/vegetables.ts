@@ -7,6 +7,8 @@ const alliums = defineFoods(
   [
     {
       names: 'onions',
+      pack: '3 pcs',
+      pieceGrams: 150,
       location: 'pantry',
       days: [30, 60, 300],
       varieties: [
@@ -14,7 +16,7 @@ const alliums = defineFoods(
         'red onions, purple onions',
         'white onions',
         'sweet onions, vidalia onions',
-        'shallots, eschalots, banana shallots, echalion shallots',
+        { names: 'shallots, eschalots, banana shallots, echalion shallots', pieceGrams: 40 },
         { names: 'pearl onions, cipollini onions, button onions', pack: '300 g' },
         { names: 'frozen onions', ...FROZEN, pack: '500 g' },
       ],
@@ -29,6 +31,8 @@ const alliums = defineFoods(
     {
       names:
         'garlic, garlic cloves, cloves garlic, cloves of garlic, garlic bulbs, bulb of garlic, bulb garlic, roasted garlic, elephant garlic',
+      recipePack: '50 g',
+      pieceGrams: 50,
       location: 'pantry',
       days: [30, 14, 30],
       art: 'garlic',
@@ -41,7 +45,7 @@ const alliums = defineFoods(
         },
       ],
     },
-    { names: 'leeks', art: 'spring-onion' },
+    { names: 'leeks', pieceGrams: 200, art: 'spring-onion' },
     {
       names: 'wild garlic, ramps, ramsons, garlic scapes',
       days: [1, 4, 180],
@@ -56,6 +60,7 @@ const roots = defineFoods(
   [
     {
       names: 'potatoes, spuds, white potatoes, brushed potatoes',
+      pieceGrams: 200,
       location: 'pantry',
       days: [30, 14, 300],
       pack: '2 kg',
@@ -76,6 +81,7 @@ const roots = defineFoods(
     { names: 'canned potatoes', ...CANNED, contains: ['nightshade'] },
     {
       names: 'sweet potatoes, yams, kumara',
+      pieceGrams: 250,
       location: 'pantry',
       days: [18, 14, 300],
       pack: '1 kg',
@@ -83,6 +89,7 @@ const roots = defineFoods(
     },
     {
       names: 'carrots',
+      pieceGrams: 80,
       days: [4, 21, 300],
       pack: '1 kg',
       art: 'carrot',
@@ -199,6 +206,8 @@ const greens = defineFoods({ ...PRODUCE, days: [1, 5, null], pack: '200 g', art:
   { names: 'radicchio, treviso', days: [1, 14, null], pack: '1 pcs' },
   {
     names: 'cabbage, cabbage leaves',
+    recipePack: '900 g',
+    pieceGrams: 900,
     days: [3, 14, 300],
     pack: '1 pcs',
     art: 'cabbage',
@@ -240,6 +249,7 @@ const nightshades = defineFoods(
   [
     {
       names: 'tomatoes, salad tomatoes, vine tomatoes, truss tomatoes, red tomatoes',
+      pieceGrams: 120,
       location: 'pantry',
       days: [7, 7, 60],
       pack: '500 g',
@@ -258,6 +268,7 @@ const nightshades = defineFoods(
     {
       names:
         'bell peppers, peppers, capsicums, sweet peppers, sweet bell peppers, large pepper, medium pepper, small pepper, sliced pepper, diced pepper, chopped pepper',
+      pieceGrams: 160,
       varieties: [
         'red bell peppers, red peppers, red capsicums, sweet red peppers, red sweet peppers, romano peppers, pointed peppers',
         'green bell peppers, green peppers, green capsicums, sweet green peppers',
@@ -284,7 +295,7 @@ const nightshades = defineFoods(
       art: 'hot-pepper',
     },
     { names: 'padrón peppers, shishito peppers', pack: '150 g', art: 'hot-pepper' },
-    { names: 'eggplant, aubergine, brinjal', days: [2, 6, 210], art: 'eggplant' },
+    { names: 'eggplant, aubergine, brinjal', pieceGrams: 350, days: [2, 6, 210], art: 'eggplant' },
   ],
 );
 
@@ -292,10 +303,12 @@ const gourds = defineFoods({ ...PRODUCE, days: [3, 7, 300], pack: '1 pcs', art: 
   {
     names:
       'cucumber, persian cucumber, lebanese cucumber, continental cucumber, kirby cucumber, hothouse cucumber, pickling cucumber',
+    pieceGrams: 300,
     days: [2, 6, null],
   },
   {
     names: 'zucchini, courgette',
+    pieceGrams: 200,
     varieties: ['summer squash, yellow squash, pattypan squash', 'marrow'],
   },
   {
@@ -353,6 +366,7 @@ const otherVegetables = defineFoods(
   [
     {
       names: 'broccoli, broccoli crowns, calabrese',
+      pieceGrams: 400,
       pack: '400 g',
       art: 'broccoli',
       varieties: [
@@ -367,6 +381,7 @@ const otherVegetables = defineFoods(
     { names: 'broccoli rabe, rapini, broccoli raab', art: 'broccoli' },
     {
       names: 'cauliflower, cauliflower steaks',
+      pieceGrams: 700,
       pack: '1 pcs',
       art: 'cauliflower',
       varieties: ['romanesco', { names: 'frozen cauliflower', ...FROZEN, pack: '500 g' }],
