@@ -15,7 +15,7 @@ test('what a recipe lacks is listed, ticked and moved into the inventory', async
   await page.getByRole('checkbox', { name: /^Rice, 150 g/ }).click();
   await clickButton(page, 'Add 1 to inventory');
   await clickButton(page, 'Add 1 item');
-  await expect(page.getByRole('button', { name: /^Rice, 150 g/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Rice, 1 kg/ })).toBeVisible();
 
   await openTab(page, 'Plan');
   await expect(page.getByRole('checkbox', { name: /^Eggs/ })).toBeVisible();

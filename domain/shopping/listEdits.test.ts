@@ -75,3 +75,7 @@ test.each([
 ])('"%s" goes to the review as %j', (text, expected) => {
   expect(typeEntries(text).flatMap(toReviewLines)).toMatchObject([expected]);
 });
+
+test('a household good goes to the review as not food', () => {
+  expect(typeEntries('toilet roll').flatMap(toReviewLines)).toMatchObject([{ isFood: false }]);
+});

@@ -1,9 +1,14 @@
+import { findFood } from '../../shared/foods';
 import { parseItemList, type ItemListOptions } from '../../shared/itemList';
+import { isHouseholdGood } from '../../shared/itemList/householdGoods';
 import { MAX_NAME_LENGTH, MAX_QUANTITY, MAX_REVIEW_ITEMS, MIN_QUANTITY } from '../../shared/limits';
 import { isIncludedByDefault, type ParsedLine } from '../../shared/parsedLine';
-import { sumNeeds } from './amounts';
+import { getUnitKind, type Amount } from '../../shared/units';
+import { sumNeeds, toBase } from './amounts';
 import type { FoodNeed } from './listEdits';
 import type { ShoppingEntry } from './shoppingEntry';
+
+type Purchase = Pick<ParsedLine, 'quantity' | 'unit' | 'isPackCount'>;
 
 /** Parses typed text into lines, or into the message to show beside the field. */
 export function parseTypedEntries(
@@ -14,7 +19,8 @@ export function parseTypedEntries(
   if (lines.length === 0) return { error: 'Type what to buy, like “milk” or “6 eggs”.' };
   if (lines.length > MAX_REVIEW_ITEMS)
     return { error: `Add up to ${MAX_REVIEW_ITEMS} things at a time.` };
-  const invalidLine = lines.find(line => !isIncludedByDefault(line));
+  // Household goods belong on a shopping list, though not in the inventory.
+  const invalidLine = lines.find(line => !isIncludedByDefault({ ...line, isFood: true }));
   if (!invalidLine) return { lines };
   return {
     error: `Check “${invalidLine.name}”. Names go up to ${MAX_NAME_LENGTH} characters, and amounts from ${MIN_QUANTITY} to ${MAX_QUANTITY}.`,
@@ -27,18 +33,43 @@ export function toTypedNeed({ name, quantity, unit, isPackCount }: ParsedLine): 
   return { name, need: { amount, isPackCount, source: null } };
 }
 
-/** Returns the review lines of a ticked entry: one for each of its amounts. */
-export function toReviewLines(entry: ShoppingEntry): (ParsedLine & { shoppingEntryId: string })[] {
-  const { amounts, packCount } = sumNeeds(entry.needs);
-  // Nobody buys a spoonful: it stands for a pack, whose size the review proposes.
-  const purchases = amounts
-    .filter(({ unit }) => unit !== 'tsp' && unit !== 'tbsp')
-    .map(amount => ({ ...amount, isPackCount: false }));
+function isSpoonAmount({ unit }: Amount): boolean {
+  return unit === 'tsp' || unit === 'tbsp';
+}
+
+/**
+ * Returns the number of typical packs that hold `amount`, which a recipe needs: nobody buys 20 g
+ * of mince or a spoonful of honey. Null where `amount` is bought as it is.
+ */
+function countPacks(name: string, amount: Amount): number | null {
+  const packSize = findFood(name)?.packSize;
+  if (packSize && getUnitKind(packSize.unit) === getUnitKind(amount.unit)) {
+    return Math.ceil(toBase(amount) / toBase(packSize));
+  }
+  return isSpoonAmount(amount) ? 1 : null;
+}
+
+function listPurchases({ name, needs }: ShoppingEntry): Purchase[] {
+  const { amounts, packCount: typedPackCount } = sumNeeds(needs);
+  const hasTypedAmount = needs.some(need => need.amount && !need.isPackCount && !need.source);
+  const purchases: Purchase[] = [];
+  let packCount = typedPackCount;
+  for (const amount of amounts) {
+    const isExact = hasTypedAmount && !isSpoonAmount(amount);
+    const neededPackCount = isExact ? null : countPacks(name, amount);
+    if (neededPackCount === null) purchases.push({ ...amount, isPackCount: false });
+    else packCount = Math.max(packCount, neededPackCount);
+  }
   if (packCount > 0 || purchases.length === 0) {
     purchases.push({ quantity: packCount || 1, unit: 'pcs', isPackCount: true });
   }
+  return purchases;
+}
+
+/** Returns the review lines of a ticked entry. The review proposes the size of its packs. */
+export function toReviewLines(entry: ShoppingEntry): (ParsedLine & { shoppingEntryId: string })[] {
   const name = entry.name.charAt(0).toUpperCase() + entry.name.slice(1, MAX_NAME_LENGTH);
-  return purchases.map(purchase => ({
+  return listPurchases(entry).map(purchase => ({
     ...purchase,
     quantity: Math.min(Math.max(purchase.quantity, MIN_QUANTITY), MAX_QUANTITY),
     rawText: name,
@@ -46,7 +77,7 @@ export function toReviewLines(entry: ShoppingEntry): (ParsedLine & { shoppingEnt
     price: null,
     discount: 0,
     confidence: 1,
-    isFood: true,
+    isFood: !isHouseholdGood(name),
     location: null,
     useBy: null,
     shoppingEntryId: entry.id,

@@ -18,6 +18,7 @@ import { planWeek } from '../planning/planWeek';
 import { sumNeeds } from './amounts';
 import { addNeeds, toggleEntry } from './listEdits';
 import { isListBehindPlan } from './listView';
+import { toReviewLines } from './parsedLines';
 import { listPlanNeeds, listRecipeNeeds } from './recipeNeeds';
 
 const PILAF = buildDish('Pilaf', { rice: 200 });
@@ -140,4 +141,17 @@ describe('the plan', () => {
       }),
     );
   });
+});
+
+test('a shortfall in grams rounds up to a whole number', () => {
+  const [entry] = addRecipe([], PILAF, [buildStock('Rice', 141.75, 'g')]);
+  expect(sumNeeds(entry.needs).amounts).toEqual([{ quantity: 59, unit: 'g' }]);
+});
+
+test.each([
+  [2, 1],
+  [12, 2],
+])('the rice for %i servings goes to the review as %i typical packs', (servings, quantity) => {
+  const lines = addRecipe([], PILAF, [], servings).flatMap(toReviewLines);
+  expect(lines).toMatchObject([{ quantity, unit: 'pcs', isPackCount: true }]);
 });

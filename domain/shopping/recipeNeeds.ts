@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../../shared/dates';
+import type { Unit } from '../../shared/enums';
 import { createRestrictionCheck, normalizeName, type Restrictions } from '../../shared/foods';
-import { fromBaseQuantity } from '../../shared/units';
+import { fromBaseQuantity, type Amount } from '../../shared/units';
 import type { InventoryItem } from '../inventory/item';
 import { isCovered } from '../matching/allocation';
 import { matchRecipe, type RecipeMatch } from '../matching/matchRecipe';
@@ -23,6 +24,12 @@ interface RecipeListing {
   today: CalendarDate;
 }
 
+/** Grams and millilitres round up to a whole number: a 5 oz bag leaves 58.25 g of 200 g to buy. */
+function toNeededAmount(baseQuantity: number, unit: Unit): Amount {
+  const quantity = fromBaseQuantity(baseQuantity, unit);
+  return { quantity: unit === 'g' || unit === 'ml' ? Math.ceil(quantity) : quantity, unit };
+}
+
 /** Returns what the required lines of `match` are short of or lack, in the recipe's units. */
 function getNeeds(match: RecipeMatch, isPlanned: boolean): FoodNeed[] {
   const { recipe, servings } = match;
@@ -32,10 +39,7 @@ function getNeeds(match: RecipeMatch, isPlanned: boolean): FoodNeed[] {
     .map(({ ingredient, amount, unallocatedBaseQuantity }) => ({
       name: ingredient.name,
       need: {
-        amount: amount && {
-          quantity: fromBaseQuantity(unallocatedBaseQuantity, amount.unit),
-          unit: amount.unit,
-        },
+        amount: amount && toNeededAmount(unallocatedBaseQuantity, amount.unit),
         isPackCount: false,
         source,
       },
