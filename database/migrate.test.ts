@@ -1,7 +1,7 @@
 import { expectAtomic } from '../test-utils/expectAtomic';
 import { TestSqlite } from '../test-utils/testSqlite';
 import { openDatabase } from '.';
-import { migrate, NewerSchemaError } from './migrate';
+import { applyMigrations, NewerSchemaError } from './migrate';
 
 const CREATE_NOTES = ['CREATE TABLE notes (id TEXT PRIMARY KEY)'];
 const ADD_BODY = ["ALTER TABLE notes ADD COLUMN body TEXT NOT NULL DEFAULT ''"];
@@ -14,17 +14,19 @@ test('a failure at any statement of the first launch leaves no partial schema', 
 
 test('only the pending migrations run, and rows are kept', async () => {
   const sqlite = new TestSqlite();
-  await migrate(await sqlite.open(), [CREATE_NOTES]);
+  await applyMigrations(await sqlite.open(), [CREATE_NOTES]);
   sqlite.execute({ sql: "INSERT INTO notes VALUES ('a')" });
 
-  await migrate(await sqlite.open(), [CREATE_NOTES, ADD_BODY]);
+  await applyMigrations(await sqlite.open(), [CREATE_NOTES, ADD_BODY]);
 
   expect(sqlite.dump()).toEqual({ notes: [{ id: 'a', body: '' }] });
 });
 
 test('a database from a newer version is refused', async () => {
   const sqlite = new TestSqlite();
-  await migrate(await sqlite.open(), [CREATE_NOTES, ADD_BODY]);
+  await applyMigrations(await sqlite.open(), [CREATE_NOTES, ADD_BODY]);
 
-  await expect(migrate(await sqlite.open(), [CREATE_NOTES])).rejects.toThrow(NewerSchemaError);
+  await expect(applyMigrations(await sqlite.open(), [CREATE_NOTES])).rejects.toThrow(
+    NewerSchemaError,
+  );
 });

@@ -8,7 +8,7 @@ export class NewerSchemaError extends Error {
 }
 
 /** Applies the pending `migrations` in one transaction, together with the new version number. */
-export async function migrate(
+export async function applyMigrations(
   connection: SqliteConnection,
   migrations: readonly Migration[],
 ): Promise<void> {

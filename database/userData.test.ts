@@ -10,13 +10,13 @@ import { readUserData, replaceUserData } from './userData';
 const TABLES_LEFT_OUT = ['captures', 'cookSessions', 'reviewLines'];
 const SETTINGS_LEFT_OUT = ['catalogue'];
 
-const restore = (database, data) =>
+const restoreUserData = (database, data) =>
   database.transact(transaction => replaceUserData(transaction, data));
 
 async function copyToNewPhone() {
   const sqlite = new TestSqlite();
   const { database } = await createHouseholdDatabase();
-  await restore(await openDatabase(sqlite), await readUserData(database));
+  await restoreUserData(await openDatabase(sqlite), await readUserData(database));
   return sqlite.dump();
 }
 
@@ -59,7 +59,7 @@ test('a restore removes what the backup lacks', async () => {
     ]),
   );
 
-  await restore(database, emptyData);
+  await restoreUserData(database, emptyData);
 
   expect(await readUserData(database)).toEqual(emptyData);
 });
@@ -67,7 +67,7 @@ test('a restore removes what the backup lacks', async () => {
 test('a restore keeps the catalogue and pending reviews', async () => {
   const { sqlite, database } = await createHouseholdDatabase();
 
-  await restore(database, SAMPLE_USER_DATA);
+  await restoreUserData(database, SAMPLE_USER_DATA);
 
   expect(await recipesTable.find(database, 'catalogue-recipe')).not.toBeNull();
   expect(sqlite.dump().reviewLines).toHaveLength(1);
@@ -77,7 +77,10 @@ test('a restore normalizes names with the current lexicon', async () => {
   const { database } = await createHouseholdDatabase();
   const [item] = SAMPLE_USER_DATA.items;
 
-  await restore(database, { ...SAMPLE_USER_DATA, items: [{ ...item, normalizedName: 'stale' }] });
+  await restoreUserData(database, {
+    ...SAMPLE_USER_DATA,
+    items: [{ ...item, normalizedName: 'stale' }],
+  });
 
   expect((await readUserData(database)).items).toEqual([item]);
 });
@@ -86,5 +89,5 @@ test('a restore is atomic', async () => {
   const { sqlite, database } = await createHouseholdDatabase();
   const items = SAMPLE_USER_DATA.items.slice(1);
 
-  await expectAtomic(sqlite, () => restore(database, { ...SAMPLE_USER_DATA, items }));
+  await expectAtomic(sqlite, () => restoreUserData(database, { ...SAMPLE_USER_DATA, items }));
 });

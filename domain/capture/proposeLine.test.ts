@@ -9,7 +9,7 @@ import { isAmountEstimated } from './reviewLine';
 const PURCHASED_AT = '2026-05-10';
 const ONE_PACK = { quantity: 1, unit: 'pcs', isPackCount: true };
 
-function propose(overrides) {
+function proposeTestLine(overrides) {
   return proposeLine(buildParsedLine(overrides), PURCHASED_AT);
 }
 
@@ -18,11 +18,11 @@ test.each([
   [{ confidence: 0.59 }, false, 'not_sure'],
   [{ isFood: false }, false, 'not_food'],
 ])('a line with %j has isIncluded %s and doubt %s', (overrides, isIncluded, doubt) => {
-  expect(propose(overrides)).toMatchObject({ isIncluded, doubt });
+  expect(proposeTestLine(overrides)).toMatchObject({ isIncluded, doubt });
 });
 
 test('the lexicon proposes the category, the location and an estimated date', () => {
-  expect(propose({ name: 'Spinach' }).draft).toMatchObject({
+  expect(proposeTestLine({ name: 'Spinach' }).draft).toMatchObject({
     category: 'produce',
     location: 'fridge',
     useBy: addDays(PURCHASED_AT, findFood('spinach').shelfLifeDays.fridge),
@@ -32,29 +32,32 @@ test('the lexicon proposes the category, the location and an estimated date', ()
 
 test('a stated location and date override the lexicon', () => {
   expect(
-    propose({ name: 'Spinach', location: 'freezer', useBy: '2026-06-01' }).draft,
+    proposeTestLine({ name: 'Spinach', location: 'freezer', useBy: '2026-06-01' }).draft,
   ).toMatchObject({ location: 'freezer', useBy: '2026-06-01', isUseByEstimated: false });
 });
 
 test('packs of an unstated size become an estimate from the typical pack', () => {
   const { quantity, unit } = findFood('rice').packSize;
 
-  const line = propose({ ...ONE_PACK, quantity: 2 });
+  const line = proposeTestLine({ ...ONE_PACK, quantity: 2 });
 
   expect(line.draft).toMatchObject({ quantity: 2 * quantity, unit });
   expect(isAmountEstimated(line)).toBe(true);
 });
 
 test('a carton of eggs is about twelve', () => {
-  expect(propose({ ...ONE_PACK, name: 'Eggs' }).draft).toMatchObject({ quantity: 12, unit: 'pcs' });
+  expect(proposeTestLine({ ...ONE_PACK, name: 'Eggs' }).draft).toMatchObject({
+    quantity: 12,
+    unit: 'pcs',
+  });
 });
 
 test('a stated count of eggs is not multiplied', () => {
-  expect(propose({ name: 'Eggs', quantity: 6, unit: 'pcs' }).draft.quantity).toBe(6);
+  expect(proposeTestLine({ name: 'Eggs', quantity: 6, unit: 'pcs' }).draft.quantity).toBe(6);
 });
 
 test('a pack of an unknown food stays one piece and is no estimate', () => {
-  const line = propose({ ...ONE_PACK, name: 'Xyzzy' });
+  const line = proposeTestLine({ ...ONE_PACK, name: 'Xyzzy' });
 
   expect(line.draft).toMatchObject({ quantity: 1, unit: 'pcs' });
   expect(isAmountEstimated(line)).toBe(false);
@@ -68,7 +71,7 @@ test.each([
   [{ price: -0.5 }, { pricePaid: null }],
   [{ price: 1e9 }, { pricePaid: null }],
 ])('an invalid value in %j is replaced and the line starts unchecked', (overrides, draft) => {
-  expect(propose(overrides)).toMatchObject({ draft, isIncluded: false });
+  expect(proposeTestLine(overrides)).toMatchObject({ draft, isIncluded: false });
 });
 
 test('any parsed line gives a valid item', () => {
@@ -81,7 +84,7 @@ test('any parsed line gives a valid item', () => {
   });
   fc.assert(
     fc.property(lines, overrides => {
-      const { name, quantity, pricePaid } = propose(overrides).draft;
+      const { name, quantity, pricePaid } = proposeTestLine(overrides).draft;
       expect(foodNameSchema.parse(name)).toBe(name);
       expect(isQuantityInRange(quantity)).toBe(true);
       expect(pricePaid ?? 0).toBeGreaterThanOrEqual(0);
@@ -94,5 +97,5 @@ test.each([
   ['Sourdough bread', { quantity: 700, unit: 'g' }],
   ['Cumin', { quantity: 20, unit: 'tsp' }],
 ])('a pack of %s is proposed in the unit kind that recipes use', (name, amount) => {
-  expect(propose({ ...ONE_PACK, name }).draft).toMatchObject(amount);
+  expect(proposeTestLine({ ...ONE_PACK, name }).draft).toMatchObject(amount);
 });

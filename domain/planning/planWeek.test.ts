@@ -20,16 +20,16 @@ const RISOTTO = buildDish('Risotto', { mushrooms: 200 });
 const PILAF = buildDish('Pilaf', { rice: 200 });
 const SATAY = buildDish('Satay', { peanuts: 100 });
 
-function plan(household, meals = []) {
+function planHouseholdWeek(household, meals = []) {
   return [...planWeek(buildPlanContext(household), meals, createIdSequence())].sort(compareMeals);
 }
 
 function planTitles(household, meals = []) {
-  return plan(household, meals).map(meal => meal.recipeTitle);
+  return planHouseholdWeek(household, meals).map(meal => meal.recipeTitle);
 }
 
 function getPlannedAllocations(household) {
-  const meals = plan(household);
+  const meals = planHouseholdWeek(household);
   const { matchesByMealId } = allocatePlan(buildPlanContext(household), meals);
   return meals.flatMap(({ id, date }) =>
     matchesByMealId
@@ -73,7 +73,9 @@ describe('choosing meals', () => {
   });
 
   test('plans for the household size', () => {
-    expect(plan({ recipes: [PILAF], preferences: { householdSize: 5 } })[0].servings).toBe(5);
+    expect(
+      planHouseholdWeek({ recipes: [PILAF], preferences: { householdSize: 5 } })[0].servings,
+    ).toBe(5);
   });
 
   test('suggests swaps that are not in the plan', () => {
@@ -100,18 +102,20 @@ describe('planning again', () => {
   });
 
   test('keeps the servings of a replaced meal', () => {
-    expect(plan(household, [buildMeal(PILAF, 0, { servings: 6 })])[0].servings).toBe(6);
+    expect(planHouseholdWeek(household, [buildMeal(PILAF, 0, { servings: 6 })])[0].servings).toBe(
+      6,
+    );
   });
 
   test.each([{ isLocked: true }, { cookEventId: 'event' }])('keeps a meal with %j', fields => {
     const meal = buildMeal(PILAF, 0, fields);
-    expect(plan(household, [meal])).toEqual([meal]);
+    expect(planHouseholdWeek(household, [meal])).toEqual([meal]);
   });
 
   test('plans a meal beside a locked dessert', () => {
     const tart = buildDish('Tart', { apples: 300 }, { mealType: 'dessert' });
     const meals = [buildMeal(tart, 0, { isLocked: true }), buildMeal(PILAF, 0)];
-    expect(plan({ ...household, recipes: [PILAF, SAAG, tart] }, meals)).toMatchObject([
+    expect(planHouseholdWeek({ ...household, recipes: [PILAF, SAAG, tart] }, meals)).toMatchObject([
       { id: 'Pilaf:0', recipeTitle: 'Saag' },
       { id: 'Tart:0', recipeTitle: 'Tart' },
     ]);
@@ -120,7 +124,7 @@ describe('planning again', () => {
   test('keeps the leftovers of a meal that was cooked yesterday', () => {
     const source = buildMeal(PILAF, -1, { cookEventId: 'event' });
     const meals = [source, buildMeal(PILAF, 0, { sourceMealId: source.id })];
-    expect(plan(household, meals)).toEqual(meals);
+    expect(planHouseholdWeek(household, meals)).toEqual(meals);
   });
 
   test('reserves stock for a locked meal later in the week', () => {
@@ -156,13 +160,17 @@ describe('for any household', () => {
     assertProperty(household => {
       const items = [...household.items].reverse();
       const recipes = [...household.recipes].reverse();
-      expect(plan({ ...household, items, recipes })).toEqual(plan(household));
+      expect(planHouseholdWeek({ ...household, items, recipes })).toEqual(
+        planHouseholdWeek(household),
+      );
     });
   });
 
   test('planning again changes nothing', () => {
     assertProperty(household => {
-      expect(plan(household, plan(household))).toEqual(plan(household));
+      expect(planHouseholdWeek(household, planHouseholdWeek(household))).toEqual(
+        planHouseholdWeek(household),
+      );
     });
   });
 
@@ -188,7 +196,10 @@ describe('for any household', () => {
 
   test('no meal has an allergen of the household', () => {
     assertProperty(household => {
-      for (const { recipeId } of plan({ ...household, preferences: { allergens: ['peanut'] } })) {
+      for (const { recipeId } of planHouseholdWeek({
+        ...household,
+        preferences: { allergens: ['peanut'] },
+      })) {
         const { ingredients } = household.recipes.find(({ id }) => id === recipeId);
         expect(ingredients.map(({ name }) => name)).not.toContain('peanuts');
       }
@@ -197,7 +208,7 @@ describe('for any household', () => {
 
   test('every meal fits the schedule', () => {
     assertProperty(household => {
-      for (const { recipeId, date } of plan(household)) {
+      for (const { recipeId, date } of planHouseholdWeek(household)) {
         const { totalMinutes } = household.recipes.find(({ id }) => id === recipeId);
         const maxMinutes = getMaxMinutes(household.schedule, date, { defaultMaxMinutes: null });
         expect(getScheduleDay(household.schedule, date).isCookingDay).toBe(true);
@@ -216,7 +227,7 @@ describe('for any household', () => {
   test('the stock is not changed', () => {
     assertProperty(household => {
       const serializedItems = JSON.stringify(household.items);
-      plan(household);
+      planHouseholdWeek(household);
       expect(JSON.stringify(household.items)).toBe(serializedItems);
     });
   });

@@ -39,19 +39,19 @@ test('Skip on the first screen opens Inventory with the defaults', async () => {
 
 test('every answer is saved', async () => {
   const app = await renderFreshInstall();
-  const choose = (role, name) => app.user.press(screen.getByRole(role, { name }));
+  const chooseOption = (role, name) => app.user.press(screen.getByRole(role, { name }));
 
   await pressButton('Get started');
-  await choose('radio', '3 people');
+  await chooseOption('radio', '3 people');
   await pressButton('Continue');
-  await choose('checkbox', 'Vegetarian');
+  await chooseOption('checkbox', 'Vegetarian');
   await pressButton('Continue');
-  await choose('checkbox', 'Peanuts');
-  await choose('checkbox', 'Lactose');
+  await chooseOption('checkbox', 'Peanuts');
+  await chooseOption('checkbox', 'Lactose');
   await pressButton('Continue');
-  await choose('checkbox', 'Greek');
+  await chooseOption('checkbox', 'Greek');
   await pressButton('Continue');
-  await choose('radio', 'Up to 30 minutes');
+  await chooseOption('radio', 'Up to 30 minutes');
   await pressButton('Open my pantry');
 
   await expectInventoryWith(app, {

@@ -6,7 +6,7 @@ import { scheduleReminders } from './scheduleReminders';
 const TOMORROW = addDays(TODAY, 1);
 const buildItem = (name, useBy = TOMORROW) => buildStock(name, 1, 'pcs', { useBy });
 
-async function schedule(device, settings, items = [buildItem('Milk')]) {
+async function scheduleAndGetReminders(device, settings, items = [buildItem('Milk')]) {
   await scheduleReminders(
     { device },
     { items, settings: { isEnabled: true, hour: 17, minute: 0, ...settings } },
@@ -17,7 +17,7 @@ async function schedule(device, settings, items = [buildItem('Milk')]) {
 const getTimes = reminders => reminders.map(({ deliverAt }) => deliverAt);
 
 test('reminders are due at the chosen time', async () => {
-  const reminders = await schedule(createFakeDevice(), { hour: 18, minute: 30 });
+  const reminders = await scheduleAndGetReminders(createFakeDevice(), { hour: 18, minute: 30 });
 
   expect(getTimes(reminders)).toEqual([
     toLocalInstant(TODAY, 18, 30),
@@ -26,25 +26,29 @@ test('reminders are due at the chosen time', async () => {
 });
 
 test('a time that has passed starts tomorrow', async () => {
-  const reminders = await schedule(createFakeDevice(), { hour: 9 });
+  const reminders = await scheduleAndGetReminders(createFakeDevice(), { hour: 9 });
 
   expect(getTimes(reminders)).toEqual([toLocalInstant(TOMORROW, 9)]);
 });
 
 test('a later time does not repeat the reminder that was delivered today', async () => {
   const device = createFakeDevice();
-  await schedule(device, { hour: 17 });
+  await scheduleAndGetReminders(device, { hour: 17 });
   device.state.now = toLocalInstant(TODAY, 18);
-  await schedule(device, { hour: 19 });
+  await scheduleAndGetReminders(device, { hour: 19 });
 
-  expect(getTimes(await schedule(device, { hour: 20 }))).toEqual([toLocalInstant(TOMORROW, 20)]);
+  expect(getTimes(await scheduleAndGetReminders(device, { hour: 20 }))).toEqual([
+    toLocalInstant(TOMORROW, 20),
+  ]);
 });
 
 test('a later time applies today if nothing was delivered', async () => {
   const device = createFakeDevice();
-  await schedule(device, { hour: 9 });
+  await scheduleAndGetReminders(device, { hour: 9 });
 
-  expect(getTimes(await schedule(device, { hour: 19 }))[0]).toEqual(toLocalInstant(TODAY, 19));
+  expect(getTimes(await scheduleAndGetReminders(device, { hour: 19 }))[0]).toEqual(
+    toLocalInstant(TODAY, 19),
+  );
 });
 
 test('a reminder names three foods and counts the rest', async () => {
@@ -54,7 +58,7 @@ test('a reminder names three foods and counts the rest', async () => {
     ...['Ham', 'Peas', 'Tofu'].map(name => buildItem(name, addDays(TODAY, 3))),
   ];
 
-  const [reminder] = await schedule(createFakeDevice(), {}, items);
+  const [reminder] = await scheduleAndGetReminders(createFakeDevice(), {}, items);
 
   expect(reminder).toMatchObject({
     title: '5 foods to use soon',
@@ -64,14 +68,14 @@ test('a reminder names three foods and counts the rest', async () => {
 
 test('turning reminders off cancels them', async () => {
   const device = createFakeDevice();
-  await schedule(device);
+  await scheduleAndGetReminders(device);
 
-  expect(await schedule(device, { isEnabled: false })).toEqual([]);
+  expect(await scheduleAndGetReminders(device, { isEnabled: false })).toEqual([]);
 });
 
 test('nothing is scheduled without permission', async () => {
   const device = createFakeDevice();
   device.state.permissions.notifications = 'denied';
 
-  expect(await schedule(device)).toEqual([]);
+  expect(await scheduleAndGetReminders(device)).toEqual([]);
 });

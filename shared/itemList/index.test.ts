@@ -8,9 +8,10 @@ import { parseItemList } from './index.ts';
 
 // A Sunday.
 const today = '2027-01-10';
-const parse = text => parseItemList(text, { today });
-const summarize = text => parse(text).map(line => `${line.quantity} ${line.unit} ${line.name}`);
-const getField = (text, field) => parse(text).map(line => line[field]);
+const parseList = text => parseItemList(text, { today });
+const summarizeList = text =>
+  parseList(text).map(line => `${line.quantity} ${line.unit} ${line.name}`);
+const getField = (text, field) => parseList(text).map(line => line[field]);
 
 describe('amounts', () => {
   it.each([
@@ -43,13 +44,13 @@ describe('amounts', () => {
     ['two packs of six eggs', '12 pcs Eggs'],
     ['three cloves of garlic', '9 g Garlic'],
   ])('reads "%s"', (text, expected) => {
-    expect(summarize(text)).toEqual([expected]);
+    expect(summarizeList(text)).toEqual([expected]);
   });
 
   it.each(['a dozen eggs and five hundred', 'a dozen eggs, five hundred'])(
     'ignores the amount with no name in "%s"',
     text => {
-      expect(summarize(text)).toEqual(['12 pcs Eggs']);
+      expect(summarizeList(text)).toEqual(['12 pcs Eggs']);
     },
   );
 
@@ -67,7 +68,7 @@ describe('amounts', () => {
   });
 
   it.each(['0 apples', '100000 g rice'])('leaves "%s" unchecked', text => {
-    expect(parse(text).map(isIncludedByDefault)).toEqual([false]);
+    expect(parseList(text).map(isIncludedByDefault)).toEqual([false]);
   });
 });
 
@@ -99,17 +100,17 @@ describe('names', () => {
   });
 
   it('keeps a food that the lexicon does not know', () => {
-    expect(summarize('200 g zorblax')).toEqual(['200 g Zorblax']);
+    expect(summarizeList('200 g zorblax')).toEqual(['200 g Zorblax']);
   });
 
   it('pairs amounts with the names before them in a list with no commas', () => {
-    expect(summarize('milk 2 l eggs 12')).toEqual(['2 l Milk', '12 pcs Eggs']);
+    expect(summarizeList('milk 2 l eggs 12')).toEqual(['2 l Milk', '12 pcs Eggs']);
   });
 
   it('reads every food of the lexicon as one line', () => {
     const misreadNames = foods
       .map(food => food.name)
-      .filter(name => summarize(`200 g ${name}`).join().toLowerCase() !== `200 g ${name}`);
+      .filter(name => summarizeList(`200 g ${name}`).join().toLowerCase() !== `200 g ${name}`);
     expect(misreadNames).toEqual([]);
   });
 });
@@ -124,7 +125,7 @@ describe('corrections', () => {
     ['two lemons, I mean limes', ['2 pcs Limes']],
     ['two lemons and milk, scratch that', ['2 pcs Lemons']],
   ])('reads "%s"', (text, expected) => {
-    expect(summarize(text)).toEqual(expected);
+    expect(summarizeList(text)).toEqual(expected);
   });
 });
 
@@ -171,7 +172,7 @@ describe('use-by dates', () => {
   });
 
   it.each(['03/04', '30 February'])('leaves the line unchecked for %s', date => {
-    expect(parse(`milk use by ${date}`).map(isIncludedByDefault)).toEqual([false]);
+    expect(parseList(`milk use by ${date}`).map(isIncludedByDefault)).toEqual([false]);
   });
 });
 
@@ -191,7 +192,7 @@ describe('pasted lists', () => {
     ['no-break spaces', '1.5\u00a0l milk\n6\u00a0eggs\nrice'],
     ['spreadsheet columns', 'Item\tQuantity\nmilk\t1.5\tl\neggs\t6\nrice'],
   ])('gives the lines of a clean list with %s', (_, text) => {
-    expect(summarize(text)).toEqual(['1.5 l Milk', '6 pcs Eggs', '1 pcs Rice']);
+    expect(summarizeList(text)).toEqual(['1.5 l Milk', '6 pcs Eggs', '1 pcs Rice']);
   });
 });
 
@@ -216,7 +217,7 @@ describe('arbitrary text', () => {
 
   it('gives only values in range', () => {
     const property = fc.property(text, input => {
-      expect(parse(input).filter(line => !isInRange(line))).toEqual([]);
+      expect(parseList(input).filter(line => !isInRange(line))).toEqual([]);
     });
     fc.assert(property, { seed: 1, numRuns: 2000 });
   });
@@ -224,7 +225,7 @@ describe('arbitrary text', () => {
   it.each(['milk ', 'two ', '1', '1,', 'a', 'point five ', 'zorblax ', '- ', '\n'])(
     'survives 20,000 repetitions of %j',
     repeated => {
-      expect(parse(repeated.repeat(20_000)).every(isInRange)).toBe(true);
+      expect(parseList(repeated.repeat(20_000)).every(isInRange)).toBe(true);
     },
   );
 });
