@@ -23,11 +23,11 @@ interface OpenDay {
  * leftovers, and take their stock first. A day that no recipe fits stays empty.
  */
 export function planWeek(context: PlanContext, meals: Meals, createId: () => string): Meals {
-  const keptMeals = getKeptMeals(context, meals);
-  const replacedMeals = meals.filter(meal => needsCooking(meal) && !keptMeals.includes(meal));
+  const fixedMeals = getFixedMeals(context, meals);
+  const replacedMeals = meals.filter(meal => needsCooking(meal) && !fixedMeals.includes(meal));
   const openDays = getPlanDates(context.today)
     .filter(date => getScheduleDay(context.schedule, date).isCookingDay)
-    .filter(date => !hasMainMealOn(context, keptMeals, date))
+    .filter(date => !hasMainMealOn(context, fixedMeals, date))
     .map(date => {
       // A replanned day keeps its row and its servings, which may have been changed for guests.
       const previousMeal = replacedMeals.find(meal => meal.date === date);
@@ -35,35 +35,35 @@ export function planWeek(context: PlanContext, meals: Meals, createId: () => str
       return { mealId: previousMeal?.id ?? createId(), date, servings };
     });
 
-  return fillDays(context, keptMeals, openDays);
+  return fillDays(context, fixedMeals, openDays);
 }
 
-function getKeptMeals(context: PlanContext, meals: Meals): Meals {
+function getFixedMeals(context: PlanContext, meals: Meals): Meals {
   // Recent meals stay, unseen, as the source of leftovers and so that they are not repeated.
   const oldestDate = addDays(context.today, -MAX_LEFTOVER_DAYS);
   const isAllowed = (meal: PlannedMeal) => context.recipesById.has(meal.recipeId);
-  const keptSources = meals.filter(
+  const fixedSources = meals.filter(
     meal =>
       meal.sourceMealId === null &&
       meal.date >= oldestDate &&
       (meal.cookEventId !== null || (meal.isLocked && isAllowed(meal))),
   );
-  const keptLeftovers = meals.filter(
-    meal => isAllowed(meal) && keptSources.some(({ id }) => id === meal.sourceMealId),
+  const fixedLeftovers = meals.filter(
+    meal => isAllowed(meal) && fixedSources.some(({ id }) => id === meal.sourceMealId),
   );
-  return [...keptSources, ...keptLeftovers];
+  return [...fixedSources, ...fixedLeftovers];
 }
 
 /** A beam search: each day extends the best few partial plans, and keeps the best few results. */
-function fillDays(context: PlanContext, keptMeals: Meals, openDays: readonly OpenDay[]): Meals {
+function fillDays(context: PlanContext, fixedMeals: Meals, openDays: readonly OpenDay[]): Meals {
   const atRiskItems = getAtRiskItems(context);
-  const keptPlan = { meals: keptMeals, ledger: allocatePlan(context, keptMeals).ledger };
-  let plans = [keptPlan];
+  const fixedPlan = { meals: fixedMeals, ledger: allocatePlan(context, fixedMeals).ledger };
+  let plans = [fixedPlan];
 
   for (const [index, { mealId, date, servings }] of openDays.entries()) {
     const laterDates = openDays.slice(index + 1).map(openDay => openDay.date);
     const day = { context, atRiskItems, date, laterDates };
-    const [bestPlan = keptPlan] = plans;
+    const [bestPlan = fixedPlan] = plans;
     const candidates = findCandidates({ ...day, ledger: bestPlan.ledger });
     const extensions = plans.flatMap(plan =>
       rankMeals({ ...day, ...plan, candidates, servings }).map(match => ({ ...plan, match })),
@@ -77,5 +77,5 @@ function fillDays(context: PlanContext, keptMeals: Meals, openDays: readonly Ope
         ledger: recordMatch(ledger, match),
       }));
   }
-  return plans[0]?.meals ?? keptMeals;
+  return plans[0]?.meals ?? fixedMeals;
 }

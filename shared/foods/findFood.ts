@@ -12,17 +12,19 @@ import type { Food } from './types.ts';
 import { splitWords } from './words.ts';
 
 /** These bound the search: no name in the lexicon needs more to be told from another one. */
-const MAX_KEPT_DESCRIPTOR_COUNT = 3;
+const MAX_RETAINED_DESCRIPTOR_COUNT = 3;
 const MAX_WORD_COUNT = 12;
 
 const CONTAINER_WORD = /\b(?:cans?|tins?)\b/i;
 const PERCENTAGE = /\d+ ?% ?(?:fat|cocoa solids|cocoa|cacao)\b/i;
 
 /** Lists the subsets of `descriptors` to keep: those with the most forms first, then the largest. */
-function listKeptDescriptors(descriptors: readonly string[]): string[][] {
+function listDescriptorSubsets(descriptors: readonly string[]): string[][] {
   let subsets: string[][] = [[]];
   for (const descriptor of descriptors) {
-    const extendableSubsets = subsets.filter(subset => subset.length < MAX_KEPT_DESCRIPTOR_COUNT);
+    const extendableSubsets = subsets.filter(
+      subset => subset.length < MAX_RETAINED_DESCRIPTOR_COUNT,
+    );
     subsets = [...extendableSubsets.map(subset => [...subset, descriptor]), ...subsets];
   }
   const countForms = (subset: string[]) => subset.filter(isForm).length;
@@ -36,13 +38,13 @@ function findFoodByTerms(terms: readonly string[]): Food | undefined {
 function findFoodAmongDescriptors(terms: readonly string[]): Food | undefined {
   const descriptors = [...new Set(terms.filter(isDescriptor))];
   const nouns = terms.filter(term => !isDescriptor(term));
-  for (const kept of listKeptDescriptors(descriptors)) {
-    const keptTerms = terms.filter(term => nouns.includes(term) || kept.includes(term));
+  for (const subset of listDescriptorSubsets(descriptors)) {
+    const retainedTerms = terms.filter(term => nouns.includes(term) || subset.includes(term));
     // A dish is not its ingredient: "banana split" is not bananas.
-    if (isComponentTerm(keptTerms)) return undefined;
+    if (isComponentTerm(retainedTerms)) return undefined;
     // The second order reads "butter unsalted" as "unsalted butter".
-    const food = findFoodByTerms(keptTerms) ?? findFoodByTerms([...kept, ...nouns]);
-    if (food && descriptors.every(term => kept.includes(term) || canDescribe(term, food))) {
+    const food = findFoodByTerms(retainedTerms) ?? findFoodByTerms([...subset, ...nouns]);
+    if (food && descriptors.every(term => subset.includes(term) || canDescribe(term, food))) {
       return food;
     }
   }
