@@ -13,8 +13,8 @@ export function useLeaveEditor() {
   ) {
     isSavedRef.current = true;
     navigation.dispatch(state => {
-      const keptRoutes = state.routes.filter(({ name }) => !removedNames.includes(name));
-      const routes = [...keptRoutes, ...addedRoutes];
+      const remainingRoutes = state.routes.filter(({ name }) => !removedNames.includes(name));
+      const routes = [...remainingRoutes, ...addedRoutes];
       return CommonActions.reset({ ...state, index: routes.length - 1, routes });
     });
   }
