@@ -25,6 +25,7 @@ export function useTranscriptForm(capture: Capture | null, onSaved: (captureId: 
     control,
     hasChanges: isDirty,
     isSaving: save.isPending || save.isSuccess,
-    submit: () => void handleSubmit(parsed => save.run({ ...parsed, captureId: capture?.id }))(),
+    submitForm: () =>
+      void handleSubmit(parsed => save.run({ ...parsed, captureId: capture?.id }))(),
   };
 }

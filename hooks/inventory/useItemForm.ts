@@ -75,7 +75,7 @@ export function useItemForm(
   }
 
   /** Calls `onValid` with the draft, or else shows each error beside its field. */
-  function submit(onValid: (draft: ItemDraft) => void) {
+  function submitForm(onValid: (draft: ItemDraft) => void) {
     void handleSubmit(draft => {
       // The field shows a rounded amount, which must not replace the exact one unless it was edited.
       const keepsAmount = initialDraft && !hasEditedAmount;
@@ -87,7 +87,7 @@ export function useItemForm(
     })();
   }
 
-  return { control, context, hasChanges: isDirty, setField, markUserSet, fillFromName, submit };
+  return { control, context, hasChanges: isDirty, setField, markUserSet, fillFromName, submitForm };
 }
 
 function getUserSetFields(initialDraft: ItemDraft | null, isStored: boolean): FilledField[] {

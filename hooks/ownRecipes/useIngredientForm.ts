@@ -45,7 +45,7 @@ export function useIngredientForm(ingredient: DraftIngredient) {
     setValue<keyof IngredientFormValues>(name, value, { shouldDirty: true });
   }
 
-  function submit(onValid: (editedIngredient: DraftIngredient) => void) {
+  function submitForm(onValid: (editedIngredient: DraftIngredient) => void) {
     // The field shows a rounded amount, which must not replace the exact one unless it was edited.
     const exactAmount = hasEditedAmount
       ? {}
@@ -53,5 +53,5 @@ export function useIngredientForm(ingredient: DraftIngredient) {
     void handleSubmit(edited => onValid({ ...edited, ...exactAmount }))();
   }
 
-  return { control, hasChanges: isDirty, setField, submit };
+  return { control, hasChanges: isDirty, setField, submitForm };
 }

@@ -26,10 +26,10 @@ export function useRecipeForm(defaultValues: RecipeFormValues) {
   }
 
   /** Calls `onValid` with the draft, or else shows each error. */
-  function submit(onValid: (draft: RecipeDraft) => void) {
+  function submitForm(onValid: (draft: RecipeDraft) => void) {
     void handleSubmit(draft => onValid(draft))();
   }
 
   const listErrors = [errors.ingredients, errors.steps].flatMap(error => error?.message ?? []);
-  return { control, hasChanges: isDirty, listErrors, setField, submit };
+  return { control, hasChanges: isDirty, listErrors, setField, submitForm };
 }

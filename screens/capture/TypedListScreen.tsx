@@ -29,7 +29,7 @@ export function TypedListScreen({ navigation, route }: StackScreenProps<'TypedLi
 
   return (
     <Screen
-      footer={<Button label="Review items" isLoading={form.isSaving} onPress={form.submit} />}
+      footer={<Button label="Review items" isLoading={form.isSaving} onPress={form.submitForm} />}
     >
       <TopBar actions={capture && <ReceiptPhotoButton capture={capture} />} />
       <ScreenScrollView>

@@ -37,7 +37,7 @@ export function ItemEditorScreen({ navigation, route }: StackScreenProps<'ItemEd
           label="Save"
           isLoading={save.isPending}
           isDisabled={save.isSuccess}
-          onPress={() => form.submit(save.run)}
+          onPress={() => form.submitForm(save.run)}
         />
       }
     >

@@ -35,7 +35,7 @@ export function IngredientSheet({ ingredient, onReplace, onClose }: IngredientSh
       title="Edit ingredient"
       removeLabel="Remove ingredient"
       hasChanges={form.hasChanges}
-      onDone={() => form.submit(edited => onReplace([edited]))}
+      onDone={() => form.submitForm(edited => onReplace([edited]))}
       onRemove={() => onReplace([])}
       onClose={onClose}
     >

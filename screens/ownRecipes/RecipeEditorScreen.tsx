@@ -63,7 +63,7 @@ export function RecipeEditorScreen({ route }: StackScreenProps<'RecipeEditor'>) 
             label="Save recipe"
             isLoading={save.isPending}
             isDisabled={save.isSuccess}
-            onPress={() => form.submit(draft => save.run({ recipeId: recipe?.id, draft }))}
+            onPress={() => form.submitForm(draft => save.run({ recipeId: recipe?.id, draft }))}
           />
         </>
       }

@@ -37,7 +37,7 @@ export function ReviewLineScreen({ navigation, route }: StackScreenProps<'Review
           label="Save"
           isLoading={save.isPending}
           isDisabled={save.isSuccess}
-          onPress={() => form.submit(draft => save.run({ captureId, lineId, draft }))}
+          onPress={() => form.submitForm(draft => save.run({ captureId, lineId, draft }))}
         />
       }
     >
