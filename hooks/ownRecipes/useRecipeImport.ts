@@ -29,18 +29,18 @@ export function useRecipeImport(onImported: (recipe: ImportedRecipe) => void) {
     [],
   );
 
-  function cancel() {
+  function cancelImport() {
     controllerRef.current?.abort();
     controllerRef.current = null;
     setFailure(null);
     reset();
   }
 
-  function start(kind: ImportKind, text: string) {
-    cancel();
+  function startImport(kind: ImportKind, text: string) {
+    cancelImport();
     controllerRef.current = new AbortController();
     run({ kind, text, controller: controllerRef.current });
   }
 
-  return { start, cancel, isPending, failure };
+  return { startImport, cancelImport, isPending, failure };
 }

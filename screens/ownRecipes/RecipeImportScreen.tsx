@@ -33,7 +33,7 @@ export function RecipeImportScreen({ navigation }: StackScreenProps<'RecipeImpor
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const isSavedRef = useRef(false);
   const isFocused = useIsFocused();
-  const { start, cancel, isPending, failure } = useRecipeImport(recipe =>
+  const { startImport, cancelImport, isPending, failure } = useRecipeImport(recipe =>
     navigation.navigate('RecipeEditor', {
       imported: { ...recipe, sourceUrl: recipe.sourceUrl ?? failedUrl },
     }),
@@ -41,21 +41,21 @@ export function RecipeImportScreen({ navigation }: StackScreenProps<'RecipeImpor
   const { title: failureTitle, message: failureMessage } = failure ? FAILURE_MESSAGES[failure] : {};
 
   function changeKind(nextKind: ImportKind, sourceUrl: string | null = null) {
-    cancel();
+    cancelImport();
     setKind(nextKind);
     setFailedUrl(sourceUrl);
   }
 
-  function submit() {
+  function submitText() {
     Keyboard.dismiss();
-    start(kind, texts[kind]);
+    startImport(kind, texts[kind]);
   }
 
   const fieldProps = {
     value: texts[kind],
     error: failureTitle === undefined ? failureMessage : undefined,
     onChangeText: (text: string) => {
-      cancel();
+      cancelImport();
       setTexts({ ...texts, [kind]: text });
     },
   };
@@ -66,7 +66,7 @@ export function RecipeImportScreen({ navigation }: StackScreenProps<'RecipeImpor
         <Button
           label={isPending ? 'Reading the recipe…' : 'Import recipe'}
           isLoading={isPending}
-          onPress={submit}
+          onPress={submitText}
         />
       }
     >
@@ -79,7 +79,7 @@ export function RecipeImportScreen({ navigation }: StackScreenProps<'RecipeImpor
             isCompact
             className="shrink"
             onPress={() => {
-              cancel();
+              cancelImport();
               navigation.navigate('RecipeEditor');
             }}
           />
@@ -105,7 +105,7 @@ export function RecipeImportScreen({ navigation }: StackScreenProps<'RecipeImpor
               autoCorrect={false}
               enterKeyHint="go"
               selectTextOnFocus
-              onSubmitEditing={submit}
+              onSubmitEditing={submitText}
               {...fieldProps}
             />
           ) : (
