@@ -9,7 +9,7 @@ import { FailureScreen } from './screens/startup/FailureScreen';
 import type { AppDependencies } from './services/appServices';
 
 export function App(dependencies: AppDependencies) {
-  const { state, retry } = useStartup(dependencies);
+  const { state, retryStartup } = useStartup(dependencies);
   const { launchScreen } = dependencies.deviceServices;
 
   return (
@@ -19,12 +19,14 @@ export function App(dependencies: AppDependencies) {
           <FailureScreen
             failure={state.isAppOutdated ? 'outdated' : 'database'}
             launchScreen={launchScreen}
-            onRetry={retry}
+            onRetry={retryStartup}
           />
         )}
         {state.status === 'ready' && (
           <ErrorBoundary
-            fallback={<FailureScreen failure="crash" launchScreen={launchScreen} onRetry={retry} />}
+            fallback={
+              <FailureScreen failure="crash" launchScreen={launchScreen} onRetry={retryStartup} />
+            }
           >
             <ServicesContext value={state.services}>
               <QueryClientProvider client={state.queryClient}>

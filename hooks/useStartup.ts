@@ -9,7 +9,7 @@ type StartupState =
   | { status: 'failed'; isAppOutdated: boolean }
   | { status: 'ready'; services: AppServices; queryClient: QueryClient };
 
-/** Opens the database and restores the session. `retry` starts again after a failure. */
+/** Opens the database and restores the session. `retryStartup` starts again after a failure. */
 export function useStartup({ deviceServices, apiUrl, parsingService }: AppDependencies) {
   const [state, setState] = useState<StartupState>({ status: 'starting' });
   const [attemptCount, setAttemptCount] = useState(0);
@@ -25,10 +25,10 @@ export function useStartup({ deviceServices, apiUrl, parsingService }: AppDepend
     );
   }, [deviceServices, apiUrl, parsingService, attemptCount]);
 
-  function retry() {
+  function retryStartup() {
     setState({ status: 'starting' });
     setAttemptCount(attemptCount + 1);
   }
 
-  return { state, retry };
+  return { state, retryStartup };
 }

@@ -42,11 +42,11 @@ export function useRestore() {
     onError: () => undefined,
   });
 
-  function dismiss() {
+  function dismissFile() {
     if (restore.isPending) return;
     restore.reset();
     setPickedFile(null);
   }
 
-  return { pickedFile, pick, restore, dismiss };
+  return { pickedFile, pick, restore, dismissFile };
 }

@@ -43,5 +43,9 @@ export function useVoiceRecording(onQueued: (captureId: string) => void) {
 
   useEffect(() => () => void recording.cancel(), [recording]);
 
-  return { state, start: () => recording.start(), stop: () => void recording.stop('finished') };
+  return {
+    state,
+    startRecording: () => recording.start(),
+    stopRecording: () => void recording.stop('finished'),
+  };
 }

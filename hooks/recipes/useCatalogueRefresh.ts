@@ -36,7 +36,7 @@ export function useCatalogueRefresh() {
     onError: error => setProblem(getProblem(error)),
   });
 
-  function refresh() {
+  function requestRefresh() {
     if (status !== 'signed_in') setProblem(status);
     else if (!isOnline) setProblem('offline');
     else {
@@ -45,7 +45,12 @@ export function useCatalogueRefresh() {
     }
   }
 
-  return { refresh, isRefreshing: isPending, problem, dismissProblem: () => setProblem(null) };
+  return {
+    requestRefresh,
+    isRefreshing: isPending,
+    problem,
+    dismissProblem: () => setProblem(null),
+  };
 }
 
 function getProblem(error: Error): RefreshProblem {

@@ -14,5 +14,5 @@ export function useCatalogueUpdates() {
     if (!isInstalled) install();
   }, [isInstalled, install]);
 
-  return { isInstalled, hasFailed: error !== null, retry: () => install() };
+  return { isInstalled, hasFailed: error !== null, retryInstall: () => install() };
 }

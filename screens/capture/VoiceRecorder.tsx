@@ -19,7 +19,7 @@ const PROBLEM_MESSAGES: Record<RecordingProblem, string> = {
 
 export function VoiceRecorder({ onQueued }: { onQueued: (captureId: string) => void }) {
   const insets = useSafeAreaInsets();
-  const { state, start, stop } = useVoiceRecording(onQueued);
+  const { state, startRecording, stopRecording } = useVoiceRecording(onQueued);
   const { elapsedMilliseconds, levels } =
     'levels' in state ? state : { elapsedMilliseconds: 0, levels: [] };
   const problem = state.status === 'idle' ? state.problem : null;
@@ -46,8 +46,8 @@ export function VoiceRecorder({ onQueued }: { onQueued: (captureId: string) => v
       <RecordButton
         isRecording={state.status === 'recording'}
         isSaving={state.status === 'saving' || state.status === 'queued'}
-        onStart={start}
-        onStop={stop}
+        onStart={startRecording}
+        onStop={stopRecording}
       />
     </View>
   );

@@ -28,7 +28,7 @@ export function RecipesScreen() {
   const colors = useColors();
   const openRecipe = useOpenRecipe();
   const catalogue = useCatalogueUpdates();
-  const { refresh, isRefreshing, problem, dismissProblem } = useCatalogueRefresh();
+  const { requestRefresh, isRefreshing, problem, dismissProblem } = useCatalogueRefresh();
   const { rankedRecipes, servings, stock } = useRanking();
   const { filters, changeFilters } = useSuggestionFilters();
   const [expandedSectionNames, setExpandedSectionNames] = useState<SectionName[]>([]);
@@ -81,7 +81,7 @@ export function RecipesScreen() {
         refreshControl={
           <RefreshControl
             refreshing={isRefreshing}
-            onRefresh={refresh}
+            onRefresh={requestRefresh}
             tintColor={colors.primary}
             colors={[colors.primary]}
             progressBackgroundColor={colors.surface}
@@ -97,7 +97,10 @@ export function RecipesScreen() {
           isReady ? (
             <NoSuggestions hiddenCount={hiddenCount} onClearFilters={clearFilters} />
           ) : (
-            <CataloguePlaceholder hasFailed={catalogue.hasFailed} onRetry={catalogue.retry} />
+            <CataloguePlaceholder
+              hasFailed={catalogue.hasFailed}
+              onRetry={catalogue.retryInstall}
+            />
           )
         }
         ListFooterComponent={
@@ -116,14 +119,14 @@ export function RecipesScreen() {
                 isCompact
                 isLoading={isRefreshing}
                 className="mt-3"
-                onPress={refresh}
+                onPress={requestRefresh}
               />
             )}
           </>
         }
       />
       {problem && (
-        <RefreshProblemDialog problem={problem} onRetry={refresh} onClose={dismissProblem} />
+        <RefreshProblemDialog problem={problem} onRetry={requestRefresh} onClose={dismissProblem} />
       )}
     </Screen>
   );

@@ -55,7 +55,9 @@ export function RecipeBrowserScreen({ navigation, route }: StackScreenProps<'Rec
 
   function renderEmptyState() {
     if (!collectionRecipes || !catalogue.isInstalled) {
-      return <CataloguePlaceholder hasFailed={catalogue.hasFailed} onRetry={catalogue.retry} />;
+      return (
+        <CataloguePlaceholder hasFailed={catalogue.hasFailed} onRetry={catalogue.retryInstall} />
+      );
     }
     if (collectionRecipes.length === 0) {
       return showsWithheld ? null : (

@@ -11,7 +11,7 @@ import { RestoreSheet } from './RestoreSheet';
 
 export function BackupScreen() {
   const { backup, csv } = useExports();
-  const { pickedFile, pick, restore, dismiss } = useRestore();
+  const { pickedFile, pick, restore, dismissFile } = useRestore();
 
   return (
     <SettingsPage
@@ -52,7 +52,7 @@ export function BackupScreen() {
           isPending={restore.isPending}
           hasFailed={restore.error !== null}
           onRestore={() => restore.run(pickedFile.backup)}
-          onClose={dismiss}
+          onClose={dismissFile}
         />
       )}
     </SettingsPage>
