@@ -1,10 +1,11 @@
 import { findFood, normalizeName } from '../shared/foods';
+import { collapseWhitespace } from './whitespace';
 
 /** Splits "olives, leeks and celery" into names. "Mac and cheese" stays whole. */
 export function splitFoodNames(text: string): string[] {
   return text
     .split(/[,;\n]/)
-    .map(name => name.replace(/\s+/g, ' ').trim())
+    .map(collapseWhitespace)
     .flatMap(name => {
       const parts = name.replace(/^(?:and|or) /i, '').split(/ (?:and|or|&) /i);
       return parts.length === 1 || parts.every(part => findFood(part) !== null) ? parts : name;

@@ -5,6 +5,7 @@ import type { Amount } from '../../shared/units';
 import { foodNameSchema, isQuantityInRange } from '../inventory/fieldSchemas';
 import { proposeStorage, proposeUseBy } from '../inventory/proposals';
 import { toMinorUnits } from '../money';
+import { collapseWhitespace } from '../whitespace';
 import { getCorrectedAmount, type LineCorrection } from './lineCorrection';
 import { estimatePackAmount } from './packSize';
 import type { LineDoubt, ReviewLine } from './reviewLine';
@@ -61,7 +62,7 @@ function isPriceInRange(price: number): boolean {
 }
 
 function repairName(name: string): string {
-  return name.replace(/\s+/g, ' ').trim().slice(0, MAX_NAME_LENGTH).trim() || FALLBACK_NAME;
+  return collapseWhitespace(name).slice(0, MAX_NAME_LENGTH).trim() || FALLBACK_NAME;
 }
 
 function proposeAmount(

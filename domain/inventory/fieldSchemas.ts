@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_NAME_LENGTH, MAX_PRICE, MAX_QUANTITY, MIN_QUANTITY } from '../../shared/limits';
 import { parseNumber, type DecimalSeparator } from '../../shared/numbers';
 import { toMinorUnits } from '../money';
+import { collapseWhitespace } from '../whitespace';
 
 export const QUANTITY_RANGE_MESSAGE = `Enter an amount from ${MIN_QUANTITY} to ${MAX_QUANTITY}`;
 
@@ -11,7 +12,7 @@ export function isQuantityInRange(quantity: number): boolean {
 
 export const foodNameSchema = z
   .string()
-  .transform(text => text.replace(/\s+/g, ' ').trim())
+  .transform(collapseWhitespace)
   .pipe(
     z
       .string()

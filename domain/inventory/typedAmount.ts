@@ -1,6 +1,7 @@
 import { UNIT_WORDS } from '../../shared/itemList/unitWords';
 import { parseNumber, type DecimalSeparator } from '../../shared/numbers';
 import { toAmount, type Amount, type InputUnit } from '../../shared/units';
+import { collapseWhitespace } from '../whitespace';
 
 const MULTIPLIER = /^(\d+) ?[x×*] ?/;
 const TRAILING_UNIT = /[a-z][a-z. ]*$/;
@@ -15,7 +16,7 @@ export function parseTypedAmount(
   selectedUnit: InputUnit,
   decimalSeparator: DecimalSeparator,
 ): Amount | null {
-  const amountText = text.trim().toLowerCase().replace(/\s+/g, ' ');
+  const amountText = collapseWhitespace(text).toLowerCase();
   if (amountText.length > MAX_TEXT_LENGTH) return null;
 
   const packCount = Number(MULTIPLIER.exec(amountText)?.[1] ?? 1);

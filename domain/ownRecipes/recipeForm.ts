@@ -4,6 +4,7 @@ import { MEAL_TYPES } from '../../shared/enums';
 import type { ImportedRecipe } from '../recipeImport';
 import { parseMinutes } from '../recipeImport/details';
 import type { StoredRecipe } from '../recipes/recipe';
+import { collapseWhitespace } from '../whitespace';
 import { proposeArtwork } from './dishArtwork';
 import { getIngredientError } from './ingredientForm';
 import {
@@ -37,7 +38,7 @@ export const recipeFormSchema: z.ZodType<RecipeDraft, RecipeFormValues> = z
   .object({
     title: z
       .string()
-      .transform(text => text.replace(/\s+/g, ' ').trim())
+      .transform(collapseWhitespace)
       .pipe(
         z
           .string()

@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '../whitespace';
 import { findCuisine, findMealType, getTotalMinutes, parseMinutes, parseServings } from './details';
 import { toPlainText } from './html';
 import { isSubheading, parseIngredientLine } from './ingredientLine';
@@ -16,14 +17,10 @@ function listTexts(value: unknown): string[] {
     .map(entry => toPlainText(String(entry)));
 }
 
-function collapseSpaces(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
-
 function listIngredientLines(node: JsonObject): string[] {
   const texts = listTexts(node.recipeIngredient ?? node.ingredients);
   const lines = texts.length === 1 ? texts.flatMap(text => text.split('\n')) : texts;
-  return lines.map(collapseSpaces).filter(line => line !== '' && !isSubheading(line));
+  return lines.map(collapseWhitespace).filter(line => line !== '' && !isSubheading(line));
 }
 
 /** Reads text, `HowToStep`s, and the `HowToSection`s and `ItemList`s that group them. */
@@ -52,7 +49,7 @@ function readImageUrl(value: unknown): string | null {
 }
 
 function readRecipe(node: JsonObject): ImportedRecipe {
-  const title = collapseSpaces(listTexts(node.name ?? node.headline)[0] ?? '');
+  const title = collapseWhitespace(listTexts(node.name ?? node.headline)[0] ?? '');
   return {
     title,
     baseServings: parseServings(listTexts(node.recipeYield).join(', ')),
