@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseJson } from '../json';
 import { BACKUP_FORMAT, BACKUP_VERSION, type Backup, type UserData } from './backup';
 import {
   finishedCookEventSchema,
@@ -56,13 +57,4 @@ export function parseBackup(text: string): BackupParseResult {
   if (result.success) return { status: 'valid', backup: result.data };
   const section = userDataSchema.keyof().safeParse(result.error.issues[0]?.path[1]);
   return { status: 'damaged', section: section.data ?? null };
-}
-
-function parseJson(text: string): unknown {
-  try {
-    // `trim` also removes a byte order mark.
-    return JSON.parse(text.trim());
-  } catch {
-    return undefined;
-  }
 }

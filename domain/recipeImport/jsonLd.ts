@@ -1,3 +1,4 @@
+import { parseJson } from '../json';
 import { listScripts } from './html';
 
 export type JsonObject = Record<string, unknown>;
@@ -23,14 +24,6 @@ function repairJson(script: string): string {
     .replace(/\\(.)/g, (escape, character: string) =>
       '"\\/bfnrtu'.includes(character) ? escape : character,
     );
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
 }
 
 function isRecipeNode(node: JsonObject): boolean {
