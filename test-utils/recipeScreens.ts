@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import type { ItemDraft } from '../domain/inventory/item';
 import type { Preferences } from '../domain/preferences';
 import type { StoredRecipe } from '../domain/recipes/recipe';
 import { seedItems } from './items';
+import { pressButton } from './pressButton';
 import { seedCatalogue, seedPreferences } from './recipes';
 import { renderApp } from './renderApp';
 import { createTestServices, type TestServices } from './testServices';
@@ -35,10 +36,6 @@ export async function renderRecipeDetail(kitchen: Kitchen & { recipes: [StoredRe
   await pressButton(kitchen.recipes[0].title);
   await screen.findByRole('heading', { name: 'Ingredients' });
   return app;
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 export function getCardTitles() {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderRecipesTab } from './recipeScreens';
+import { pressButton } from './pressButton';
+import { renderRecipesTab } from './recipeScreens';
 
 /** Opens the list of the household's own recipes. */
 export async function renderOwnRecipes(kitchen: Parameters<typeof renderRecipesTab>[0]) {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { inventoryItemsTable } from '../../database/inventoryItems';
 import { sendJson, startHttpServer } from '../../test-utils/httpServer';
 import { seedItems } from '../../test-utils/items';
-import { pressButton } from '../../test-utils/recipeScreens';
+import { pressButton } from '../../test-utils/pressButton';
 import { seedPreferences } from '../../test-utils/recipes';
 import { renderSettingsTab } from '../../test-utils/settingsScreens';
 import { createTestServices } from '../../test-utils/testServices';

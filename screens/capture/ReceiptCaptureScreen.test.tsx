@@ -1,23 +1,19 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { inventoryItemsTable } from '../../database/inventoryItems';
 import { ApiError } from '../../services/api/apiError';
 import { buildReceipt, getFirstCapture } from '../../test-utils/captures';
+import { pressButton } from '../../test-utils/pressButton';
 import { renderApp } from '../../test-utils/renderApp';
 import { createTestServices } from '../../test-utils/testServices';
 
 let services;
-let user;
 beforeEach(async () => {
   services = await createTestServices({ isSignedIn: true });
   services.parsing.parseReceipt.mockResolvedValue(buildReceipt());
 });
 
-async function pressButton(name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 async function openCamera() {
-  ({ user } = await renderApp(services));
+  await renderApp(services);
   await pressButton('Scan receipt');
 }
 
@@ -97,7 +93,7 @@ test('Enter manually turns a failed receipt into a review', async () => {
   await screen.findByRole('button', { name: 'Retry' });
 
   await pressButton('Enter manually');
-  await user.paste(screen.getByLabelText('Your list'), '6 eggs\n1 l milk');
+  await userEvent.paste(screen.getByLabelText('Your list'), '6 eggs\n1 l milk');
   await pressButton('Review items');
 
   expect(await screen.findByRole('button', { name: 'Add 2 items' })).toBeOnTheScreen();

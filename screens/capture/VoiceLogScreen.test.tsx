@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { buildParsedLine, getFirstCapture } from '../../test-utils/captures';
+import { pressButton } from '../../test-utils/pressButton';
 import { renderApp } from '../../test-utils/renderApp';
 import { createTestServices } from '../../test-utils/testServices';
 
 let services;
 let recorder;
-let user;
 beforeEach(async () => {
   jest.mocked(AppState.addEventListener).mockClear();
   services = await createTestServices({ isSignedIn: true });
@@ -17,12 +17,8 @@ beforeEach(async () => {
   });
 });
 
-async function pressButton(name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 async function openVoiceLog() {
-  ({ user } = await renderApp(services));
+  await renderApp(services);
   await pressButton('Voice add');
 }
 

@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { cookEventsTable, cookSessionsTable } from '../../database/cookEvents';
 import { inventoryItemsTable } from '../../database/inventoryItems';
+import { pressButton } from '../../test-utils/pressButton';
 import { PILAF } from '../../test-utils/recipes';
-import { pressButton, renderRecipeDetail } from '../../test-utils/recipeScreens';
+import { renderRecipeDetail } from '../../test-utils/recipeScreens';
 import { renderApp } from '../../test-utils/renderApp';
 
 let app;

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { inventoryItemsTable } from '../../database/inventoryItems';
 import { displaySetting } from '../../database/settings';
+import { pressButton } from '../../test-utils/pressButton';
 import { PILAF } from '../../test-utils/recipes';
-import { pressButton, renderRecipeDetail } from '../../test-utils/recipeScreens';
+import { renderRecipeDetail } from '../../test-utils/recipeScreens';
 import { createTestServices } from '../../test-utils/testServices';
 
 const RICE = { name: 'Rice', quantity: 500, pricePaid: 250 };

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { preferencesSetting } from '../../database/settings';
 import { DEFAULT_PREFERENCES } from '../../domain/preferences';
-import { pressButton } from '../../test-utils/recipeScreens';
+import { pressButton } from '../../test-utils/pressButton';
 import { renderApp } from '../../test-utils/renderApp';
 import { createTestServices } from '../../test-utils/testServices';
 

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { inventoryItemsTable } from '../../database/inventoryItems';
 import { recipesTable } from '../../database/recipes';
 import { buildIngredient } from '../../test-utils/matching';
+import { pressButton } from '../../test-utils/pressButton';
 import { PILAF } from '../../test-utils/recipes';
-import { pressButton } from '../../test-utils/recipeScreens';
 import { renderOwnRecipes } from '../../test-utils/renderOwnRecipes';
 
 const OWN_PILAF = {

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { recipesTable } from '../../database/recipes';
+import { pressButton } from '../../test-utils/pressButton';
 import { PILAF } from '../../test-utils/recipes';
-import { pressButton } from '../../test-utils/recipeScreens';
 import { renderOwnRecipes } from '../../test-utils/renderOwnRecipes';
 import { buildRecipePage, PASTED_RECIPE } from '../../test-utils/recipeSources';
 

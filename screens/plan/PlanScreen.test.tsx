@@ -4,7 +4,8 @@ import { addDays } from '../../shared/dates';
 import { TODAY } from '../../test-utils/fakeDevice';
 import { buildDish } from '../../test-utils/planning';
 import { planMeal, renderPlanTab, SAAG, SATAY } from '../../test-utils/planScreens';
-import { pressButton, renderRecipeDetail } from '../../test-utils/recipeScreens';
+import { pressButton } from '../../test-utils/pressButton';
+import { renderRecipeDetail } from '../../test-utils/recipeScreens';
 
 const SPINACH = { name: 'Spinach', quantity: 200, useBy: addDays(TODAY, 1) };
 const BANANAS = { name: 'Bananas', quantity: 3, unit: 'pcs', useBy: addDays(TODAY, 2) };

@@ -3,8 +3,9 @@ import { CATALOGUE_REVISION } from '../../shared/catalogue/revision';
 import { sendJson, startHttpServer } from '../../test-utils/httpServer';
 import { seedItems } from '../../test-utils/items';
 import { buildIngredient, buildRecipe } from '../../test-utils/matching';
+import { pressButton } from '../../test-utils/pressButton';
 import { PILAF, seedCatalogue } from '../../test-utils/recipes';
-import { getCardTitles, pressButton, renderRecipesTab } from '../../test-utils/recipeScreens';
+import { getCardTitles, renderRecipesTab } from '../../test-utils/recipeScreens';
 import { createTestServices } from '../../test-utils/testServices';
 
 const RICE = buildIngredient('rice', 100, 'g');

@@ -3,27 +3,24 @@ import { inventoryItemsTable } from '../../database/inventoryItems';
 import { addDays } from '../../shared/dates';
 import { seedReview } from '../../test-utils/captures';
 import { TODAY } from '../../test-utils/fakeDevice';
+import { pressButton } from '../../test-utils/pressButton';
 import { renderApp } from '../../test-utils/renderApp';
 import { createTestServices } from '../../test-utils/testServices';
 
 const MILK = { rawText: 'WHL MILK', name: 'Milk', quantity: 1, unit: 'pcs', isPackCount: true };
 const FEE = { rawText: 'BAG FEE', name: 'Bag fee', price: 0.1, isFood: false };
 
-async function pressButton({ user }, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 async function openReview(lines, captureOverrides) {
   const services = await createTestServices();
   await seedReview(services, lines, captureOverrides);
   const app = await renderApp(services);
-  await pressButton(app, /ready to review/);
+  await pressButton(/ready to review/);
   await screen.findByRole('heading', { name: /^Check your/ });
   return app;
 }
 
 async function addAndGetItems(app, label) {
-  await pressButton(app, label);
+  await pressButton(label);
   await screen.findByText(/items? added/);
   return inventoryItemsTable.getAll(app.database);
 }
@@ -48,9 +45,9 @@ test('with no line checked, nothing can be added', async () => {
 test('a typical pack size shows as an estimate that can be edited', async () => {
   const app = await openReview([MILK]);
 
-  await pressButton(app, /^Milk, about /);
+  await pressButton(/^Milk, about /);
   await app.user.paste(screen.getByLabelText('Quantity'), '3 l');
-  await pressButton(app, 'Save');
+  await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: 'Milk, 3 L, $2.50' })).toBeOnTheScreen();
 });
@@ -59,9 +56,9 @@ test('a missed line takes the date of the receipt', async () => {
   const purchasedAt = addDays(TODAY, -2);
   const app = await openReview([{}], { purchasedAt });
 
-  await pressButton(app, 'Add a missed line');
+  await pressButton('Add a missed line');
   await app.user.paste(screen.getByLabelText('Name'), 'Butter');
-  await pressButton(app, 'Save');
+  await pressButton('Save');
 
   expect(await addAndGetItems(app, 'Add 2 items')).toMatchObject([
     { name: 'Rice', purchasedAt },
@@ -72,7 +69,7 @@ test('a missed line takes the date of the receipt', async () => {
 test('an earlier purchase date can be changed to today', async () => {
   const app = await openReview([{}], { purchasedAt: addDays(TODAY, -40) });
 
-  await pressButton(app, 'Use today');
+  await pressButton('Use today');
 
   expect(await addAndGetItems(app, 'Add 1 item')).toMatchObject([{ purchasedAt: TODAY }]);
 });
@@ -92,7 +89,8 @@ test('a review keeps its changes across a restart', async () => {
   await screen.findByRole('button', { name: 'Add 1 item' });
 
   screen.unmount();
-  await pressButton(await renderApp(app), /2 lines ready to review/);
+  await renderApp(app);
+  await pressButton(/2 lines ready to review/);
 
   expect(await screen.findByRole('checkbox', { name: 'Milk' })).not.toBeChecked();
 });
@@ -101,7 +99,7 @@ test('a full disk is reported, and the review can then be added', async () => {
   const app = await openReview([{}]);
   app.device.sqlite.failWriteAfter(0);
 
-  await pressButton(app, 'Add 1 item');
+  await pressButton('Add 1 item');
   await screen.findByText(/wasn’t saved/);
 
   expect(await addAndGetItems(app, 'Add 1 item')).toHaveLength(1);
@@ -111,8 +109,8 @@ test('past 200 items the review refuses, and offers to keep the rest for later',
   const app = await openReview(Array(205).fill({}));
   expect(screen.getByText(/up to 200 items at once, and 205 are ticked/)).toBeOnTheScreen();
 
-  await pressButton(app, 'Keep the last 5 for later');
-  await pressButton(app, 'Add 200 items');
+  await pressButton('Keep the last 5 for later');
+  await pressButton('Add 200 items');
 
   expect(await screen.findByText('5 lines ready to review')).toBeOnTheScreen();
 });
@@ -126,9 +124,9 @@ test('a long review renders only its first rows', async () => {
 test('an edited transcript is parsed again on the device', async () => {
   const app = await openReview([{ rawText: 'rice' }], { kind: 'voice', transcript: 'rice' });
 
-  await pressButton(app, /What we heard/);
+  await pressButton(/What we heard/);
   await app.user.paste(screen.getByLabelText('What you said'), 'six eggs');
-  await pressButton(app, 'Review items');
+  await pressButton('Review items');
 
   expect(await screen.findByRole('button', { name: 'Eggs, 6 pcs' })).toBeOnTheScreen();
   expect(app.parsing.parseRecording).not.toHaveBeenCalled();
@@ -137,7 +135,7 @@ test('an edited transcript is parsed again on the device', async () => {
 test('the photo opens from the review', async () => {
   const app = await openReview([{}]);
 
-  await pressButton(app, 'See the photo');
+  await pressButton('See the photo');
 
   expect(await screen.findByLabelText('Photo of the receipt')).toBeOnTheScreen();
 });
@@ -145,7 +143,7 @@ test('the photo opens from the review', async () => {
 test('discarding asks first, then deletes the photo', async () => {
   const app = await openReview([{}]);
 
-  await pressButton(app, 'Discard');
+  await pressButton('Discard');
   await app.user.press(screen.getByText('Discard'));
 
   await screen.findByRole('heading', { name: 'Inventory' });

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { toLocalInstant } from '../../shared/dates';
 import { FakeDateTimePicker, TODAY } from '../../test-utils/fakeDevice';
 import { seedItems } from '../../test-utils/items';
-import { pressButton } from '../../test-utils/recipeScreens';
+import { pressButton } from '../../test-utils/pressButton';
 import { renderApp } from '../../test-utils/renderApp';
 import { renderSettingsTab } from '../../test-utils/settingsScreens';
 import { createTestServices } from '../../test-utils/testServices';

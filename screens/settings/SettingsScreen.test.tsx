@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import packageManifest from '../../package.json';
 import { seedItems } from '../../test-utils/items';
-import { pressButton } from '../../test-utils/recipeScreens';
+import { pressButton } from '../../test-utils/pressButton';
 import { seedPreferences } from '../../test-utils/recipes';
 import { renderSettingsTab } from '../../test-utils/settingsScreens';
 import { createTestServices } from '../../test-utils/testServices';

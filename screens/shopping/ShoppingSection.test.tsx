@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { openShoppingList, planMeal, renderPlanTab, SAAG } from '../../test-utils/planScreens';
-import { pressButton, renderRecipeDetail } from '../../test-utils/recipeScreens';
+import { pressButton } from '../../test-utils/pressButton';
+import { renderRecipeDetail } from '../../test-utils/recipeScreens';
 
 async function renderTypedList(text, scenario = {}) {
   const app = await renderPlanTab(scenario);

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildIngredient, buildRecipe } from '../../../test-utils/matching';
+import { pressButton } from '../../../test-utils/pressButton';
 import { PILAF } from '../../../test-utils/recipes';
-import { getCardTitles, pressButton, renderRecipesTab } from '../../../test-utils/recipeScreens';
+import { getCardTitles, renderRecipesTab } from '../../../test-utils/recipeScreens';
 
 const SATAY = buildRecipe({ title: 'Satay', ingredients: [buildIngredient('peanut butter')] });
 const OWN_STEW = buildRecipe({

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildIngredient } from '../../../test-utils/matching';
+import { pressButton } from '../../../test-utils/pressButton';
 import { PILAF } from '../../../test-utils/recipes';
-import { pressButton, renderRecipeDetail } from '../../../test-utils/recipeScreens';
+import { renderRecipeDetail } from '../../../test-utils/recipeScreens';
 
 function getRow(name) {
   return screen.getByRole('listitem', { name });

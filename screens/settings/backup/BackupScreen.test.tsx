@@ -3,7 +3,7 @@ import { readUserData } from '../../../database/userData';
 import { serializeBackup } from '../../../domain/backup/backup';
 import { parseBackup } from '../../../domain/backup/parseBackup';
 import { seedItems } from '../../../test-utils/items';
-import { pressButton } from '../../../test-utils/recipeScreens';
+import { pressButton } from '../../../test-utils/pressButton';
 import { SAMPLE_USER_DATA } from '../../../test-utils/sampleHousehold';
 import { renderSettingsTab } from '../../../test-utils/settingsScreens';
 import { createTestServices } from '../../../test-utils/testServices';
