@@ -11,10 +11,10 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { ScreenIntroduction } from '../../components/ScreenIntroduction';
 import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
+import { emailFormSchema } from '../../domain/signInInput';
 import { useRequestCode } from '../../hooks/account/useSignIn';
 import { useSession } from '../../hooks/useSession';
 import type { StackScreenProps } from '../../navigation/types';
-import { emailFormSchema } from '../../services/account/signInInput';
 import { hasErrorCode } from './describeRequestFailure';
 import { RequestFailureBanner } from './RequestFailureBanner';
 

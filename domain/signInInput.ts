@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { SIGN_IN_CODE_LENGTH } from '../../shared/limits';
+import { SIGN_IN_CODE_LENGTH } from '../shared/limits';
 
 const MAX_EMAIL_LENGTH = 254;
 const INVALID_EMAIL_MESSAGE = 'Enter an address such as name@example.com';
