@@ -1,11 +1,10 @@
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { describeDeletionFailure } from '../../hooks/account/requestFailures';
 import { useDeleteData } from '../../hooks/account/useDeleteData';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStackNavigation } from '../../navigation/stack';
-import { ApiError } from '../../services/api/apiError';
-import { describeRequestFailure } from './describeRequestFailure';
 
 const LOCAL_DATA = 'your inventory, recipes, plan, savings and preferences';
 const MESSAGES = {
@@ -15,21 +14,12 @@ const MESSAGES = {
     'Your sign-in has run out, so your account can’t be deleted yet. You can still delete what’s on this phone, which can’t be undone.',
 };
 
-function describeFailure(error: Error, isOnline: boolean): string | null {
-  if (!(error instanceof ApiError)) {
-    return 'Some data is still on this phone. Check its free space and try again.';
-  }
-  // The dialog's own message explains an expired session.
-  if (error.kind === 'unauthorized') return null;
-  return `${describeRequestFailure(error, isOnline)} Your account may still exist, so we’ve kept your data.`;
-}
-
 export function DeleteDataDialog({ onClose }: { onClose: () => void }) {
   const navigation = useStackNavigation();
   const isOnline = useIsOnline();
   const deletion = useDeleteData();
   const status = deletion.sessionStatus;
-  const failure = deletion.error && describeFailure(deletion.error, isOnline);
+  const failure = deletion.error && describeDeletionFailure(deletion.error, isOnline);
   const confirmLabel = status === 'expired' ? 'Delete from phone only' : 'Delete everything';
 
   function openSignIn() {

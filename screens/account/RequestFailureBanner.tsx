@@ -1,7 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Banner } from '../../components/Banner';
+import { describeRequestFailure } from '../../hooks/account/requestFailures';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { describeRequestFailure } from './describeRequestFailure';
 
 interface RequestFailureBannerProps {
   error: Error | null;

@@ -9,11 +9,11 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { TopBar } from '../../components/TopBar';
 import { extractSignInCode } from '../../domain/signInInput';
+import { hasErrorCode } from '../../hooks/account/requestFailures';
 import { useRequestCode, useVerifyCode } from '../../hooks/account/useSignIn';
 import type { StackScreenProps } from '../../navigation/types';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '../../shared/limits';
 import { FONTS } from '../../theme/fonts';
-import { hasErrorCode } from './describeRequestFailure';
 import { RequestFailureBanner } from './RequestFailureBanner';
 
 /** The email screen and this one. */

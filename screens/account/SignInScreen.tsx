@@ -12,10 +12,10 @@ import { ScreenIntroduction } from '../../components/ScreenIntroduction';
 import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
 import { emailFormSchema } from '../../domain/signInInput';
+import { hasErrorCode } from '../../hooks/account/requestFailures';
 import { useRequestCode } from '../../hooks/account/useSignIn';
 import { useSession } from '../../hooks/useSession';
 import type { StackScreenProps } from '../../navigation/types';
-import { hasErrorCode } from './describeRequestFailure';
 import { RequestFailureBanner } from './RequestFailureBanner';
 
 const REASONS = {

@@ -20,3 +20,12 @@ export function describeRequestFailure(error: Error, isOnline: boolean): string 
       return 'Stillgood is having trouble just now.';
   }
 }
+
+export function describeDeletionFailure(error: Error, isOnline: boolean): string | null {
+  if (!(error instanceof ApiError)) {
+    return 'Some data is still on this phone. Check its free space and try again.';
+  }
+  // The dialog's own message explains an expired session.
+  if (error.kind === 'unauthorized') return null;
+  return `${describeRequestFailure(error, isOnline)} Your account may still exist, so we’ve kept your data.`;
+}
