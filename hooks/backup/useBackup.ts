@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useShowToast } from '../../contexts/ToastContext';
+import type { RefusedFile, RestoreCandidate } from '../../domain/backup/pickedFile';
 import {
   pickBackup,
   restoreBackup,
   shareBackup,
   shareInventoryCsv,
-  type RefusedFile,
-  type RestoreCandidate,
 } from '../../services/backup/backupActions';
 import { useAction } from '../useAction';
 

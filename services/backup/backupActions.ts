@@ -1,27 +1,13 @@
 import { inventoryItemsTable } from '../../database/inventoryItems';
 import { readUserData, replaceUserData } from '../../database/userData';
-import {
-  MAX_BACKUP_MEGABYTES,
-  serializeBackup,
-  type Backup,
-  type UserData,
-} from '../../domain/backup/backup';
+import { MAX_BACKUP_MEGABYTES, serializeBackup, type Backup } from '../../domain/backup/backup';
 import { serializeInventoryCsv } from '../../domain/backup/inventoryCsv';
-import { parseBackup, type BackupParseResult } from '../../domain/backup/parseBackup';
+import { parseBackup } from '../../domain/backup/parseBackup';
+import type { RefusedFile, RestoreCandidate } from '../../domain/backup/pickedFile';
 import { toCalendarDate } from '../../shared/dates';
 import type { AppServices } from '../appServices';
 
 type Services = Pick<AppServices, 'database' | 'device'>;
-
-export interface RestoreCandidate {
-  status: 'valid';
-  backup: Backup;
-  /** What a restore would replace. */
-  currentData: UserData;
-}
-
-export type RefusedFile =
-  Exclude<BackupParseResult, { status: 'valid' }> | { status: 'too_large' | 'unreadable' };
 
 export async function shareBackup({ database, device }: Services): Promise<void> {
   const now = device.clock.now();

@@ -6,7 +6,7 @@ import { PREFERENCE_TOPICS } from '../../../components/preferences/preferenceTop
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../contexts/FormatterContext';
-import type { RestoreCandidate } from '../../../services/backup/backupActions';
+import type { RestoreCandidate } from '../../../domain/backup/pickedFile';
 import { toCalendarDate } from '../../../shared/dates';
 import { SECTION_LABELS } from './backupText';
 

@@ -1,5 +1,5 @@
 import { MAX_BACKUP_MEGABYTES, type UserData } from '../../../domain/backup/backup';
-import type { RefusedFile } from '../../../services/backup/backupActions';
+import type { RefusedFile } from '../../../domain/backup/pickedFile';
 
 export const SECTION_LABELS: Record<keyof UserData, string> = {
   preferences: 'Preferences',
