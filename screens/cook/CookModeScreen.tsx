@@ -9,11 +9,10 @@ import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
 import { useDevice } from '../../contexts/ServicesContext';
 import type { CookSession } from '../../domain/cooking/cookEvent';
+import { useSaveStepIndex } from '../../hooks/cooking/useCookSessionActions';
 import { useRetainedCookSession } from '../../hooks/cooking/useRetainedCookSession';
 import { useStepTimers } from '../../hooks/cooking/useStepTimers';
-import { useAction } from '../../hooks/useAction';
 import { useStackNavigation } from '../../navigation/stack';
-import { saveStepIndex } from '../../services/cooking/cookSession';
 import { ThemeScope } from '../../theme/ThemeScope';
 import { CookIngredients } from './CookIngredients';
 import { LeaveCookingGuard } from './LeaveCookingGuard';
@@ -50,7 +49,7 @@ function CookMode({ session }: { session: CookSession }) {
   // The page turns at once; the stored index only serves to resume.
   const [stepIndex, setStepIndex] = useState(session.stepIndex);
   const [isIngredientSheetOpen, setIsIngredientSheetOpen] = useState(false);
-  const saveStep = useAction(saveStepIndex);
+  const saveStep = useSaveStepIndex();
   const timerControls = useStepTimers(timers);
   const stepCount = Math.max(1, recipe.steps.length);
 

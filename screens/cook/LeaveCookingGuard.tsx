@@ -1,16 +1,15 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useAction } from '../../hooks/useAction';
+import { useAbandonCooking } from '../../hooks/cooking/useCookSessionActions';
 import { useStackNavigation } from '../../navigation/stack';
-import { abandonCooking } from '../../services/cooking/cookSession';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /** Abandons the session when the user backs out, after a question if there is progress to lose. */
 export function LeaveCookingGuard({ hasProgress }: { hasProgress: boolean }) {
   const navigation = useStackNavigation();
-  const abandon = useAction(abandonCooking);
+  const abandon = useAbandonCooking();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   function leaveCooking(action: NavigationAction) {

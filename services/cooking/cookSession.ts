@@ -7,7 +7,7 @@ import { createId } from '../createId';
 
 type Services = Pick<AppServices, 'database' | 'device'>;
 
-/** Continues the current session if it is for the same recipe; otherwise abandons it. */
+/** Continues the current session if its recipe and servings are the same; otherwise abandons it. */
 export function startCooking(
   { database, device }: Services,
   { recipe, servings }: Pick<CookSession, 'recipe' | 'servings'>,

@@ -12,13 +12,12 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { Stepper } from '../../../components/Stepper';
 import { TopBar } from '../../../components/TopBar';
 import type { StoredRecipe } from '../../../domain/recipes/recipe';
+import { useStartCooking } from '../../../hooks/cooking/useCookSessionActions';
 import { useRecipeMatch } from '../../../hooks/recipes/useRecipeMatch';
 import { useRecipes } from '../../../hooks/recipes/useRecipes';
-import { useAction } from '../../../hooks/useAction';
 import { usePreferences } from '../../../hooks/useSetting';
 import { useStackNavigation } from '../../../navigation/stack';
 import type { StackScreenProps } from '../../../navigation/types';
-import { startCooking } from '../../../services/cooking/cookSession';
 import { MAX_SERVINGS } from '../../../shared/limits';
 import { formatCount } from '../../../utils/text';
 import { AddMissingButton } from '../../shopping/AddMissingButton';
@@ -78,10 +77,7 @@ function RecipeDetail({
   const [isCoverHidden, setIsCoverHidden] = useState(false);
   const [servings, setServings] = useState(initialServings);
   const match = useRecipeMatch(recipe, servings);
-  const start = useAction(startCooking, {
-    isExclusive: true,
-    onSuccess: () => navigation.navigate('CookMode'),
-  });
+  const start = useStartCooking(() => navigation.navigate('CookMode'));
 
   return (
     <Screen
