@@ -26,8 +26,8 @@ export type ItemForm = ReturnType<typeof useItemForm>;
 
 /**
  * The state of the item fields. `initialDraft` is null for a blank form, dated `blankPurchasedAt`
- * or today. `isStored` is true for
- * an item in the inventory, whose move into or out of the freezer counts from today.
+ * or today. `isStored` is true for an item in the inventory, whose move into or out of the freezer
+ * counts from today.
  */
 export function useItemForm(
   initialDraft: ItemDraft | null,

@@ -1,6 +1,6 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
@@ -9,6 +9,7 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { TopBar } from '../../components/TopBar';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
+import { useCloseAfterSave } from '../../components/useCloseAfterSave';
 import { useInventoryItems } from '../../hooks/inventory/useInventoryItems';
 import { useRemoveItem, useSaveItem } from '../../hooks/inventory/useItemActions';
 import { useItemForm } from '../../hooks/inventory/useItemForm';
@@ -20,13 +21,8 @@ export function ItemEditorScreen({ navigation, route }: StackScreenProps<'ItemEd
   // Read once, so that the screen keeps its content while it closes after a delete.
   const [item] = useState(() => items.find(({ id }) => id === route.params?.itemId) ?? null);
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
-  const isSavedRef = useRef(false);
+  const { isSavedRef, closeEditor } = useCloseAfterSave();
   const form = useItemForm(item, item !== null);
-
-  function closeEditor() {
-    isSavedRef.current = true;
-    navigation.goBack();
-  }
   const save = useSaveItem(item?.id, closeEditor);
   const remove = useRemoveItem(closeEditor);
 

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ItemFields } from '../../components/inventory/ItemFields';
@@ -6,6 +6,7 @@ import { Screen, ScreenScrollView } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { TopBar } from '../../components/TopBar';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
+import { useCloseAfterSave } from '../../components/useCloseAfterSave';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { isAmountEstimated } from '../../domain/capture/reviewLine';
 import { toMinorUnits } from '../../domain/money';
@@ -17,18 +18,15 @@ import type { ParsedLine } from '../../shared/parsedLine';
 import type { Formatter } from '../../utils/formatter';
 import { ReceiptPhotoButton } from '../capture/ReceiptPhotoButton';
 
-export function ReviewLineScreen({ navigation, route }: StackScreenProps<'ReviewLine'>) {
+export function ReviewLineScreen({ route }: StackScreenProps<'ReviewLine'>) {
   const { captureId, lineId } = route.params;
   const formatter = useFormatter();
   const review = useReview(captureId);
   // Read once, so that the screen keeps its content while it closes after a save.
   const [line] = useState(() => review?.lines.find(({ id }) => id === lineId) ?? null);
-  const isSavedRef = useRef(false);
+  const { isSavedRef, closeEditor } = useCloseAfterSave();
   const form = useItemForm(line?.draft ?? null, false, review?.capture.purchasedAt);
-  const save = useSaveLine(() => {
-    isSavedRef.current = true;
-    navigation.goBack();
-  });
+  const save = useSaveLine(closeEditor);
 
   return (
     <Screen
