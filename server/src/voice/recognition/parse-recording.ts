@@ -41,7 +41,9 @@ export async function parseRecording(
 ): Promise<ParsedRecording> {
   const voice = await isolateVoice(await decodeAudio(audio));
   const { engine, spokenFoods } = await getRecognizer();
-  const phrases = prepareUtterances(voice).flatMap(utterance => engine.recognize(utterance));
+  const phrases = prepareUtterances(voice).flatMap(utterance =>
+    engine.recognize(utterance, voice.noisiness),
+  );
   const transcript = createTranscript(phrases, spokenFoods);
   const lines = rateLines(parseItemList(transcript.text, { today }), transcript, spokenFoods);
   return { transcript: lines.length > 0 ? transcript.text : '', lines };

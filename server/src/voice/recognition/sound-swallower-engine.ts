@@ -19,10 +19,13 @@ const SEARCH_SETTINGS: Config = {
   beam: 1e-62,
   pbeam: 1e-58,
   wbeam: 1e-50,
-  maxhmmpf: 3500,
   topn: 3,
   bestpath: false,
 };
+
+/** The decoder prunes harder above this many active phones. Noise keeps far more of them active. */
+const CLEAN_PHONE_LIMIT = 3500;
+const NOISY_PHONE_LIMIT = 1400;
 
 /** The decoder prints probabilities with three decimals. */
 const MIN_PROBABILITY = 0.0005;
@@ -75,7 +78,9 @@ export async function loadSoundSwallowerEngine(
 ): Promise<SpeechEngine> {
   const decoder = await createGrammarDecoder(grammar);
   return {
-    recognize(samples) {
+    recognize(samples, noisiness) {
+      const phoneLimit = CLEAN_PHONE_LIMIT + noisiness * (NOISY_PHONE_LIMIT - CLEAN_PHONE_LIMIT);
+      decoder.set_config('maxhmmpf', Math.round(phoneLimit));
       decoder.start();
       // As a full utterance, the audio is normalized by its own cepstral mean.
       decoder.process_audio(samples, false, true);

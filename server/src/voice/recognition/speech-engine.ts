@@ -10,6 +10,9 @@ export interface RecognizedPhrase {
 }
 
 export interface SpeechEngine {
-  /** Recognizes one utterance of mono audio at `SAMPLE_RATE`. Silence and noise are left out. */
-  recognize(samples: Float32Array): RecognizedPhrase[];
+  /**
+   * Recognizes one utterance of mono audio at `SAMPLE_RATE`. Silence and noise are left out.
+   * `noisiness` is from 0 for a clean recording to 1 for a noisy one.
+   */
+  recognize(samples: Float32Array, noisiness: number): RecognizedPhrase[];
 }

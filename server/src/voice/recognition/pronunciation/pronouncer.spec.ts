@@ -28,10 +28,10 @@ describe('Pronouncer', () => {
   });
 
   it('has a pronunciation for any spelling', () => {
-    fc.assert(fc.property(fc.stringMatching(/^[a-z]{1,12}$/), isPronounceable), {
-      seed: 1,
-      numRuns: 2000,
+    const property = fc.property(fc.stringMatching(/^[a-z]{1,12}$/), word => {
+      expect(isPronounceable(word)).toBe(true);
     });
+    fc.assert(property, { seed: 1, numRuns: 2000 });
   });
 
   it.each([
