@@ -1,17 +1,9 @@
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support';
+import { CLIP_PATH, scanReceipt } from './support/capture';
 
-const CLIP_PATH = path.resolve(
-  __dirname,
-  '../server/src/voice/recognition/fixtures/shopping-list.wav',
-);
 const PARSING_TIMEOUT = { timeout: 60_000 };
-
-async function scanReceipt(page: Page) {
-  await page.getByRole('button', { name: 'Scan receipt' }).click();
-  await page.getByRole('button', { name: 'Take photo' }).click();
-}
 
 async function expectInventoryCount(page: Page, itemCount: number) {
   await expect(page.getByRole('heading', { name: 'Inventory' })).toBeVisible();

@@ -1,13 +1,8 @@
 import { readFile, writeFile } from 'node:fs/promises';
-import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { addDays, toCalendarDate } from '../../shared/dates';
 import { expect, SAMPLE_PANTRY, test } from '../support';
-
-const CLIP_PATH = path.resolve(
-  __dirname,
-  '../../server/src/voice/recognition/fixtures/shopping-list.wav',
-);
+import { CLIP_PATH, scanReceipt } from '../support/capture';
 
 /** Writes the clip many times over, so that the level meter moves in every screenshot. */
 async function writeRepeatedClip(outputPath: string): Promise<string> {
@@ -21,11 +16,6 @@ async function writeRepeatedClip(outputPath: string): Promise<string> {
   repeatedClip.writeUInt32LE(repeatedClip.length - samplesOffset, samplesOffset - 4);
   await writeFile(outputPath, repeatedClip);
   return outputPath;
-}
-
-async function scanReceipt(page: Page) {
-  await page.getByRole('button', { name: 'Scan receipt' }).click();
-  await page.getByRole('button', { name: 'Take photo' }).click();
 }
 
 async function recordVoice(page: Page) {
