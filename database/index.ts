@@ -3,7 +3,7 @@ import { Database } from './database';
 import { applyMigrations } from './migrate';
 import { MIGRATIONS } from './migrations';
 
-export type { Database, Reader, Transaction } from './database';
+export type { Database, Transaction } from './database';
 
 export async function openDatabase(sqlite: Sqlite): Promise<Database> {
   const connection = await sqlite.open();

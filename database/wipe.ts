@@ -1,7 +1,7 @@
 import type { Database, Reader } from './database';
 
 /** Returns the app's tables, newest first, so that a table precedes those that it references. */
-export async function listTableNames(reader: Reader): Promise<string[]> {
+async function listTableNames(reader: Reader): Promise<string[]> {
   const rows = await reader.select({
     sql: `SELECT name FROM sqlite_master
       WHERE type = 'table' AND name NOT GLOB 'sqlite_*' AND name != 'android_metadata'

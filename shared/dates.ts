@@ -5,7 +5,7 @@ export type CalendarDate = string;
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Returns the number of days from 1970-01-01 to `date`. */
-export function toDayNumber(date: CalendarDate): number {
+function toDayNumber(date: CalendarDate): number {
   return Date.parse(`${date}T00:00:00Z`) / MILLISECONDS_PER_DAY;
 }
 

@@ -50,7 +50,7 @@ export function createFakeDevice() {
     >,
     scheduled: { reminders: [], timers: [] } as Record<NotificationChannel, LocalNotification[]>,
     notificationListeners: { reminders: new Set<() => void>(), timers: new Set<() => void>() },
-    isKeptAwake: false,
+    isKeepAwakeActive: false,
   };
 
   const services = {
@@ -85,8 +85,8 @@ export function createFakeDevice() {
       },
     },
     keepAwake: {
-      activate: () => void (state.isKeptAwake = true),
-      deactivate: () => void (state.isKeptAwake = false),
+      activate: () => void (state.isKeepAwakeActive = true),
+      deactivate: () => void (state.isKeepAwakeActive = false),
     },
     localization: { getLocale: () => state.locale },
     DateTimePicker: FakeDateTimePicker,

@@ -1,10 +1,10 @@
 import { createAppServices } from '../services/appServices';
-import { createFakeDevice } from './fakeDevice';
+import { createFakeDevice, type FakeDevice } from './fakeDevice';
 
 export const TEST_CREDENTIALS = { uid: 'test-uid', token: 'test-token' };
 
 export interface TestServicesOptions {
-  device?: ReturnType<typeof createFakeDevice>;
+  device?: FakeDevice;
   /** The address of a `startHttpServer` server. The default has no host, so no request leaves. */
   apiUrl?: string;
   isSignedIn?: boolean;

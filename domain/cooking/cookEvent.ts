@@ -4,8 +4,7 @@ import type { MinorUnits } from '../money';
 import type { StoredRecipe } from '../recipes/recipe';
 import type { StepTimer } from './timers';
 
-export const COOK_STATUSES = ['cooking', 'finished', 'abandoned'] as const;
-export type CookStatus = (typeof COOK_STATUSES)[number];
+export type CookStatus = 'cooking' | 'finished' | 'abandoned';
 
 /** What one cook event removed from one item. */
 export interface Deduction {

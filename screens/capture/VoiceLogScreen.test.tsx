@@ -78,7 +78,7 @@ test('the recording ends by itself at 60 seconds', async () => {
 test('the screen stays awake while recording', async () => {
   await recordFor(3000);
 
-  expect(services.device.state.isKeptAwake).toBe(true);
+  expect(services.device.state.isKeepAwakeActive).toBe(true);
 });
 
 test('a recording that is too short is deleted', async () => {

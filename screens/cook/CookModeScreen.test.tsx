@@ -39,9 +39,9 @@ test('a step shows only its own ingredients, scaled', async () => {
 });
 
 test('the screen stays awake until Cook Mode is left', async () => {
-  expect(app.device.state.isKeptAwake).toBe(true);
+  expect(app.device.state.isKeepAwakeActive).toBe(true);
   await pressButton('Close');
-  await waitFor(() => expect(app.device.state.isKeptAwake).toBe(false));
+  await waitFor(() => expect(app.device.state.isKeepAwakeActive).toBe(false));
 });
 
 describe('leaving', () => {

@@ -7,7 +7,7 @@ import { MEAL_TYPES, SEASONS } from '../../shared/enums';
 import { MEAL_TYPE_LABELS, SEASON_LABELS, toOptions, type Option } from '../../utils/labels';
 import { CuisineChip } from './CuisineChip';
 
-export const TIME_OPTIONS = MAX_MINUTES_OPTIONS.map(value => ({
+const TIME_OPTIONS = MAX_MINUTES_OPTIONS.map(value => ({
   value,
   label: value === null ? 'Any time' : `≤ ${value} min`,
 }));
