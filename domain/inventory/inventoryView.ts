@@ -14,7 +14,7 @@ export interface InventoryFilters {
   isUseSoon: boolean;
 }
 
-export const NO_FILTERS: InventoryFilters = {
+export const NO_INVENTORY_FILTERS: InventoryFilters = {
   query: '',
   location: null,
   category: null,

@@ -6,7 +6,7 @@ import type { RecipeMatch } from '../matching/matchRecipe';
 import type { PreparedRecipe } from '../matching/preparedRecipe';
 import { sumAllocations } from '../matching/remainingStock';
 import type { StockIndex } from '../matching/stockIndex';
-import { NO_FILTERS, passesFilters } from '../recipes/filters';
+import { NO_RECIPE_FILTERS, passesFilters } from '../recipes/filters';
 import { getSeason } from '../seasons';
 import type { StockLedger } from './allocatePlan';
 import type { AtRiskItem } from './atRisk';
@@ -42,7 +42,7 @@ export function createMealScorer(
   { context, atRiskItems, ledger, laterDates }: ScoringInput,
   stock: StockIndex,
 ) {
-  const filters = { ...NO_FILTERS, season: getSeason(context.today, context.regionCode) };
+  const filters = { ...NO_RECIPE_FILTERS, season: getSeason(context.today, context.regionCode) };
   const purchasedNames = new Set(ledger.matches.flatMap(getMissingNames));
   const valuesByItemId = new Map(
     atRiskItems.map(({ item, urgency }) => {

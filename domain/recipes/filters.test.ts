@@ -1,5 +1,5 @@
 import { buildRecipe } from '../../test-utils/matching';
-import { NO_FILTERS, passesFilters } from './filters';
+import { NO_RECIPE_FILTERS, passesFilters } from './filters';
 
 const recipe = buildRecipe({
   totalMinutes: 30,
@@ -19,10 +19,10 @@ test.each([
   [{ cuisines: ['Thai', 'Greek'] }, true],
   [{ cuisines: ['Thai'] }, false],
 ])('a 30-minute Greek summer lunch under %j gives %s', (filters, expected) => {
-  expect(passesFilters(recipe, { ...NO_FILTERS, ...filters })).toBe(expected);
+  expect(passesFilters(recipe, { ...NO_RECIPE_FILTERS, ...filters })).toBe(expected);
 });
 
 test('a recipe for all seasons passes any season', () => {
-  const filters = { ...NO_FILTERS, season: 'winter' };
+  const filters = { ...NO_RECIPE_FILTERS, season: 'winter' };
   expect(passesFilters(buildRecipe({ seasons: ['all'] }), filters)).toBe(true);
 });

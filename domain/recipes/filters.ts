@@ -9,7 +9,7 @@ export interface RecipeFilters {
   cuisines: readonly string[];
 }
 
-export const NO_FILTERS: RecipeFilters = {
+export const NO_RECIPE_FILTERS: RecipeFilters = {
   maxMinutes: null,
   season: null,
   mealType: null,

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Chip, ChipRow } from '../../components/Chip';
 import { OptionSheet } from '../../components/OptionSheet';
 import { SearchField } from '../../components/SearchField';
-import { NO_FILTERS, type InventoryFilters } from '../../domain/inventory/inventoryView';
+import { NO_INVENTORY_FILTERS, type InventoryFilters } from '../../domain/inventory/inventoryView';
 import { CATEGORIES } from '../../shared/enums';
 import { CATEGORY_LABELS, LOCATION_LABELS, toOptions } from '../../utils/labels';
 
@@ -34,7 +34,7 @@ export function InventoryFilterBar({ filters, onChange }: InventoryFilterBarProp
         <Chip
           label="All"
           isSelected={location === null && category === null && !isUseSoon}
-          onPress={() => onChange({ ...NO_FILTERS, query })}
+          onPress={() => onChange({ ...NO_INVENTORY_FILTERS, query })}
         />
         <Chip
           label="Use soon"

@@ -11,7 +11,7 @@ import {
   filterInventory,
   groupInventory,
   isUseSoon,
-  NO_FILTERS,
+  NO_INVENTORY_FILTERS,
   sortInventory,
   type InventorySort,
 } from '../../domain/inventory/inventoryView';
@@ -30,7 +30,7 @@ const SORT_OPTIONS: Option<InventorySort>[] = [
 
 export function StockedInventory({ items }: { items: InventoryItem[] }) {
   const today = useToday();
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [filters, setFilters] = useState(NO_INVENTORY_FILTERS);
   const [sort, setSort] = useState<InventorySort>('use_soon');
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   const appliedFilters = useDeferredValue(filters);
@@ -76,7 +76,7 @@ export function StockedInventory({ items }: { items: InventoryItem[] }) {
         variant="secondary"
         isCompact
         className="self-center"
-        onPress={() => setFilters(NO_FILTERS)}
+        onPress={() => setFilters(NO_INVENTORY_FILTERS)}
       />
     </EmptyState>
   );

@@ -8,7 +8,7 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { useListProps } from '../../components/useListProps';
 import { groupSuggestions } from '../../domain/matching/suggestions';
-import { NO_FILTERS } from '../../domain/recipes/filters';
+import { NO_RECIPE_FILTERS } from '../../domain/recipes/filters';
 import { useCatalogueRefresh } from '../../hooks/recipes/useCatalogueRefresh';
 import { useCatalogueUpdates } from '../../hooks/recipes/useCatalogueUpdates';
 import { useRanking } from '../../hooks/recipes/useRanking';
@@ -41,7 +41,7 @@ export function RecipesScreen() {
   const rows = buildSuggestionRows(suggestions, expandedSectionNames);
   const hiddenCount = suggestions.cookNow.hiddenCount + suggestions.almost.hiddenCount;
   const isReady = rankedRecipes !== undefined && catalogue.isInstalled;
-  const clearFilters = () => changeFilters(NO_FILTERS);
+  const clearFilters = () => changeFilters(NO_RECIPE_FILTERS);
 
   function renderRow({ item: row }: ListRenderItemInfo<SuggestionRow>) {
     switch (row.type) {

@@ -8,7 +8,7 @@ import { SearchField } from '../../../components/SearchField';
 import { Text } from '../../../components/Text';
 import { TopBar } from '../../../components/TopBar';
 import { useListProps } from '../../../components/useListProps';
-import { NO_FILTERS, passesFilters } from '../../../domain/recipes/filters';
+import { NO_RECIPE_FILTERS, passesFilters } from '../../../domain/recipes/filters';
 import { searchRecipes } from '../../../domain/recipes/search';
 import { useCatalogueUpdates } from '../../../hooks/recipes/useCatalogueUpdates';
 import { useCollection, type Collection } from '../../../hooks/recipes/useCollection';
@@ -37,7 +37,7 @@ export function RecipeBrowserScreen({ navigation, route }: StackScreenProps<'Rec
   const ranking = useRanking();
   const collectionRecipes = useCollection(collection, ranking);
   const withheldEntries = useWithheldOwnRecipes();
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [filters, setFilters] = useState(NO_RECIPE_FILTERS);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const deferredFilters = useDeferredValue(filters);
@@ -81,7 +81,7 @@ export function RecipeBrowserScreen({ navigation, route }: StackScreenProps<'Rec
           <Button
             label="Clear filters"
             variant="secondary"
-            onPress={() => setFilters(NO_FILTERS)}
+            onPress={() => setFilters(NO_RECIPE_FILTERS)}
           />
         ) : (
           <Button label="Show everything" variant="secondary" onPress={() => setQuery('')} />
