@@ -27,6 +27,11 @@ describe('amounts', () => {
     expect(parseProduct('MILK 2%')).toMatchObject({ quantity: 1, unit: 'pcs', isPackCount: true });
   });
 
+  it('counts loose produce in pieces', () => {
+    const { lines } = parseText('BANANAS  0.75', '3 @ 0.25', 'TOTAL  0.75');
+    expect(lines).toMatchObject([{ quantity: 3, unit: 'pcs', isPackCount: false }]);
+  });
+
   it('multiplies the size by the number of packs', () => {
     const { lines } = parseText('RICE 500G  3.00', '3 @ 1.00', 'TOTAL  3.00');
     expect(lines).toMatchObject([{ quantity: 1500, unit: 'g' }]);

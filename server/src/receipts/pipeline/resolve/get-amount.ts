@@ -53,7 +53,11 @@ function computeAmount(
     };
   }
   if (pieceCount) return { quantity: packCount * pieceCount, unit: 'pcs', isPackCount: false };
-  const countsPieces = isSoldByPiece && !measure && packCount > MAX_LEADING_PACK_COUNT;
+  // "3 @ 0.25" counts loose bananas, not bunches.
+  const isLooseProduce = food?.category === 'produce' && food.packSize.unit === 'pcs';
+  const countsPieces = isLooseProduce
+    ? packCount > 1
+    : isSoldByPiece && !measure && packCount > MAX_LEADING_PACK_COUNT;
   return { quantity: packCount, unit: 'pcs', isPackCount: !countsPieces };
 }
 
