@@ -41,7 +41,7 @@ const breads = defineFoods(
         { names: 'soda bread', contains: ['gluten', 'milk'] },
         { names: 'brioche, brioche bread, brioche loaf', contains: ENRICHED },
         { names: 'challah, challah bread, egg bread', contains: ['gluten', 'egg'] },
-        { names: 'gluten-free bread, gluten-free loaf', contains: ['egg'] },
+        { names: 'gluten-free bread, gluten-free loaf, gf bread', contains: ['egg'] },
       ],
     },
     {

@@ -70,7 +70,7 @@ const pulses = defineFoods({ ...CANNED, days: [1095, 4, 60], art: 'beans' }, [
 const tomatoes = defineFoods({ ...CANNED, days: [450, 5, 60], contains: ['nightshade'] }, [
   {
     names:
-      'canned tomatoes, tinned tomatoes, chopped tomatoes, diced tomatoes, crushed tomatoes, peeled tomatoes, stewed tomatoes, canned plum tomatoes, peeled plum tomatoes, san marzano tomatoes, petite diced tomatoes, fire-roasted tomatoes, diced tomatoes with green chilies, diced tomatoes and green chilies, rotel, canned cherry tomatoes',
+      'canned tomatoes, tinned tomatoes, chopped tomatoes, diced tomatoes, crushed tomatoes, peeled tomatoes, stewed tomatoes, canned plum tomatoes, peeled plum tomatoes, san marzano tomatoes, petite diced tomatoes, fire-roasted tomatoes, diced tomatoes with green chilies, diced tomatoes and green chilies, rotel, canned cherry tomatoes, chopped toms, canned toms, tinned toms',
     varieties: [
       {
         names: 'passata, tomato passata, strained tomatoes, sieved tomatoes',
@@ -81,7 +81,7 @@ const tomatoes = defineFoods({ ...CANNED, days: [450, 5, 60], contains: ['nights
   },
   {
     names:
-      'tomato paste, tomato purée, tomato concentrate, sun-dried tomato paste, sun-dried tomato purée',
+      'tomato paste, tomato purée, tomato concentrate, sun-dried tomato paste, sun-dried tomato purée, tom puree',
     days: [730, 7, 75],
     pack: '150 g',
   },

@@ -26,7 +26,7 @@ const gratingCheeses = defineFoods({ ...CHEESE, days: [null, 60, 180], art: 'che
         pack: '200 g',
       },
       {
-        names: 'mozzarella, mozzarella cheese',
+        names: 'mozzarella, mozzarella cheese, mozz',
         days: [null, 14, 105],
         pack: '225 g',
         art: 'white-cheese',
@@ -78,7 +78,7 @@ const gratingCheeses = defineFoods({ ...CHEESE, days: [null, 60, 180], art: 'che
 ]);
 
 const softCheeses = defineFoods({ ...CHEESE, days: [null, 14, null], art: 'white-cheese' }, [
-  'cream cheese, soft cheese, philadelphia, philadelphia cream cheese, neufchâtel, neufchâtel cheese, cream cheese spread',
+  'cream cheese, soft cheese, philadelphia, philadelphia cream cheese, neufchâtel, neufchâtel cheese, cream cheese spread, philly',
   { names: 'garlic and herb cheese, boursin', contains: ['milk', 'allium'] },
   'cheese spread, cheese triangles',
   {

@@ -10,7 +10,7 @@ const milksAndCreams = defineFoods(
       names: "milk, cow's milk, dairy milk, hot milk, sheep's milk",
       varieties: [
         'whole milk, full cream milk, full fat milk, vitamin d milk',
-        'semi-skimmed milk, 2% milk, 1% milk, low-fat milk, reduced-fat milk, semi-skim milk, lite milk',
+        'semi-skimmed milk, 2% milk, 1% milk, low-fat milk, reduced-fat milk, semi-skim milk, lite milk, semi-skimmed',
         'skim milk, skimmed milk, nonfat milk, fat-free milk',
         { names: 'lactose-free milk, lactaid', isLactoseFree: true },
         "goat's milk, goat milk",

@@ -35,7 +35,7 @@ const freshFruit = defineFoods(
       art: 'banana',
     },
     { names: 'plantains, green plantains', days: [7, 5, 300], art: 'banana' },
-    { names: 'avocados, hass avocados, avocado pears', pieceGrams: 170, art: 'avocado' },
+    { names: 'avocados, hass avocados, avocado pears, avos', pieceGrams: 170, art: 'avocado' },
     {
       names: 'lemon juice, juice of lemon, juice of a lemon, meyer lemon juice',
       category: 'other',

@@ -159,7 +159,7 @@ const pastaAndNoodles = defineFoods(
         'casarecce',
         {
           names:
-            'gluten-free pasta, gluten-free spaghetti, gluten-free penne, gluten-free fusilli, rice pasta, brown rice pasta, corn pasta, chickpea pasta, lentil pasta, red lentil pasta',
+            'gluten-free pasta, gluten-free spaghetti, gluten-free penne, gluten-free fusilli, rice pasta, brown rice pasta, corn pasta, chickpea pasta, lentil pasta, red lentil pasta, gf pasta',
           contains: [],
         },
         { names: 'fresh pasta, fresh egg pasta', ...FRESH, contains: ['gluten', 'egg'] },

@@ -155,7 +155,7 @@ const groundMeats = defineFoods(
     {
       names: 'ground meat, mince, minced meat',
       varieties: [
-        'ground beef, beef mince, minced beef, ground chuck, ground sirloin, ground round, steak mince, hamburger meat, hamburger, ground beef chuck, ground steak',
+        'ground beef, beef mince, minced beef, ground chuck, ground sirloin, ground round, steak mince, hamburger meat, hamburger, ground beef chuck, ground steak, mince beef',
         { names: 'ground pork, pork mince, minced pork', contains: ['pork'] },
         { names: 'beef and pork mince, pork and beef mince, meatloaf mix', contains: ['pork'] },
         'ground lamb, lamb mince, minced lamb',

@@ -243,7 +243,7 @@ const blends = defineFoods({ ...SPICE, days: [540, null, null] }, [
       'tajín',
     ],
   },
-  { names: 'nutritional yeast, nutritional yeast flakes', pack: '125 g' },
+  { names: 'nutritional yeast, nutritional yeast flakes, nooch', pack: '125 g' },
   {
     names: 'seaweed, kombu, wakame, kelp, dulse, hijiki, arame',
     category: 'other',

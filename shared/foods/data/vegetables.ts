@@ -59,7 +59,7 @@ const roots = defineFoods(
   { ...PRODUCE, days: [5, 14, 300], pack: '500 g', art: 'root-vegetable' },
   [
     {
-      names: 'potatoes, spuds, white potatoes, brushed potatoes',
+      names: 'potatoes, spuds, white potatoes, brushed potatoes, taters',
       pieceGrams: 200,
       location: 'pantry',
       days: [30, 14, 300],
@@ -80,7 +80,7 @@ const roots = defineFoods(
     },
     { names: 'canned potatoes', ...CANNED, contains: ['nightshade'] },
     {
-      names: 'sweet potatoes, yams, kumara',
+      names: 'sweet potatoes, yams, kumara, sweet pots',
       pieceGrams: 250,
       location: 'pantry',
       days: [18, 14, 300],
@@ -248,7 +248,7 @@ const nightshades = defineFoods(
   { ...PRODUCE, days: [3, 9, 210], pack: '1 pcs', art: 'bell-pepper', contains: ['nightshade'] },
   [
     {
-      names: 'tomatoes, salad tomatoes, vine tomatoes, truss tomatoes, red tomatoes',
+      names: 'tomatoes, salad tomatoes, vine tomatoes, truss tomatoes, red tomatoes, toms',
       pieceGrams: 120,
       location: 'pantry',
       days: [7, 7, 60],
@@ -256,7 +256,8 @@ const nightshades = defineFoods(
       art: 'tomato',
       varieties: [
         {
-          names: 'cherry tomatoes, grape tomatoes, baby plum tomatoes, cocktail tomatoes',
+          names:
+            'cherry tomatoes, grape tomatoes, baby plum tomatoes, cocktail tomatoes, cherry toms',
           days: [10, 7, 60],
           pack: '250 g',
         },
@@ -302,12 +303,12 @@ const nightshades = defineFoods(
 const gourds = defineFoods({ ...PRODUCE, days: [3, 7, 300], pack: '1 pcs', art: 'cucumber' }, [
   {
     names:
-      'cucumber, persian cucumber, lebanese cucumber, continental cucumber, kirby cucumber, hothouse cucumber, pickling cucumber',
+      'cucumber, persian cucumber, lebanese cucumber, continental cucumber, kirby cucumber, hothouse cucumber, pickling cucumber, cukes',
     pieceGrams: 300,
     days: [2, 6, null],
   },
   {
-    names: 'zucchini, courgette',
+    names: 'zucchini, courgette, zukes',
     pieceGrams: 200,
     varieties: ['summer squash, yellow squash, pattypan squash', 'marrow'],
   },
@@ -334,7 +335,7 @@ const mushrooms = defineFoods(
   { ...PRODUCE, days: [1, 5, 300], pack: '250 g', art: 'brown-mushroom' },
   [
     {
-      names: 'mushrooms, mushroom caps, forest mushrooms, exotic mushrooms',
+      names: 'mushrooms, mushroom caps, forest mushrooms, exotic mushrooms, shrooms',
       varieties: [
         'button mushrooms, white mushrooms, white button mushrooms, closed cup mushrooms, cup mushrooms',
         'chestnut mushrooms, cremini mushrooms, crimini mushrooms, cremini, baby bella mushrooms, brown mushrooms, swiss brown mushrooms',
@@ -380,7 +381,7 @@ const otherVegetables = defineFoods(
     },
     { names: 'broccoli rabe, rapini, broccoli raab', art: 'broccoli' },
     {
-      names: 'cauliflower, cauliflower steaks',
+      names: 'cauliflower, cauliflower steaks, cauli',
       pieceGrams: 700,
       pack: '1 pcs',
       art: 'cauliflower',
