@@ -76,3 +76,7 @@ export function toAmount(quantity: number, unit: InputUnit): Amount {
   const size = CUSTOMARY_UNITS[unit];
   return { quantity: roundBaseQuantity(quantity * size.quantity), unit: size.unit };
 }
+
+export function isSpoonUnit(unit: Unit): boolean {
+  return unit === 'tsp' || unit === 'tbsp';
+}

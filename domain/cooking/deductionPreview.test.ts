@@ -57,3 +57,8 @@ test.each([
   const rows = getRows([buildIngredient(name, ...needed)], [buildStock(name, ...stocked)]);
   expect(rows).toMatchObject([{ defaultAmount: null, estimatedAmount }]);
 });
+
+test('stock in spoons is deducted in spoons', () => {
+  const rows = getRows([buildIngredient('cumin', 1, 'tbsp')], [buildStock('cumin', 20, 'tsp')]);
+  expect(rows).toMatchObject([{ defaultAmount: { quantity: 3, unit: 'tsp' } }]);
+});

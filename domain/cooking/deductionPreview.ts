@@ -1,5 +1,12 @@
 import { findFood } from '../../shared/foods';
-import { BASE_UNITS, getUnitKind, toBaseQuantity, type Amount } from '../../shared/units';
+import {
+  BASE_UNITS,
+  fromBaseQuantity,
+  getUnitKind,
+  isSpoonUnit,
+  toBaseQuantity,
+  type Amount,
+} from '../../shared/units';
 import type { InventoryItem } from '../inventory/item';
 import type { LineMatch } from '../matching/allocation';
 import type { RecipeMatch } from '../matching/matchRecipe';
@@ -31,13 +38,19 @@ export function buildDeductionRows(match: RecipeMatch): DeductionRow[] {
       rowsByItemId.set(entry.item.id, {
         item: entry.item,
         kind,
-        defaultAmount: quantity ? { quantity, unit: BASE_UNITS[entry.unitKind] } : null,
+        defaultAmount: quantity ? toDefaultAmount(quantity, entry) : null,
         recipeAmount: line.amount,
         estimatedAmount: kind === 'unmeasured' ? estimateUsedAmount(line.amount, entry) : null,
       });
     }
   }
   return [...rowsByItemId.values()];
+}
+
+/** Stock that is kept in spoons is deducted in spoons, and all other stock in its base unit. */
+function toDefaultAmount(baseQuantity: number, { item, unitKind }: StockEntry): Amount {
+  const unit = isSpoonUnit(item.unit) ? item.unit : BASE_UNITS[unitKind];
+  return { quantity: fromBaseQuantity(baseQuantity, unit), unit };
 }
 
 /** Converts between pieces and grams by the food's typical piece, up to the amount in stock. */

@@ -3,7 +3,7 @@ import { parseItemList, type ItemListOptions } from '../../shared/itemList';
 import { isHouseholdGood } from '../../shared/itemList/householdGoods';
 import { MAX_NAME_LENGTH, MAX_QUANTITY, MAX_REVIEW_ITEMS, MIN_QUANTITY } from '../../shared/limits';
 import { isIncludedByDefault, type ParsedLine } from '../../shared/parsedLine';
-import { getUnitKind, type Amount } from '../../shared/units';
+import { getUnitKind, isSpoonUnit, type Amount } from '../../shared/units';
 import { sumNeeds, toBase } from './amounts';
 import type { FoodNeed } from './listEdits';
 import type { ShoppingEntry } from './shoppingEntry';
@@ -33,10 +33,6 @@ export function toTypedNeed({ name, quantity, unit, isPackCount }: ParsedLine): 
   return { name, need: { amount, isPackCount, source: null } };
 }
 
-function isSpoonAmount({ unit }: Amount): boolean {
-  return unit === 'tsp' || unit === 'tbsp';
-}
-
 /**
  * Returns the number of typical packs that hold `amount`, which a recipe needs: nobody buys 20 g
  * of mince or a spoonful of honey. Null where `amount` is bought as it is.
@@ -46,7 +42,7 @@ function countPacks(name: string, amount: Amount): number | null {
   if (packSize && getUnitKind(packSize.unit) === getUnitKind(amount.unit)) {
     return Math.ceil(toBase(amount) / toBase(packSize));
   }
-  return isSpoonAmount(amount) ? 1 : null;
+  return isSpoonUnit(amount.unit) ? 1 : null;
 }
 
 function listPurchases({ name, needs }: ShoppingEntry): Purchase[] {
@@ -55,7 +51,7 @@ function listPurchases({ name, needs }: ShoppingEntry): Purchase[] {
   const purchases: Purchase[] = [];
   let packCount = typedPackCount;
   for (const amount of amounts) {
-    const isExact = hasTypedAmount && !isSpoonAmount(amount);
+    const isExact = hasTypedAmount && !isSpoonUnit(amount.unit);
     const neededPackCount = isExact ? null : countPacks(name, amount);
     if (neededPackCount === null) purchases.push({ ...amount, isPackCount: false });
     else packCount = Math.max(packCount, neededPackCount);
