@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { expect, test } from '../support';
 import {
   importLink,
@@ -8,12 +7,7 @@ import {
   servePage,
 } from '../support/ownRecipes';
 import { clickButton } from '../support/recipes';
-
-function scrollToHeading(page: Page, name: string) {
-  return page
-    .getByRole('heading', { name, exact: true })
-    .evaluate(heading => heading.scrollIntoView());
-}
+import { scrollToHeading } from '../support/scrolling';
 
 test.beforeEach(async ({ app, page }) => {
   await app.open();

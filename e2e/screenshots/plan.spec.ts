@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, SAMPLE_PANTRY, test } from '../support';
 import { clickButton, finishSteps, openTab } from '../support/recipes';
+import { scrollToHeading, scrollToTop } from '../support/scrolling';
 
 const SMALL_PANTRY = SAMPLE_PANTRY.slice(0, 24);
 
@@ -9,10 +10,6 @@ function openMealOptions(page: Page, mealIndex = 0) {
     .getByRole('button', { name: /^Options for/ })
     .nth(mealIndex)
     .click();
-}
-
-function scrollToHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name }).evaluate(heading => heading.scrollIntoView());
 }
 
 async function waitForToastsToEnd(page: Page) {
@@ -49,7 +46,7 @@ test('a planned week', async ({ app, page, captureScreen }) => {
   await app.open({ items: SAMPLE_PANTRY });
   await planWeek(page);
   await captureScreen('plan-week');
-  await page.getByRole('button', { name: 'Clear plan' }).scrollIntoViewIfNeeded();
+  await scrollToTop(page.getByRole('button', { name: 'Clear plan' }));
   await captureScreen('plan-week-end');
   await clickButton(page, /^Still at risk/);
   await captureScreen('plan-at-risk');

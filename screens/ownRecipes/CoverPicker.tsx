@@ -10,6 +10,9 @@ import type { ArtworkName } from '../../shared/artwork';
 import { normalizeName } from '../../shared/foods';
 import { DishSheet } from './DishSheet';
 
+/** As high as the title field beside it, with its label and two lines. */
+const COVER_SIZE = 90;
+
 /** The cover follows the title and the ingredients until a picture is chosen. */
 export function CoverPicker({ form }: { form: RecipeForm }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -42,7 +45,7 @@ export function CoverPicker({ form }: { form: RecipeForm }) {
         onPress={() => setIsOpen(true)}
         className="active:opacity-60"
       >
-        <RecipeCover recipe={coverRecipe} shape="square" height={74} />
+        <RecipeCover recipe={coverRecipe} shape="square" height={COVER_SIZE} />
         <View className="absolute -bottom-1 -right-1 size-7 items-center justify-center rounded-full border border-border bg-surface">
           <Icon icon={Pencil} size={14} />
         </View>

@@ -3,6 +3,7 @@ import { Artwork } from '../../components/Artwork';
 import { Badge } from '../../components/Badge';
 import { describeIngredient } from '../../components/recipes/describeIngredient';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { getIngredientError } from '../../domain/ownRecipes/ingredientForm';
 import { needsConfirmation, type DraftIngredient } from '../../domain/ownRecipes/ownRecipe';
@@ -20,13 +21,14 @@ const ROW_CLASS_NAME = 'min-h-[54px] flex-row items-center gap-3 px-3.5 py-2';
 /** Shows how a line was understood: the food, the amount that will be deducted, and the rest. */
 export function IngredientRow({ ingredient, onPress }: IngredientRowProps) {
   const { formatIngredientAmount } = useFormatter();
+  const isLargeText = useIsLargeText();
   const { name, quantity, unit } = ingredient;
   const description = describeIngredient(ingredient, 1, 1);
   const error = getIngredientError(ingredient);
 
   const content = (
     <>
-      <Artwork name={getFoodArtwork(name)} size={28} />
+      {!isLargeText && <Artwork name={getFoodArtwork(name)} size={28} />}
       <View className="flex-1 items-start gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 self-stretch">
           <Text font="semibold" numberOfLines={3} className="shrink">

@@ -12,6 +12,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { TopBar } from '../../components/TopBar';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { findLink } from '../../domain/recipeImport';
 import { useRecipeImport, type ImportKind } from '../../hooks/ownRecipes/useRecipeImport';
 import type { StackScreenProps } from '../../navigation/types';
@@ -32,6 +33,7 @@ export function RecipeImportScreen({ navigation }: StackScreenProps<'RecipeImpor
   // The source of text that is pasted because its page could not be read.
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const isSavedRef = useRef(false);
+  const isLargeText = useIsLargeText();
   const isFocused = useIsFocused();
   const { startImport, cancelImport, isPending, failure } = useRecipeImport(recipe =>
     navigation.navigate('RecipeEditor', {
@@ -73,7 +75,7 @@ export function RecipeImportScreen({ navigation }: StackScreenProps<'RecipeImpor
       <TopBar
         actions={
           <Button
-            label="Write your own"
+            label={isLargeText ? 'Write' : 'Write your own'}
             icon={Pencil}
             variant="subtle"
             isCompact
@@ -131,7 +133,7 @@ export function RecipeImportScreen({ navigation }: StackScreenProps<'RecipeImpor
               artwork="open-book"
               accents={['tomato', 'herb', 'lemon', 'garlic']}
               title="Just the recipe"
-              message="We pick out the ingredients and steps."
+              message="No ads and no long stories."
             />
           )}
         </View>

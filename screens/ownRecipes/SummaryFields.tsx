@@ -16,6 +16,7 @@ export function SummaryFields({ form }: { form: RecipeForm }) {
           label="Title"
           placeholder="What’s it called?"
           multiline
+          style={{ minHeight: 64 }}
           submitBehavior="blurAndSubmit"
           enterKeyHint="done"
           className="flex-1"

@@ -30,7 +30,7 @@ export const FAILURE_MESSAGES: Record<ImportFailure, FailureMessage> = {
   },
   timeout: {
     title: 'That page is taking too long',
-    message: 'Try again in a moment, or paste the recipe’s text.',
+    message: 'Try again in a moment, or paste its text.',
   },
   notFound: {
     title: 'That page wasn’t found',

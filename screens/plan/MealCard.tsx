@@ -39,7 +39,12 @@ export function MealCard({ view, onOpenOptions }: { view: MealView; onOpenOption
 
   return (
     <Card>
-      <MealTile title={recipe?.title ?? meal.recipeTitle} recipe={recipe} onPress={openMeal}>
+      <MealTile
+        title={recipe?.title ?? meal.recipeTitle}
+        recipe={recipe}
+        hasCornerButton
+        onPress={openMeal}
+      >
         <MealDetails view={view} />
       </MealTile>
       <View className="absolute right-0 top-0.5">

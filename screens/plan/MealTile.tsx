@@ -12,12 +12,20 @@ interface MealTileProps {
   title: string;
   /** Null draws an empty plate. */
   recipe: StoredRecipe | null;
+  /** Keeps the title clear of a button over the top right corner. */
+  hasCornerButton?: boolean;
   onPress: () => void;
   children: ReactNode;
 }
 
 /** A dish's cover, title and details. Large text takes the cover's room. */
-export function MealTile({ title, recipe, onPress, children }: MealTileProps) {
+export function MealTile({
+  title,
+  recipe,
+  hasCornerButton = false,
+  onPress,
+  children,
+}: MealTileProps) {
   const isLargeText = useIsLargeText();
   const size = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 60 : 80;
   const cover = recipe ? (
@@ -39,8 +47,7 @@ export function MealTile({ title, recipe, onPress, children }: MealTileProps) {
     >
       {!isLargeText && cover}
       <View className="flex-1 gap-1 self-center">
-        {/* The padding leaves room for a button in the corner. */}
-        <Text variant="cardTitle" className="pr-7">
+        <Text variant="cardTitle" className={hasCornerButton ? 'pr-7' : undefined}>
           {title}
         </Text>
         {children}

@@ -35,7 +35,7 @@ export function PlanSummary({ plan: { outlook, matches }, entries, onOpenList }:
       <CardList className="mt-3">
         {usedItems.length > 0 && (
           <ListRow
-            title={`Uses ${formatCount(usedItems.length, 'expiring food')}`}
+            title={`Uses ${formatCount(usedItems.length, 'food')} in time`}
             subtitle={describeUses(usedItems)}
             leading={<IconTile icon={Leaf} tone="success" />}
             onPress={() => setOpenSheet('used')}

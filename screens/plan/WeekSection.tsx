@@ -84,7 +84,7 @@ export function WeekSection({ plan, entries, sectionControl, onOpenList }: WeekS
                   onPress={fillWeek}
                 />
                 <Text variant="caption" color="textMuted" className="text-center">
-                  Uses what you have now. Locked and cooked meals stay.
+                  Locked and cooked meals stay.
                 </Text>
               </>
             )}

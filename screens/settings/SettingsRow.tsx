@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { useIsLargeText } from '../../components/useIsLargeText';
 import type { Tone } from '../../theme/tones';
 
 interface SettingsRowProps {
@@ -12,11 +11,10 @@ interface SettingsRowProps {
   onPress?: () => void;
 }
 
-/** Large text needs the width of the icon. */
 export function SettingsRow({ icon, tone, ...rowProps }: SettingsRowProps) {
   return (
     <ListRow
-      leading={useIsLargeText() ? null : <IconTile icon={icon} tone={tone} />}
+      leading={<IconTile icon={icon} tone={tone} />}
       titleColor={tone === 'danger' ? 'danger' : undefined}
       {...rowProps}
     />
