@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Image, View } from 'react-native';
 import { ARTWORK_SOURCES } from '../assets/artwork/index.generated';
 import type { ArtworkName } from '../shared/artwork';
@@ -9,7 +10,7 @@ interface ArtworkProps {
   rotation?: number;
 }
 
-export function Artwork({ name, size, rotation = 0 }: ArtworkProps) {
+export const Artwork = memo(function Artwork({ name, size, rotation = 0 }: ArtworkProps) {
   return (
     <Image
       aria-hidden
@@ -19,7 +20,7 @@ export function Artwork({ name, size, rotation = 0 }: ArtworkProps) {
       style={{ width: size, height: size, transform: [{ rotate: `${rotation}deg` }] }}
     />
   );
-}
+});
 
 /** The picture at the start of a list row. */
 export function ArtworkTile({ name }: { name: ArtworkName }) {

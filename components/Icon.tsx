@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import type { ColorToken } from '../theme/colors';
 import { useColors } from '../theme/ThemeScope';
 
@@ -9,7 +10,12 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({ icon: Glyph, color = 'text', size = 20, isFilled = false }: IconProps) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 20,
+  isFilled = false,
+}: IconProps) {
   const colorValue = useColors()[color];
   return (
     <Glyph
@@ -20,4 +26,4 @@ export function Icon({ icon: Glyph, color = 'text', size = 20, isFilled = false 
       style={{ flexShrink: 0 }}
     />
   );
-}
+});

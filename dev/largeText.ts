@@ -17,10 +17,9 @@ function createLargeTextCss(): string {
 function reportFontScale(): void {
   const getDimensions = Dimensions.get.bind(Dimensions);
   const addListener = Dimensions.addEventListener.bind(Dimensions);
-  Dimensions.get = name => ({
-    ...getDimensions(name),
-    fontScale: getControls().hasLargeText ? 2 : 1,
-  });
+  // A copy makes each user of the hook render twice, so the usual size returns the original.
+  Dimensions.get = name =>
+    getControls().hasLargeText ? { ...getDimensions(name), fontScale: 2 } : getDimensions(name);
   Dimensions.addEventListener = (type, listener) =>
     addListener(type, () =>
       listener({ window: Dimensions.get('window'), screen: Dimensions.get('screen') }),

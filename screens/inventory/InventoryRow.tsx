@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { memo, useRef } from 'react';
+import { memo, useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ArtworkTile } from '../../components/Artwork';
@@ -37,20 +37,26 @@ export const InventoryRow = memo(function InventoryRow({
   const { formatAmount, formatDate } = useFormatter();
   const urgency = getUrgency(item, useToday());
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [hasBeenDragged, setHasBeenDragged] = useState(false);
   const amountText = formatAmount(item);
   const urgencyText = formatUrgency(urgency, formatDate);
+
+  // Stable, so that the render at the start of a drag does not reconfigure the active gesture.
+  const startDrag = useCallback(() => setHasBeenDragged(true), []);
+  const deleteBySwipe = useCallback(() => {
+    onDelete(item.id);
+    // The row is still there if the delete fails.
+    swipeableRef.current?.close();
+  }, [onDelete, item.id]);
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <Swipeable
         ref={swipeableRef}
         rightThreshold={DELETE_THRESHOLD}
-        renderRightActions={renderDeleteAction}
-        onSwipeableOpen={() => {
-          onDelete(item.id);
-          // The row is still there if the delete fails.
-          swipeableRef.current?.close();
-        }}
+        renderRightActions={() => <DeleteAction hasLabel={hasBeenDragged} />}
+        onSwipeableOpenStartDrag={startDrag}
+        onSwipeableOpen={deleteBySwipe}
       >
         <ListRow
           title={item.name}
@@ -67,16 +73,22 @@ export const InventoryRow = memo(function InventoryRow({
   );
 });
 
-function renderDeleteAction() {
+/** Lies behind every row, so its label is mounted only once a drag can reveal it. */
+function DeleteAction({ hasLabel }: { hasLabel: boolean }) {
   return (
     <View
       aria-hidden
       className="flex-1 flex-row items-center justify-end gap-2 bg-danger-subtle pr-5"
     >
-      <Icon icon={Trash} color="danger" />
-      <Text font="semibold" color="danger">
-        Delete
-      </Text>
+      {hasLabel && (
+        <>
+          {' '}
+          <Icon icon={Trash} color="danger" />
+          <Text font="semibold" color="danger">
+            Delete
+          </Text>
+        </>
+      )}
     </View>
   );
 }

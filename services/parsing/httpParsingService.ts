@@ -1,29 +1,7 @@
-import { z } from 'zod';
-import { LOCATIONS, UNITS } from '../../shared/enums';
 import { ApiClient } from '../api/apiClient';
 import type { ParsingService } from './parsingService';
-
-const lineSchema = z.object({
-  rawText: z.string(),
-  name: z.string(),
-  quantity: z.number().positive(),
-  unit: z.enum(UNITS),
-  isPackCount: z.boolean(),
-  price: z.number().nullable(),
-  discount: z.number(),
-  confidence: z.number().min(0).max(1),
-  isFood: z.boolean(),
-  location: z.enum(LOCATIONS).nullable(),
-  useBy: z.iso.date().nullable(),
-});
-
-const receiptSchema = z.object({
-  lines: z.array(lineSchema),
-  subtotal: z.number().nullable(),
-  purchasedAt: z.iso.date().nullable(),
-});
-
-const recordingSchema = z.object({ transcript: z.string(), lines: z.array(lineSchema) });
+// Metro inlines this import, so zod is evaluated by the first upload and not at launch.
+import { receiptSchema, recordingSchema } from './replySchemas';
 
 export function createHttpParsingService(apiUrl: string): ParsingService {
   const api = new ApiClient(apiUrl);
