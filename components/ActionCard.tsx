@@ -6,6 +6,7 @@ import { CARD_SHADOW } from '../theme/shadows';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ActionCardProps {
   icon: LucideIcon;
@@ -22,6 +23,7 @@ export function ActionCard({
   onPress,
   isPrimary = false,
 }: ActionCardProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Pressable
       role="button"
@@ -36,13 +38,7 @@ export function ActionCard({
         isPrimary ? 'bg-primary' : 'bg-surface',
       )}
     >
-      {isPrimary ? (
-        <View className="size-[42px] items-center justify-center rounded-tile bg-white/20">
-          <Icon icon={icon} color="onPrimary" />
-        </View>
-      ) : (
-        <IconTile icon={icon} />
-      )}
+      {!isLargeText && <ActionIcon icon={icon} isPrimary={isPrimary} />}
       <View className="flex-1">
         <Text variant="label" color={isPrimary ? 'onPrimary' : 'text'}>
           {title}
@@ -53,5 +49,14 @@ export function ActionCard({
       </View>
       <Icon icon={ChevronRight} color={isPrimary ? 'onPrimary' : 'text'} />
     </Pressable>
+  );
+}
+
+function ActionIcon({ icon, isPrimary }: { icon: LucideIcon; isPrimary: boolean }) {
+  if (!isPrimary) return <IconTile icon={icon} />;
+  return (
+    <View className="size-[42px] items-center justify-center rounded-tile bg-white/20">
+      <Icon icon={icon} color="onPrimary" />
+    </View>
   );
 }

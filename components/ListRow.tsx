@@ -14,6 +14,7 @@ interface ListRowProps extends Pick<
   title: string;
   subtitle?: string;
   titleColor?: ColorToken;
+  /** A picture. Left out under large text, which needs the width. */
   leading?: ReactNode;
   /** Defaults to a chevron on a pressable row. */
   trailing?: ReactNode;
@@ -37,7 +38,7 @@ export function ListRow({
   const isStacked = useIsLargeText();
   const content = (
     <>
-      {leading}
+      {!isStacked && leading}
       <View
         className={clsx('flex-1', isStacked ? 'items-start gap-1' : 'flex-row items-center gap-3')}
       >

@@ -29,6 +29,7 @@ export function SearchField({ placeholder, value, onChangeText, autoFocus }: Sea
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={1.5}
         enterKeyHint="search"
       />
       {value !== '' && (

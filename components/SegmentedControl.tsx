@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { useDevice } from '../contexts/ServicesContext';
 import type { Option } from '../utils/labels';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -18,6 +19,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const { haptics } = useDevice();
+  const isLargeText = useIsLargeText();
   return (
     <View
       role="radiogroup"
@@ -36,11 +38,17 @@ export function SegmentedControl<Value>({
               onChange(option.value);
             }}
             className={clsx(
-              'min-h-11 grow items-center justify-center rounded-3xl px-3 active:opacity-60',
+              'min-h-11 items-center justify-center rounded-3xl active:opacity-60',
+              isLargeText ? 'grow px-3' : 'flex-1 px-1',
               isSelected && 'bg-text',
             )}
           >
-            <Text variant="caption" font="semibold" color={isSelected ? 'background' : 'text'}>
+            <Text
+              variant="caption"
+              font="semibold"
+              className="text-center"
+              color={isSelected ? 'background' : 'text'}
+            >
               {option.label}
             </Text>
           </Pressable>

@@ -82,7 +82,7 @@ function ToastCard({
       <View
         role="status"
         style={FLOATING_SHADOW}
-        className="min-h-[52px] flex-row items-center rounded-2xl bg-text pl-4 pr-1"
+        className="min-h-[52px] flex-row items-center rounded-2xl border border-text-muted bg-text pl-4 pr-1"
       >
         <Text color="background" font="medium" className="flex-1 py-2.5 pr-3">
           {message}

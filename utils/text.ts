@@ -13,6 +13,11 @@ export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Replaces the spaces in `text` with no-break spaces. */
+export function preventWrapping(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 /** Returns "25 min" or "1 h 15 min". */
 export function formatMinutes(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);

@@ -51,7 +51,12 @@ export function ReceiptCamera({ isBusy, onTakePhoto, onPickPhoto, onError }: Rec
         <TopBar
           dismissal="close"
           center={
-            <Text role="heading" variant="cardTitle" className="text-center">
+            <Text
+              role="heading"
+              variant="cardTitle"
+              maxFontSizeMultiplier={1.3}
+              className="text-center"
+            >
               Scan receipt
             </Text>
           }
@@ -66,7 +71,12 @@ export function ReceiptCamera({ isBusy, onTakePhoto, onPickPhoto, onError }: Rec
           />
           <FramingGuide />
         </View>
-        <Text variant="caption" color="textMuted" className="px-5 py-3 text-center">
+        <Text
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={1.4}
+          className="px-5 py-3 text-center"
+        >
           Fit every line in the frame.
         </Text>
         <View

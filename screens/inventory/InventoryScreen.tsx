@@ -19,6 +19,7 @@ function EmptyInventory() {
       <ScreenTitle title="Inventory" />
       <PendingCaptures />
       <EmptyState
+        isDense
         artwork="basket"
         accents={['carrot', 'leafy-green', 'baguette-bread', 'tomato']}
         title="Your pantry is empty"

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -5,6 +6,7 @@ import Recycle from 'lucide-react-native/icons/recycle';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import type { RemovalOutcome } from '../../domain/inventory/removal';
 import { TONES, type Tone } from '../../theme/tones';
 
@@ -15,8 +17,9 @@ interface ItemActionsProps {
 
 /** What can be done with a stored item besides editing it. */
 export function ItemActions({ onFindRecipes, onRemove }: ItemActionsProps) {
+  const isStacked = useIsLargeText();
   return (
-    <View className="flex-row flex-wrap gap-2 pb-4">
+    <View className={clsx('gap-2 pb-4', !isStacked && 'flex-row')}>
       <ActionTile icon={ChefHat} tone="primary" label="Find recipes" onPress={onFindRecipes} />
       <ActionTile
         icon={CircleCheck}
@@ -43,14 +46,19 @@ interface ActionTileProps {
 
 function ActionTile({ icon, tone, label, onPress }: ActionTileProps) {
   const { backgroundClassName, color } = TONES[tone];
+  const isStacked = useIsLargeText();
   return (
     <Pressable
       role="button"
       onPress={onPress}
-      className={`min-w-20 grow items-center gap-1 rounded-tile px-1.5 py-2.5 active:opacity-60 ${backgroundClassName}`}
+      className={clsx(
+        'items-center rounded-tile py-2.5 active:opacity-60',
+        isStacked ? 'flex-row gap-2.5 px-3.5' : 'flex-1 gap-1 px-0.5',
+        backgroundClassName,
+      )}
     >
       <Icon icon={icon} color={color} />
-      <Text variant="badge" color={color}>
+      <Text variant="badge" color={color} className="text-center">
         {label}
       </Text>
     </Pressable>

@@ -13,6 +13,7 @@ export function NoSuggestions({ hiddenCount, onClearFilters }: NoSuggestionsProp
   const navigation = useStackNavigation();
   return (
     <EmptyState
+      isDense
       artwork="pot-of-food"
       accents={['carrot', 'garlic', 'herb', 'lemon']}
       title="Add items or loosen filters"
@@ -30,22 +31,25 @@ export function NoSuggestions({ hiddenCount, onClearFilters }: NoSuggestionsProp
           onPress={() => navigation.navigate('Tabs', { screen: 'Inventory' })}
         />
       )}
-      <View className="flex-row flex-wrap gap-2.5">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label="Browse all"
           variant="secondary"
+          isCompact
           className="grow"
           onPress={() => navigation.navigate('RecipeBrowser')}
         />
         <Button
           label="Search"
           variant="secondary"
+          isCompact
           className="grow"
           onPress={() => navigation.navigate('RecipeBrowser', { isSearching: true })}
         />
         <Button
           label="My recipes"
           variant="secondary"
+          isCompact
           className="grow"
           onPress={() => navigation.navigate('RecipeBrowser', { collection: 'own' })}
         />

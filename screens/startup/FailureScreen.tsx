@@ -37,7 +37,7 @@ export function FailureScreen({ failure, launchScreen, onRetry }: FailureScreenP
       <Screen>
         <ScreenScrollView>
           <EmptyState artwork="toolbox" {...TEXTS[failure]}>
-            <Button label="Try again" onPress={onRetry} />
+            <Button label="Retry" onPress={onRetry} />
           </EmptyState>
         </ScreenScrollView>
       </Screen>
