@@ -69,6 +69,7 @@ test('food that is thrown away shows in Savings', async ({ app, page }) => {
   await page.getByRole('button', { name: /^Spinach, / }).click();
   await page.getByRole('button', { name: 'Thrown away' }).click();
   await page.getByRole('tab', { name: 'Savings' }).click();
+  await page.getByRole('radio', { name: 'Thrown away' }).click();
 
   await expect(page.getByRole('group', { name: '$2.40 thrown away this month' })).toBeVisible();
 });

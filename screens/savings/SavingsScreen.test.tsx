@@ -56,3 +56,9 @@ test('a cook event opens with what it used', async () => {
   expect(screen.getByText('Basmati rice')).toBeOnTheScreen();
   expect(screen.getByText('400 g')).toBeOnTheScreen();
 });
+
+test('meals that saved nothing come with the reason', async () => {
+  await openSavings({ recipeTitle: 'Pilaf', estimatedSaving: 0 });
+
+  expect(screen.getByText(/food that has a price/)).toBeOnTheScreen();
+});

@@ -1,33 +1,39 @@
-import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { ArtworkTile } from '../../components/Artwork';
 import { Badge } from '../../components/Badge';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { SectionHeading } from '../../components/SectionHeading';
-import { Text } from '../../components/Text';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { useListProps } from '../../components/useListProps';
 import { useFormatter } from '../../contexts/FormatterContext';
-import type { FinishedCookEvent } from '../../domain/savings/savings';
+import type { FinishedCookEvent, SavingsSummary } from '../../domain/savings/savings';
 import { useSavings } from '../../hooks/savings/useSavings';
 import type { TabScreenProps } from '../../navigation/types';
 import { CookEventSheet } from './CookEventSheet';
 import { describeCookEvent } from './describeCookEvent';
+import { EstimateNote } from './EstimateNote';
 import { MonthlyTotalsCard } from './MonthlyTotalsCard';
 import { WasteSection } from './WasteSection';
+
+const VIEW_OPTIONS = [
+  { value: 'savings', label: 'Saved' },
+  { value: 'waste', label: 'Thrown away' },
+] as const;
 
 export function SavingsScreen({ navigation }: TabScreenProps<'Savings'>) {
   const summaries = useSavings();
   const formatter = useFormatter();
   const listProps = useListProps();
   const [openEvent, setOpenEvent] = useState<FinishedCookEvent | null>(null);
+  const [view, setView] = useState<'savings' | 'waste'>('savings');
 
   if (!summaries) {
     return (
@@ -38,32 +44,44 @@ export function SavingsScreen({ navigation }: TabScreenProps<'Savings'>) {
   }
   const { savings, waste } = summaries;
   const { cookEvents } = savings;
+  const showsWaste = waste !== null && view === 'waste';
 
   return (
     <Screen>
       <FlatList
         {...listProps}
-        data={cookEvents}
+        data={showsWaste ? [] : cookEvents}
         windowSize={5}
         ListHeaderComponent={
           <>
             <ScreenTitle title="Savings" />
-            <MonthlyTotalsCard kind="saved" totals={savings} />
-            <EstimateNote />
-            {waste && <WasteSection waste={waste} />}
-            {cookEvents.length > 0 && (
-              <SectionHeading title="Cooked" detail={`${savings.currentMonth.count} this month`} />
+            {waste && (
+              <View className="pb-3">
+                <SegmentedControl
+                  label="Totals to show"
+                  options={VIEW_OPTIONS}
+                  value={view}
+                  onChange={setView}
+                />
+              </View>
             )}
+            {showsWaste ? <WasteSection waste={waste} /> : <SavingsHeader savings={savings} />}
           </>
         }
         ListEmptyComponent={
-          <EmptyState
-            artwork="coin"
-            title="Nothing cooked yet"
-            message="Finish a recipe, and the value of the food you used adds up here."
-          >
-            <Button label="See what you can cook" onPress={() => navigation.navigate('Recipes')} />
-          </EmptyState>
+          showsWaste ? null : (
+            <EmptyState
+              isDense
+              artwork="coin"
+              title="Nothing cooked yet"
+              message="Finish a recipe, and the value of the food you used adds up here."
+            >
+              <Button
+                label="See what you can cook"
+                onPress={() => navigation.navigate('Recipes')}
+              />
+            </EmptyState>
+          )
         }
         renderItem={({ item: event, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === cookEvents.length - 1}>
@@ -87,13 +105,22 @@ export function SavingsScreen({ navigation }: TabScreenProps<'Savings'>) {
   );
 }
 
-function EstimateNote() {
+function SavingsHeader({ savings }: { savings: SavingsSummary }) {
+  const hasCooked = savings.cookEvents.length > 0;
   return (
-    <View className="flex-row items-center gap-2 pt-3">
-      <Icon icon={Info} color="textMuted" size={16} />
-      <Text variant="caption" color="textMuted" className="flex-1">
-        An estimate. It varies by household, food prices and usage.
-      </Text>
-    </View>
+    <>
+      <MonthlyTotalsCard kind="saved" totals={savings} />
+      <EstimateNote />
+      {hasCooked && savings.allTimeTotal === 0 && (
+        <Banner
+          tone="primary"
+          message="Savings count only food that has a price. Scan a receipt, or add prices yourself."
+          className="mt-3"
+        />
+      )}
+      {hasCooked && (
+        <SectionHeading title="Cooked" detail={`${savings.currentMonth.count} this month`} />
+      )}
+    </>
   );
 }
