@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import type { MatchExplanation } from '../../domain/matching/explanation';
 import { toMidSentenceName } from '../../utils/foodName';
-import { formatCount, formatList } from '../../utils/text';
+import { formatCount, formatList, preventWrapping } from '../../utils/text';
 import { Text } from '../Text';
 
 const MAX_NAMED_NEEDS = 3;
@@ -15,13 +15,21 @@ export function WhyLine({ explanation }: { explanation: MatchExplanation }) {
       {urgentItems.map(({ name, daysLeft }) => (
         <Fragment key={name}>
           <Text variant="caption" font="semibold" color="warning">
-            {toMidSentenceName(name)} ({daysLeft === 0 ? 'today' : formatCount(daysLeft, 'day')})
+            {toMidSentenceName(name)} (
+            {preventWrapping(daysLeft === 0 ? 'today' : formatCount(daysLeft, 'day'))})
           </Text>
           {', '}
         </Fragment>
       ))}
-      {coveredCount}/{requiredCount} ingredients
-      {neededFoods.length > 0 && `. Needs ${describeNeeds(neededFoods)}`}
+      {preventWrapping(`${coveredCount}/${requiredCount} ingredients`)}
+      {neededFoods.length > 0 && (
+        <>
+          {'.\n'}
+          <Text variant="caption" font="medium">
+            Needs {describeNeeds(neededFoods)}
+          </Text>
+        </>
+      )}
     </Text>
   );
 }

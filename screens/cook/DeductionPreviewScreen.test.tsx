@@ -2,14 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { inventoryItemsTable } from '../../database/inventoryItems';
 import { displaySetting } from '../../database/settings';
 import { pressButton } from '../../test-utils/pressButton';
+import { buildIngredient } from '../../test-utils/matching';
 import { PILAF } from '../../test-utils/recipes';
 import { renderRecipeDetail } from '../../test-utils/recipeScreens';
 import { createTestServices } from '../../test-utils/testServices';
 
 const RICE = { name: 'Rice', quantity: 500, pricePaid: 250 };
 
-async function renderPreview(items, services) {
-  const app = await renderRecipeDetail({ recipes: [PILAF], items, services });
+async function renderPreview(items, services, recipe = PILAF) {
+  const app = await renderRecipeDetail({ recipes: [recipe], items, services });
   await pressButton('Make Recipe');
   await pressButton('Next');
   await pressButton('Finished Recipe');
@@ -96,4 +97,12 @@ test('a meal can be logged with nothing in stock', async () => {
   expect(screen.getByText('Nothing to deduct')).toBeOnTheScreen();
   await confirmDeductions();
   expect(screen.getByText('Enjoy your meal!')).toBeOnTheScreen();
+});
+
+test('the estimate shortcut deducts the typical weight of the pieces', async () => {
+  const recipe = { ...PILAF, ingredients: [buildIngredient('onion', 1, 'pcs')] };
+  const app = await renderPreview([{ name: 'Onions', quantity: 1000 }], undefined, recipe);
+  await app.user.press(screen.getByRole('checkbox', { name: 'About 150 g of Onions' }));
+  await confirmDeductions();
+  expect(await getQuantities(app)).toEqual([850]);
 });

@@ -21,6 +21,7 @@ import { useRetainedCookSession } from '../../hooks/cooking/useRetainedCookSessi
 import { useRecipeMatch } from '../../hooks/recipes/useRecipeMatch';
 import { useStackNavigation } from '../../navigation/stack';
 import type { Amount } from '../../shared/units';
+import { toMidSentenceName } from '../../utils/foodName';
 import { formatCount } from '../../utils/text';
 import { createInput, getInputUnit, type AmountInput } from './amountInput';
 import { DeductionEditor } from './DeductionEditor';
@@ -29,7 +30,10 @@ const SECTIONS: { kind: DeductionRow['kind']; heading?: { title: string; hint: s
   { kind: 'measured' },
   {
     kind: 'unmeasured',
-    heading: { title: 'How much of these?', hint: 'We can’t work these out from the recipe.' },
+    heading: {
+      title: 'How much of these?',
+      hint: 'Any that you skip stay as they are.',
+    },
   },
   {
     kind: 'expired',
@@ -77,9 +81,10 @@ function DeductionPreview({ session: { id, recipe, servings } }: { session: Cook
               font="semibold"
               color="danger"
               numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
               className="text-center"
             >
-              Check the amount of {invalidRow.item.name}.
+              Check the amount of {toMidSentenceName(invalidRow.item.name)}.
             </Text>
           )}
           <Button

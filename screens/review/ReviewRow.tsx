@@ -1,9 +1,13 @@
 import clsx from 'clsx';
+import Archive from 'lucide-react-native/icons/archive';
+import Refrigerator from 'lucide-react-native/icons/refrigerator';
+import Snowflake from 'lucide-react-native/icons/snowflake';
 import { memo } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { CardSegment } from '../../components/Card';
 import { Checkbox } from '../../components/Checkbox';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useFormatter } from '../../contexts/FormatterContext';
@@ -13,6 +17,7 @@ import { LOCATION_LABELS } from '../../utils/labels';
 /** Below this width the price goes under the amount, to leave room for the name. */
 const NARROW_WINDOW_WIDTH = 360;
 
+const LOCATION_ICONS = { pantry: Archive, fridge: Refrigerator, freezer: Snowflake };
 const DOUBT_BADGES = {
   not_sure: { label: 'Not sure', tone: 'warning' },
   not_food: { label: 'Not food', tone: 'neutral' },
@@ -53,7 +58,7 @@ export const ReviewRow = memo(function ReviewRow({
         <Pressable
           role="button"
           aria-label={[draft.name, amount, price, badge?.label].filter(Boolean).join(', ')}
-          accessibilityHint="Edits this line"
+          accessibilityHint={`Goes in the ${LOCATION_LABELS[draft.location].toLowerCase()}. Edits this line.`}
           onPress={() => onOpen(line.id)}
           className={clsx(
             'min-h-[58px] flex-1 gap-x-2 gap-y-1 py-2 pl-1 pr-3.5 active:opacity-60',
@@ -67,9 +72,12 @@ export const ReviewRow = memo(function ReviewRow({
               </Text>
               {badge && <Badge {...badge} />}
             </View>
-            <Text variant="caption" color="textMuted" numberOfLines={2}>
-              {getCaption(line)}
-            </Text>
+            <View className="flex-row items-center gap-1">
+              <Icon icon={LOCATION_ICONS[draft.location]} color="textMuted" size={13} />
+              <Text variant="caption" color="textMuted" numberOfLines={2} className="flex-1">
+                {getCaption(line)}
+              </Text>
+            </View>
           </View>
           <View
             className={

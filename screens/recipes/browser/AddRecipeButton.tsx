@@ -30,7 +30,7 @@ export function AddRecipeButton() {
           <ActionCard
             icon={Pencil}
             title="Write a recipe"
-            description="Ingredients and steps, your way"
+            description="Start from a blank page"
             onPress={() => openScreen('RecipeEditor')}
           />
         </Sheet>

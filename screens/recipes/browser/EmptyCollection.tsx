@@ -21,7 +21,7 @@ const CONTENTS: Record<
   own: {
     artwork: 'memo',
     title: 'Bring your own recipes',
-    message: 'They’re matched, scaled and deducted like any other.',
+    message: 'Add a family favourite, and see when you have what it needs.',
   },
   useSoon: {
     artwork: 'party-popper',

@@ -38,7 +38,13 @@ export function DetailTopBar({ recipe, servings, isOpaque }: DetailTopBarProps) 
       <TopBar
         center={
           isOpaque && (
-            <Text aria-hidden variant="cardTitle" numberOfLines={1} className="max-w-full">
+            <Text
+              aria-hidden
+              variant="cardTitle"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              className="max-w-full"
+            >
               {recipe.title}
             </Text>
           )

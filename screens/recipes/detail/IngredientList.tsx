@@ -1,4 +1,3 @@
-import clsx from 'clsx';
 import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { CardList } from '../../../components/Card';
@@ -30,23 +29,23 @@ function IngredientRow({ line, match }: { line: LineMatch; match: RecipeMatch })
     match.recipe.baseServings,
     match.servings,
   );
-  const isStacked = useIsLargeText();
+  const isLargeText = useIsLargeText();
   const remark = getStockRemark(line, formatter);
+  const amountText = line.amount && formatter.formatIngredientAmount(line.amount);
 
   return (
-    <View
-      role="listitem"
-      accessible
-      className={clsx(
-        'min-h-12 px-3.5 py-2',
-        isStacked ? 'items-start gap-1' : 'flex-row items-center gap-2',
+    <View role="listitem" accessible className="flex-row gap-2 px-3.5 py-3">
+      {!isLargeText && (
+        <Text font="semibold" className="min-w-[62px] pt-px">
+          {amountText}
+        </Text>
       )}
-    >
-      <Text font="semibold" className="min-w-[58px]">
-        {line.amount && formatter.formatIngredientAmount(line.amount)}
-      </Text>
-      <View className={isStacked ? 'self-stretch' : 'flex-1'}>
-        <Text>{capitalize(line.ingredient.name)}</Text>
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+          {isLargeText && amountText !== null && <Text font="semibold">{amountText}</Text>}
+          <Text className="shrink grow">{capitalize(line.ingredient.name)}</Text>
+          <Badge {...getLineBadge(line, formatter)} />
+        </View>
         {description !== undefined && (
           <Text variant="caption" color="textMuted">
             {description}
@@ -58,7 +57,6 @@ function IngredientRow({ line, match }: { line: LineMatch; match: RecipeMatch })
           </Text>
         )}
       </View>
-      <Badge {...getLineBadge(line, formatter)} />
     </View>
   );
 }

@@ -21,8 +21,8 @@ test('the stepper rescales the amounts and their status', async () => {
 });
 
 test.each([
-  ['of another unit kind', { quantity: 1, unit: 'pcs' }, /You have 1 pcCheck amount/],
-  ['past an entered date', { useBy: '2026-05-12' }, /Your spinach expiredMissing/],
+  ['of another unit kind', { quantity: 1, unit: 'pcs' }, /Check amountYou have 1 pc/],
+  ['past an entered date', { useBy: '2026-05-12' }, /MissingYour spinach expired/],
   ['past an estimate', { useBy: '2026-05-12', isUseByEstimated: true }, /Check first/],
 ])('stock %s is explained', async (_title, fields, expected) => {
   await renderRecipeDetail({ recipes: [PILAF], items: [{ name: 'Spinach', ...fields }] });
