@@ -1,3 +1,5 @@
+import { foods } from '../../shared/foods';
+import { capitalize } from '../../utils/text';
 import { SAMPLE_PANTRY, test } from '../support';
 
 const LONG_NAME_ITEM = {
@@ -55,4 +57,19 @@ test('large text and a long name', async ({ app, device, page, captureScreen }) 
   await captureScreen('inventory-large-text');
   await page.getByRole('button', { name: /^Grandmother/ }).click();
   await captureScreen('item-editor-large-text');
+});
+
+test('500 items', async ({ app, page, captureScreen }) => {
+  const items = foods.slice(0, 500).map(({ name, category, location }, index) => ({
+    name: capitalize(name),
+    quantity: 250,
+    unit: 'g' as const,
+    category,
+    location,
+    daysLeft: (index % 90) - 1,
+  }));
+  await app.open({ items });
+  await captureScreen('inventory-500-items');
+  await page.getByRole('button', { name: 'Category' }).click();
+  await captureScreen('inventory-category');
 });

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type CDPSession, type Page } from '@playwright/test';
 
-interface Phone {
+export interface Phone {
   viewport: { width: number; height: number };
   insets: { top: number; bottom: number };
 }
@@ -15,6 +15,10 @@ const SMALL_PHONE: Phone = {
 export const LARGE_PHONE: Phone = {
   viewport: { width: 390, height: 844 },
   insets: { top: 47, bottom: 34 },
+};
+export const EXTRA_LARGE_PHONE: Phone = {
+  viewport: { width: 430, height: 932 },
+  insets: { top: 59, bottom: 34 },
 };
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
@@ -57,10 +61,14 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
   );
 }
 
-/** Leaves the page in its default state: the light theme on the large phone. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+/** Leaves the page in the light theme on the last of `phones`. */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  phones = [SMALL_PHONE, LARGE_PHONE],
+): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  for (const phone of [SMALL_PHONE, LARGE_PHONE]) {
+  for (const phone of phones) {
     await emulatePhone(page, phone);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
