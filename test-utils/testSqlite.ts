@@ -1,3 +1,4 @@
+import './disableAsmValidation';
 import SQL from 'sql.js-android-8/js/sql-memory-growth';
 import type { Sqlite, SqliteConnection, SqlRow, SqlStatement } from '../platform/sqlite';
 
