@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { ArtworkName } from '../shared/artwork';
 import { Artwork } from './Artwork';
 import { Text } from './Text';
+import { useIsShortWindow } from './useWindowSize';
 
 const ACCENT_LAYOUTS = [
   { className: 'left-0 top-[18%]', rotation: -14 },
@@ -10,7 +11,6 @@ const ACCENT_LAYOUTS = [
   { className: 'bottom-[2%] left-[6%]', rotation: 8 },
   { className: 'bottom-[4%] right-[5%]', rotation: -8 },
 ];
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   artwork: ArtworkName;
@@ -33,7 +33,7 @@ export function EmptyState({
   isDense = false,
   children,
 }: EmptyStateProps) {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   return (
     <View className="grow justify-center py-3">
       {isDense && isShortWindow ? (

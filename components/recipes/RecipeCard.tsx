@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import { memo } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { explainMatch } from '../../domain/matching/explanation';
 import { matchRecipe } from '../../domain/matching/matchRecipe';
 import type { PreparedRecipe } from '../../domain/matching/preparedRecipe';
@@ -10,10 +10,9 @@ import { formatMinutes } from '../../utils/text';
 import { Badge } from '../Badge';
 import { Text } from '../Text';
 import { useIsLargeText } from '../useIsLargeText';
+import { useIsNarrowWindow } from '../useWindowSize';
 import { RecipeCover } from './RecipeCover';
 import { WhyLine } from './WhyLine';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface RecipeCardProps {
   prepared: PreparedRecipe;
@@ -32,7 +31,7 @@ export const RecipeCard = memo(function RecipeCard({
   isHero = false,
   onPress,
 }: RecipeCardProps) {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const hasWideCover = useIsLargeText() || isHero;
   const { recipe } = prepared;
   const explanation = explainMatch(matchRecipe(prepared, servings, stock));

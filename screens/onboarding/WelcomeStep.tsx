@@ -1,18 +1,18 @@
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { Image, useWindowDimensions, View } from 'react-native';
+import { Image, View } from 'react-native';
 import logo from '../../assets/brand/logo.png';
 import { Artwork } from '../../components/Artwork';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useIsShortWindow } from '../../components/useWindowSize';
 import { useCompleteOnboarding } from '../../hooks/account/useCompleteOnboarding';
 import { COLORS } from '../../theme/colors';
 import type { OnboardingScreenProps } from './onboardingStack';
 
-const SHORT_WINDOW_HEIGHT = 700;
 /** The logo has one set of colours, which needs a light background in both themes. */
 const LOGO_BACKGROUND = COLORS.light.primarySubtle;
 
@@ -31,7 +31,7 @@ const BENEFITS = [
 
 export function WelcomeStep({ navigation }: OnboardingScreenProps<'welcome'>) {
   const complete = useCompleteOnboarding();
-  const diameter = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 92 : 176;
+  const diameter = useIsShortWindow() ? 92 : 176;
 
   return (
     <Screen

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Artwork } from '../../components/Artwork';
 import { RecipeCover } from '../../components/recipes/RecipeCover';
 import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../components/useIsLargeText';
+import { useIsNarrowWindow } from '../../components/useWindowSize';
 import type { StoredRecipe } from '../../domain/recipes/recipe';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface MealTileProps {
   title: string;
@@ -27,7 +26,7 @@ export function MealTile({
   children,
 }: MealTileProps) {
   const isLargeText = useIsLargeText();
-  const size = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 60 : 80;
+  const size = useIsNarrowWindow() ? 60 : 80;
   const cover = recipe ? (
     <RecipeCover recipe={recipe} shape="square" height={size} />
   ) : (

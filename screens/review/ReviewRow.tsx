@@ -3,19 +3,17 @@ import Archive from 'lucide-react-native/icons/archive';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import { memo } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { CardSegment } from '../../components/Card';
 import { Checkbox } from '../../components/Checkbox';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../components/useIsLargeText';
+import { useIsNarrowWindow } from '../../components/useWindowSize';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { isAmountEstimated, type ReviewLine } from '../../domain/capture/reviewLine';
 import { LOCATION_LABELS } from '../../utils/labels';
-
-/** Below this width the price goes under the amount, to leave room for the name. */
-const NARROW_WINDOW_WIDTH = 360;
 
 const LOCATION_ICONS = { pantry: Archive, fridge: Refrigerator, freezer: Snowflake };
 const DOUBT_BADGES = {
@@ -40,7 +38,7 @@ export const ReviewRow = memo(function ReviewRow({
 }: ReviewRowProps) {
   const { formatAmount, formatMoney } = useFormatter();
   const isStacked = useIsLargeText();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const { draft } = line;
   const color = line.isIncluded ? 'text' : 'textMuted';
   const amount = `${isAmountEstimated(line) ? 'about ' : ''}${formatAmount(draft)}`;
