@@ -25,7 +25,7 @@ const ALLOWED_IMPORTS = {
   contexts: [...BASE_LAYERS, 'theme', 'database', 'services'],
   hooks: [...BASE_LAYERS, 'theme', 'database', 'services', 'contexts'],
   components: COMPONENT_IMPORTS,
-  screens: [...COMPONENT_IMPORTS, 'services', 'components', 'navigation'],
+  screens: [...COMPONENT_IMPORTS, 'components', 'navigation'],
   navigation: [...COMPONENT_IMPORTS, 'components', 'screens'],
 };
 const APP_DIRECTORIES = Object.keys(ALLOWED_IMPORTS);

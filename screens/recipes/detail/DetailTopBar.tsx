@@ -6,12 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { TopBar } from '../../../components/TopBar';
-import { useDevice } from '../../../contexts/ServicesContext';
 import { isOwnRecipe, type StoredRecipe } from '../../../domain/recipes/recipe';
 import { useFavouriteIds } from '../../../hooks/recipes/useFavouriteIds';
-import { useAction } from '../../../hooks/useAction';
+import { useToggleFavourite } from '../../../hooks/recipes/useToggleFavourite';
 import { useStackNavigation } from '../../../navigation/stack';
-import { toggleFavourite } from '../../../services/catalogue/toggleFavourite';
 import { AddToPlanButton } from '../../plan/AddToPlanButton';
 
 interface DetailTopBarProps {
@@ -23,9 +21,8 @@ interface DetailTopBarProps {
 /** Floats over the cover, and turns opaque once the cover has scrolled away. */
 export function DetailTopBar({ recipe, servings, isOpaque }: DetailTopBarProps) {
   const navigation = useStackNavigation();
-  const { haptics } = useDevice();
   const isFavourite = useFavouriteIds()?.has(recipe.id) ?? false;
-  const toggle = useAction(toggleFavourite, { onSuccess: () => haptics.play('selection') });
+  const toggleFavourite = useToggleFavourite();
 
   return (
     <View
@@ -64,7 +61,7 @@ export function DetailTopBar({ recipe, servings, isOpaque }: DetailTopBarProps) 
               label={isFavourite ? 'Remove from favourites' : 'Add to favourites'}
               color={isFavourite ? 'primary' : 'text'}
               isFilled={isFavourite}
-              onPress={() => toggle.run(recipe.id)}
+              onPress={() => toggleFavourite.run(recipe.id)}
             />
           </>
         }
