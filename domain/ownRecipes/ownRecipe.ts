@@ -1,9 +1,9 @@
 import { deriveRecipeProperties } from '../../shared/catalogue/properties';
 import { findFood, normalizeName } from '../../shared/foods';
-import type { ParsedIngredient } from '../recipeImport';
+import type { ImportedIngredient } from '../recipeImport';
 import { USER_SOURCE_ID, type StoredRecipe } from '../recipes/recipe';
 
-export interface DraftIngredient extends ParsedIngredient {
+export interface DraftIngredient extends ImportedIngredient {
   /** True once the user has checked a name that the lexicon lacks. */
   isConfirmed: boolean;
 }
@@ -25,7 +25,7 @@ export interface RecipeDraft extends Pick<
   ingredients: DraftIngredient[];
 }
 
-export function toDraftIngredient(ingredient: ParsedIngredient): DraftIngredient {
+export function toDraftIngredient(ingredient: ImportedIngredient): DraftIngredient {
   return { ...ingredient, isConfirmed: false };
 }
 
@@ -34,7 +34,7 @@ export function needsConfirmation({ name, isConfirmed }: DraftIngredient): boole
 }
 
 /** Notes count too: "or peanut oil" and "plus butter for the tin" name foods. */
-export function deriveDraftProperties(ingredients: readonly ParsedIngredient[]) {
+export function deriveDraftProperties(ingredients: readonly ImportedIngredient[]) {
   const texts = ingredients.flatMap(({ name, note }) => (note === null ? [name] : [name, note]));
   return deriveRecipeProperties(texts.map(name => ({ name })));
 }

@@ -3,4 +3,4 @@ export { findLink, getHostName } from './link';
 export { parseRecipePage } from './recipePage';
 export { parseRecipeText } from './recipeText';
 export { splitSteps } from './steps';
-export type { ImportedRecipe, ParsedIngredient } from './types';
+export type { ImportedRecipe, ImportedIngredient } from './types';

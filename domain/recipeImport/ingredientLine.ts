@@ -4,7 +4,7 @@ import { expandFractions } from '../../shared/numbers';
 import { resolveAmount, type BracketedAmount } from './ingredientAmount';
 import { splitName } from './ingredientName';
 import { readMeasure, type Measure } from './measure';
-import type { ParsedIngredient } from './types';
+import type { ImportedIngredient } from './types';
 
 /** A longer line is kept whole as the name, which bounds the time that any line takes. */
 const MAX_LINE_LENGTH = 300;
@@ -59,7 +59,7 @@ function joinRemarks(remarks: readonly string[]): string | null {
 }
 
 /** Parses one line of an ingredient list. A quantity is in terms of what is bought and deducted. */
-export function parseIngredientLine(text: string): ParsedIngredient {
+export function parseIngredientLine(text: string): ImportedIngredient {
   const unparsed = { name: text.trim(), quantity: null, unit: null, optional: false, note: null };
   if (text.length > MAX_LINE_LENGTH) return unparsed;
 
@@ -92,12 +92,12 @@ export function isSubheading(text: string): boolean {
   return SUBHEADING.test(text) && !/^\d/.test(text);
 }
 
-export function isLikelyIngredient({ name, quantity }: ParsedIngredient): boolean {
+export function isLikelyIngredient({ name, quantity }: ImportedIngredient): boolean {
   return quantity !== null || findFood(name) !== null;
 }
 
 /** Parses one ingredient a line, without bullets and subheadings. */
-export function parseIngredientList(text: string): ParsedIngredient[] {
+export function parseIngredientList(text: string): ImportedIngredient[] {
   return splitRows(text)
     .filter(row => !isSubheading(row.text))
     .map(row => parseIngredientLine(row.text));
