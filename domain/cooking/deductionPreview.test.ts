@@ -1,8 +1,8 @@
 import { buildIngredient, buildStock, matchIngredients } from '../../test-utils/matching';
-import { buildDeductionRows } from './deductionPreview';
+import { proposeDeductions } from './deductionPreview';
 
 function getRows(...parameters) {
-  return buildDeductionRows(matchIngredients(...parameters));
+  return proposeDeductions(matchIngredients(...parameters));
 }
 
 test('an item that serves two lines has one row with their sum', () => {

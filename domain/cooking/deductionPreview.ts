@@ -13,7 +13,7 @@ import type { RecipeMatch } from '../matching/matchRecipe';
 import { sumAllocations } from '../matching/remainingStock';
 import type { StockEntry } from '../matching/stockIndex';
 
-export interface DeductionRow {
+export interface ProposedDeduction {
   item: InventoryItem;
   /** Only `measured` rows have a default amount; for the others the user chooses one. */
   kind: 'measured' | 'unmeasured' | 'expired';
@@ -25,9 +25,9 @@ export interface DeductionRow {
 }
 
 /** Returns one row for each item that cooking `match` may have used, in recipe order. */
-export function buildDeductionRows(match: RecipeMatch): DeductionRow[] {
+export function proposeDeductions(match: RecipeMatch): ProposedDeduction[] {
   const allocatedQuantities = sumAllocations(match);
-  const rowsByItemId = new Map<string, DeductionRow>();
+  const rowsByItemId = new Map<string, ProposedDeduction>();
 
   for (const line of match.lines) {
     for (const entry of getCandidateEntries(line)) {

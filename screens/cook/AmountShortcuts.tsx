@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../contexts/FormatterContext';
-import type { DeductionRow } from '../../domain/cooking/deductionPreview';
+import type { ProposedDeduction } from '../../domain/cooking/deductionPreview';
 import type { Formatter } from '../../utils/formatter';
 import { createInput, getInputUnit, type AmountInput } from './amountInput';
 
@@ -13,7 +13,7 @@ const SHARES = [
 ];
 
 interface AmountShortcutsProps {
-  row: DeductionRow;
+  row: ProposedDeduction;
   input: AmountInput;
   onChange: (input: AmountInput) => void;
 }
@@ -50,7 +50,7 @@ export function AmountShortcuts({ row, input, onChange }: AmountShortcutsProps) 
   );
 }
 
-function listShortcuts({ item, estimatedAmount }: DeductionRow, formatter: Formatter) {
+function listShortcuts({ item, estimatedAmount }: ProposedDeduction, formatter: Formatter) {
   const shareShortcuts = SHARES.map(({ share, ...labels }) => ({
     ...labels,
     amount: { quantity: item.quantity * share, unit: item.unit },

@@ -6,7 +6,7 @@ import { TextInput } from '../../components/TextInput';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { deductFromItem } from '../../domain/cooking/deduction';
-import type { DeductionRow } from '../../domain/cooking/deductionPreview';
+import type { ProposedDeduction } from '../../domain/cooking/deductionPreview';
 import { getFoodArtwork } from '../../utils/foodArtwork';
 import type { Formatter } from '../../utils/formatter';
 import { UNIT_LABELS } from '../../utils/labels';
@@ -15,7 +15,7 @@ import { getInputUnit, parseInput, type AmountInput } from './amountInput';
 import { AmountShortcuts } from './AmountShortcuts';
 
 interface DeductionEditorProps {
-  row: DeductionRow;
+  row: ProposedDeduction;
   input: AmountInput;
   onChange: (input: AmountInput) => void;
 }
@@ -69,7 +69,7 @@ export function DeductionEditor({ row, input, onChange }: DeductionEditorProps) 
   );
 }
 
-function describeRemainder({ item }: DeductionRow, input: AmountInput, formatter: Formatter) {
+function describeRemainder({ item }: ProposedDeduction, input: AmountInput, formatter: Formatter) {
   const stockText = preventWrapping(formatter.formatAmount(item));
   const change = input.amount && deductFromItem(item, input.amount);
   if (!change) return `${stockText} in stock`;

@@ -15,7 +15,7 @@ import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { useFormatter } from '../../contexts/FormatterContext';
 import type { CookSession } from '../../domain/cooking/cookEvent';
 import { deductFromStock, sumSavings } from '../../domain/cooking/deduction';
-import { buildDeductionRows, type DeductionRow } from '../../domain/cooking/deductionPreview';
+import { proposeDeductions, type ProposedDeduction } from '../../domain/cooking/deductionPreview';
 import { useFinishCooking } from '../../hooks/cooking/useFinishCooking';
 import { useRetainedCookSession } from '../../hooks/cooking/useRetainedCookSession';
 import { useRecipeMatch } from '../../hooks/recipes/useRecipeMatch';
@@ -26,7 +26,7 @@ import { formatCount } from '../../utils/text';
 import { createInput, getInputUnit, type AmountInput } from './amountInput';
 import { DeductionEditor } from './DeductionEditor';
 
-const SECTIONS: { kind: DeductionRow['kind']; heading?: { title: string; hint: string } }[] = [
+const SECTIONS: { kind: ProposedDeduction['kind']; heading?: { title: string; hint: string } }[] = [
   { kind: 'measured' },
   {
     kind: 'unmeasured',
@@ -51,7 +51,7 @@ function DeductionPreview({ session: { id, recipe, servings } }: { session: Cook
   const formatter = useFormatter();
   const match = useRecipeMatch(recipe, servings);
   // Fixed at the first render, so that the rows do not change while the confirmed screen leaves.
-  const [rows] = useState(() => buildDeductionRows(match));
+  const [rows] = useState(() => proposeDeductions(match));
   const [editsByItemId, setEditsByItemId] = useState<Partial<Record<string, AmountInput>>>({});
   const isSavedRef = useRef(false);
   const finish = useFinishCooking(() => {
@@ -59,7 +59,7 @@ function DeductionPreview({ session: { id, recipe, servings } }: { session: Cook
     navigation.popTo('Tabs', { screen: 'Recipes' });
   });
 
-  const getInput = (row: DeductionRow) =>
+  const getInput = (row: ProposedDeduction) =>
     editsByItemId[row.item.id] ??
     createInput(row.defaultAmount, getInputUnit(row, formatter), formatter);
   const amountsByItemId = new Map<string, Amount>();

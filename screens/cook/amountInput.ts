@@ -1,4 +1,4 @@
-import type { DeductionRow } from '../../domain/cooking/deductionPreview';
+import type { ProposedDeduction } from '../../domain/cooking/deductionPreview';
 import { parseNumber } from '../../shared/numbers';
 import { convertAmount, toAmount, type Amount, type InputUnit } from '../../shared/units';
 import { toDisplayAmount } from '../../utils/displayAmount';
@@ -13,7 +13,7 @@ export interface AmountInput {
 
 /** The unit of a row's field: that of its default amount, or else the item's own. */
 export function getInputUnit(
-  { defaultAmount, item }: DeductionRow,
+  { defaultAmount, item }: ProposedDeduction,
   formatter: Formatter,
 ): InputUnit {
   const amount = defaultAmount ?? item;
