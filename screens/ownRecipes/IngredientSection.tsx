@@ -9,7 +9,7 @@ import { parseIngredientList } from '../../domain/recipeImport';
 import type { RecipeForm } from '../../hooks/ownRecipes/useRecipeForm';
 import { AddRow } from './AddRow';
 import { AllergenSummary } from './AllergenSummary';
-import { IngredientRow } from './IngredientRow';
+import { DraftIngredientRow } from './DraftIngredientRow';
 import { IngredientSheet } from './IngredientSheet';
 import { LineEntrySheet } from './LineEntrySheet';
 
@@ -27,7 +27,7 @@ export function IngredientSection({ form }: { form: RecipeForm }) {
 
   function renderNewestFirst(pendingText: string) {
     const rows = [...ingredients, ...parseLines(pendingText)].map((ingredient, index) => (
-      <IngredientRow key={index} ingredient={ingredient} />
+      <DraftIngredientRow key={index} ingredient={ingredient} />
     ));
     return rows.length > 0 && <CardList>{rows.slice(-PREVIEW_ROW_COUNT).reverse()}</CardList>;
   }
@@ -40,7 +40,7 @@ export function IngredientSection({ form }: { form: RecipeForm }) {
       />
       <CardList>
         {ingredients.map((ingredient, index) => (
-          <IngredientRow
+          <DraftIngredientRow
             key={index}
             ingredient={ingredient}
             onPress={() => setEditedIndex(index)}

@@ -15,14 +15,14 @@ export function IngredientList({ match }: { match: RecipeMatch }) {
     <View role="list" aria-label="Ingredients">
       <CardList>
         {match.lines.map(line => (
-          <IngredientRow key={line.index} line={line} match={match} />
+          <MatchedIngredientRow key={line.index} line={line} match={match} />
         ))}
       </CardList>
     </View>
   );
 }
 
-function IngredientRow({ line, match }: { line: LineMatch; match: RecipeMatch }) {
+function MatchedIngredientRow({ line, match }: { line: LineMatch; match: RecipeMatch }) {
   const formatter = useFormatter();
   const description = describeIngredient(
     line.ingredient,

@@ -10,7 +10,7 @@ import { needsConfirmation, type DraftIngredient } from '../../domain/ownRecipes
 import { getFoodArtwork } from '../../utils/foodArtwork';
 import { capitalize } from '../../utils/text';
 
-interface IngredientRowProps {
+interface DraftIngredientRowProps {
   ingredient: DraftIngredient;
   /** Without it the row only previews the ingredient. */
   onPress?: () => void;
@@ -19,7 +19,7 @@ interface IngredientRowProps {
 const ROW_CLASS_NAME = 'min-h-[54px] flex-row items-center gap-3 px-3.5 py-2';
 
 /** Shows how a line was understood: the food, the amount that will be deducted, and the rest. */
-export function IngredientRow({ ingredient, onPress }: IngredientRowProps) {
+export function DraftIngredientRow({ ingredient, onPress }: DraftIngredientRowProps) {
   const { formatIngredientAmount } = useFormatter();
   const isLargeText = useIsLargeText();
   const { name, quantity, unit } = ingredient;
