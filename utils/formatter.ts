@@ -52,7 +52,7 @@ export function createFormatter(locale: DeviceLocale, unitSystem: UnitSystem, to
   const formatFullDate = createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
   const formatWeekday = createDateFormat({ weekday: 'long' });
 
-  function formatQuantity(quantity: number, unit: InputUnit): string {
+  function formatNumberForUnit(quantity: number, unit: InputUnit): string {
     const tolerance = unit === 'pcs' ? PIECE_TOLERANCE : SPOON_TOLERANCE;
     const fraction = isKitchenUnit(unit) ? toKitchenFraction(quantity, tolerance) : null;
     return fraction ?? (quantity >= 100 ? formatInteger(quantity) : formatThreeDigits(quantity));
@@ -61,7 +61,7 @@ export function createFormatter(locale: DeviceLocale, unitSystem: UnitSystem, to
   /** "1.75 kg", "1½ tbsp", "12 pcs". */
   function formatAmount(amount: Amount): string {
     const { quantity, unit } = toDisplayAmount(amount, unitSystem);
-    const quantityText = formatQuantity(quantity, unit);
+    const quantityText = formatNumberForUnit(quantity, unit);
     const isPlural = quantity > 1 && quantityText !== formatInteger(1);
     if (unit === 'pcs') return `${quantityText} ${isPlural ? 'pcs' : 'pc'}`;
     return `${quantityText} ${(isPlural ? PLURAL_UNIT_LABELS[unit] : undefined) ?? UNIT_LABELS[unit]}`;
@@ -78,7 +78,7 @@ export function createFormatter(locale: DeviceLocale, unitSystem: UnitSystem, to
     formatAmount,
     /** Like `formatAmount`, but a count has no unit, as in "6 tomatoes". */
     formatIngredientAmount: (amount: Amount) =>
-      amount.unit === 'pcs' ? formatQuantity(amount.quantity, 'pcs') : formatAmount(amount),
+      amount.unit === 'pcs' ? formatNumberForUnit(amount.quantity, 'pcs') : formatAmount(amount),
     formatMoney: (value: MinorUnits) => formatCurrency(toMajorUnits(value)),
     formatRoundedMoney: (value: MinorUnits) => formatWholeCurrency(toMajorUnits(value)),
     /** A number as the user would type it: no grouping, and the locale's decimal separator. */

@@ -13,7 +13,7 @@ export interface EntryTotal {
   packCount: number;
 }
 
-export function toBase({ quantity, unit }: Amount): number {
+export function getBaseQuantity({ quantity, unit }: Amount): number {
   return toBaseQuantity(quantity, unit);
 }
 
@@ -21,7 +21,9 @@ export function toBase({ quantity, unit }: Amount): number {
 export function sumNeeds(needs: readonly Need[]): EntryTotal {
   const getAmounts = (isPackCount: boolean) =>
     needs.flatMap(need => (need.amount && need.isPackCount === isPackCount ? [need.amount] : []));
-  const measuredAmounts = getAmounts(false).sort((left, right) => toBase(right) - toBase(left));
+  const measuredAmounts = getAmounts(false).sort(
+    (left, right) => getBaseQuantity(right) - getBaseQuantity(left),
+  );
 
   const amounts = (['mass', 'volume', 'count'] as const).flatMap(kind => {
     const parts = measuredAmounts.filter(({ unit }) => getUnitKind(unit) === kind);
@@ -34,5 +36,5 @@ export function sumNeeds(needs: readonly Need[]): EntryTotal {
 }
 
 function sumBaseQuantities(amounts: readonly Amount[]): number {
-  return roundBaseQuantity(amounts.reduce((total, amount) => total + toBase(amount), 0));
+  return roundBaseQuantity(amounts.reduce((total, amount) => total + getBaseQuantity(amount), 0));
 }

@@ -1,6 +1,6 @@
 import { coversIngredient, normalizeName } from '../../shared/foods';
 import { fromBaseQuantity, getUnitKind, roundBaseQuantity } from '../../shared/units';
-import { toBase } from './amounts';
+import { getBaseQuantity } from './amounts';
 import type { Need, ShoppingEntry } from './shoppingEntry';
 
 type Entries = readonly ShoppingEntry[];
@@ -86,7 +86,7 @@ function subtractBought(
     `${normalizeName(name)}:${amount ? getUnitKind(amount.unit) : 'presence'}`;
   const boughtQuantities = new Map<string, number>();
   for (const bought of boughtNeeds) {
-    const baseQuantity = bought.need.amount ? toBase(bought.need.amount) : 0;
+    const baseQuantity = bought.need.amount ? getBaseQuantity(bought.need.amount) : 0;
     boughtQuantities.set(
       getKey(bought),
       (boughtQuantities.get(getKey(bought)) ?? 0) + baseQuantity,
@@ -98,7 +98,7 @@ function subtractBought(
     const boughtQuantity = boughtQuantities.get(getKey(foodNeed));
     if (boughtQuantity === undefined) return [foodNeed];
     if (need.amount === null) return [];
-    const shortfall = roundBaseQuantity(toBase(need.amount) - boughtQuantity);
+    const shortfall = roundBaseQuantity(getBaseQuantity(need.amount) - boughtQuantity);
     boughtQuantities.set(getKey(foodNeed), Math.max(0, -shortfall));
     if (shortfall <= 0) return [];
     const { unit } = need.amount;

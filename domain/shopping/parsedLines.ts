@@ -4,7 +4,7 @@ import { isHouseholdGood } from '../../shared/itemList/householdGoods';
 import { MAX_NAME_LENGTH, MAX_QUANTITY, MAX_REVIEW_ITEMS, MIN_QUANTITY } from '../../shared/limits';
 import { isIncludedByDefault, type ParsedLine } from '../../shared/parsedLine';
 import { getUnitKind, isSpoonUnit, type Amount } from '../../shared/units';
-import { sumNeeds, toBase } from './amounts';
+import { sumNeeds, getBaseQuantity } from './amounts';
 import type { FoodNeed } from './listEdits';
 import type { ShoppingEntry } from './shoppingEntry';
 
@@ -40,7 +40,7 @@ export function toTypedNeed({ name, quantity, unit, isPackCount }: ParsedLine): 
 function countPacks(name: string, amount: Amount): number | null {
   const packSize = findFood(name)?.packSize;
   if (packSize && getUnitKind(packSize.unit) === getUnitKind(amount.unit)) {
-    return Math.ceil(toBase(amount) / toBase(packSize));
+    return Math.ceil(getBaseQuantity(amount) / getBaseQuantity(packSize));
   }
   return isSpoonUnit(amount.unit) ? 1 : null;
 }

@@ -4,11 +4,9 @@ import {
 } from '@react-navigation/native-stack';
 import type { PreferenceTopicName } from '../../components/preferences/preferenceTopics';
 
-type OnboardingParamList = Record<'welcome' | PreferenceTopicName, undefined>;
+type OnboardingStepParamList = Record<'welcome' | PreferenceTopicName, undefined>;
 
-export type OnboardingScreenProps<Name extends keyof OnboardingParamList> = NativeStackScreenProps<
-  OnboardingParamList,
-  Name
->;
+export type OnboardingScreenProps<Name extends keyof OnboardingStepParamList> =
+  NativeStackScreenProps<OnboardingStepParamList, Name>;
 
-export const OnboardingStack = createNativeStackNavigator<OnboardingParamList>();
+export const OnboardingStack = createNativeStackNavigator<OnboardingStepParamList>();

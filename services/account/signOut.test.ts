@@ -4,7 +4,7 @@ import { createTestServices } from '../../test-utils/testServices';
 import { signOut } from './signOut';
 
 /** The server answers no request by itself. */
-async function createSignedInServices() {
+async function createServicesWithServer() {
   const server = new EventEmitter();
   const apiUrl = await startHttpServer((request, response) =>
     server.emit('request', request, response),
@@ -14,7 +14,7 @@ async function createSignedInServices() {
 }
 
 test('signing out revokes the token', async () => {
-  const { services, waitForRequest } = await createSignedInServices();
+  const { services, waitForRequest } = await createServicesWithServer();
 
   const [[request, response]] = await Promise.all([waitForRequest(), signOut(services)]);
   sendJson(response, 204);
@@ -36,7 +36,7 @@ test('signing out needs no server', async () => {
 });
 
 test('a revocation that failed offline is sent again on reconnection', async () => {
-  const { services, waitForRequest } = await createSignedInServices();
+  const { services, waitForRequest } = await createServicesWithServer();
   services.isOnline.setState(false);
   const [[failedRequest]] = await Promise.all([waitForRequest(), signOut(services)]);
   failedRequest.destroy();
