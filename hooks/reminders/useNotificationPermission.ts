@@ -2,9 +2,8 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '../../contexts/ServicesContext';
+import { queryKeys } from '../../services/queryKeys';
 import { useAction } from '../useAction';
-
-const QUERY_KEY = ['notificationPermission'];
 
 /** Checks again on return to the foreground, since the user may have been to the system settings. */
 export function useNotificationPermission() {
@@ -15,7 +14,7 @@ export function useNotificationPermission() {
     dataUpdatedAt: checkedAt,
     refetch,
   } = useQuery({
-    queryKey: QUERY_KEY,
+    queryKey: queryKeys.notificationPermission,
     queryFn: () => permissions.check('notifications'),
     staleTime: 0,
     throwOnError: false,
@@ -31,7 +30,7 @@ export function useNotificationPermission() {
   const { run: request, isPending: isRequesting } = useAction(
     async (_services, { onDenial }: { onDenial: 'open_settings' | 'stay' }) => {
       const newStatus = await permissions.request('notifications');
-      queryClient.setQueryData(QUERY_KEY, newStatus);
+      queryClient.setQueryData(queryKeys.notificationPermission, newStatus);
       if (newStatus === 'denied' && onDenial === 'open_settings') await permissions.openSettings();
     },
   );
