@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useDevice } from '../../contexts/ServicesContext';
 import type { Permission, PermissionStatus } from '../../platform/permissions';
+import { useOnForeground } from '../useOnForeground';
 
 /**
  * Requests `permission` on mount, and checks it again on return from the system's settings.
@@ -17,11 +17,8 @@ export function useRequiredPermission(permission: Permission) {
 
   useEffect(() => {
     updateStatus(permissions.request(permission));
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') updateStatus(permissions.check(permission));
-    });
-    return () => subscription.remove();
   }, [permissions, permission, updateStatus]);
+  useOnForeground(() => updateStatus(permissions.check(permission)));
 
   return {
     status,

@@ -1,9 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useDevice } from '../../contexts/ServicesContext';
 import { queryKeys } from '../../services/queryKeys';
 import { useAction } from '../useAction';
+import { useOnForeground } from '../useOnForeground';
 
 /** Checks again on return to the foreground, since the user may have been to the system settings. */
 export function useNotificationPermission() {
@@ -20,12 +19,7 @@ export function useNotificationPermission() {
     throwOnError: false,
   });
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') void refetch();
-    });
-    return () => subscription.remove();
-  }, [refetch]);
+  useOnForeground(() => void refetch());
 
   const { run: request, isPending: isRequesting } = useAction(
     async (_services, { onDenial }: { onDenial: 'open_settings' | 'stay' }) => {
