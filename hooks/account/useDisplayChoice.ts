@@ -2,5 +2,5 @@ import { displaySetting } from '../../database/settings';
 import { useDisplaySettings, useUpdateSetting } from '../useSetting';
 
 export function useDisplayChoice() {
-  return { ...useDisplaySettings(), update: useUpdateSetting(displaySetting).run };
+  return { ...useDisplaySettings(), updateDisplay: useUpdateSetting(displaySetting).run };
 }

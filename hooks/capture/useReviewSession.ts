@@ -31,5 +31,5 @@ export function useReviewSession(captureId: string, onAdded: () => void) {
   const [review, setReview] = useState(currentReview);
   if (!isEnding && review !== currentReview) setReview(currentReview);
 
-  return { review, isAdding, addItems: () => add.run(captureId), discard: discard.run };
+  return { review, isAdding, addItems: () => add.run(captureId), discardReview: discard.run };
 }

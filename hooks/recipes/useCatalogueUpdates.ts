@@ -8,11 +8,11 @@ import { useSetting } from '../useSetting';
 export function useCatalogueUpdates() {
   const isInstalled = isCatalogueInstalled(useSetting(catalogueSetting));
   // The Recipes tab shows the failure; elsewhere the user has not asked for anything.
-  const { run: install, error } = useAction(installCatalogue, { onError: () => undefined });
+  const { run: runInstall, error } = useAction(installCatalogue, { onError: () => undefined });
 
   useEffect(() => {
-    if (!isInstalled) install();
-  }, [isInstalled, install]);
+    if (!isInstalled) runInstall();
+  }, [isInstalled, runInstall]);
 
-  return { isInstalled, hasFailed: error !== null, retryInstall: () => install() };
+  return { isInstalled, hasFailed: error !== null, retryInstall: () => runInstall() };
 }

@@ -21,7 +21,7 @@ export function useNotificationPermission() {
 
   useOnForeground(() => void refetch());
 
-  const { run: request, isPending: isRequesting } = useAction(
+  const { run: requestPermission, isPending: isRequesting } = useAction(
     async (_services, { onDenial }: { onDenial: 'open_settings' | 'stay' }) => {
       const newStatus = await permissions.request('notifications');
       queryClient.setQueryData(queryKeys.notificationPermission, newStatus);
@@ -29,5 +29,5 @@ export function useNotificationPermission() {
     },
   );
 
-  return { isDenied: status === 'denied' && !isRequesting, checkedAt, request };
+  return { isDenied: status === 'denied' && !isRequesting, checkedAt, requestPermission };
 }

@@ -7,7 +7,7 @@ import { useNotificationPermission } from './useNotificationPermission';
 
 export function useReminderSettings() {
   const { isEnabled, hour, minute } = useSetting(remindersSetting);
-  const { run: update } = useUpdateSetting(remindersSetting);
+  const { run: updateSettings } = useUpdateSetting(remindersSetting);
   const permission = useNotificationPermission();
   const { formatTime } = useFormatter();
   const time = toLocalInstant(useToday(), hour, minute);
@@ -18,11 +18,12 @@ export function useReminderSettings() {
     time,
     timeText: formatTime(time),
     setIsEnabled(isNowEnabled: boolean) {
-      update({ isEnabled: isNowEnabled });
-      if (isNowEnabled) permission.request({ onDenial: 'stay' });
+      updateSettings({ isEnabled: isNowEnabled });
+      if (isNowEnabled) permission.requestPermission({ onDenial: 'stay' });
     },
-    setTime: (instant: Date) => update({ hour: instant.getHours(), minute: instant.getMinutes() }),
+    setTime: (instant: Date) =>
+      updateSettings({ hour: instant.getHours(), minute: instant.getMinutes() }),
     // After a restore the system has not asked yet, and iOS lists no switch until it has.
-    allowNotifications: () => permission.request({ onDenial: 'open_settings' }),
+    allowNotifications: () => permission.requestPermission({ onDenial: 'open_settings' }),
   };
 }

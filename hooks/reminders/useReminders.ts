@@ -19,15 +19,15 @@ export function useReminders(): void {
   // Changes on each return to the foreground, which also follows a change of time zone.
   const { checkedAt } = useNotificationPermission();
 
-  const { run: schedule } = useAction(scheduleReminders, {
+  const { run: rescheduleReminders } = useAction(scheduleReminders, {
     onError: () => {
       if (settings.isEnabled) showToast({ message: 'Your reminders couldn’t be updated.' });
     },
   });
 
   useEffect(() => {
-    if (checkedAt > 0) schedule({ items, settings });
-  }, [schedule, items, settings, checkedAt]);
+    if (checkedAt > 0) rescheduleReminders({ items, settings });
+  }, [rescheduleReminders, items, settings, checkedAt]);
 
   useEffect(
     () =>

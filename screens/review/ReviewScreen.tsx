@@ -20,7 +20,7 @@ export function ReviewScreen({ navigation, route }: StackScreenProps<'Review'>) 
   const { captureId } = route.params;
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
   const openInventory = () => navigation.popTo('Tabs', { screen: 'Inventory' });
-  const { review, isAdding, addItems, discard } = useReviewSession(captureId, openInventory);
+  const { review, isAdding, addItems, discardReview } = useReviewSession(captureId, openInventory);
 
   if (!review) {
     return (
@@ -44,7 +44,9 @@ export function ReviewScreen({ navigation, route }: StackScreenProps<'Review'>) 
   const hasLines = isParsed && lines.length > 0;
   const enterManually = () => navigation.navigate('TypedList', { captureId });
   const startAgain = () =>
-    discard(() => navigation.replace(capture.kind === 'voice' ? 'VoiceLog' : 'ReceiptCapture'));
+    discardReview(() =>
+      navigation.replace(capture.kind === 'voice' ? 'VoiceLog' : 'ReceiptCapture'),
+    );
 
   return (
     <Screen
@@ -79,7 +81,7 @@ export function ReviewScreen({ navigation, route }: StackScreenProps<'Review'>) 
           isDestructive
           onConfirm={() => {
             setIsDiscardDialogOpen(false);
-            discard(() => navigation.goBack());
+            discardReview(() => navigation.goBack());
           }}
           onCancel={() => setIsDiscardDialogOpen(false)}
         />

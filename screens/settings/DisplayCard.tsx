@@ -13,7 +13,7 @@ const THEME_OPTIONS = toOptions(THEME_PREFERENCES, {
 const UNIT_OPTIONS = toOptions(UNIT_SYSTEMS, { metric: 'Metric (g, ml)', us: 'US (oz, lb)' });
 
 export function DisplayCard() {
-  const { theme, unitSystem, update } = useDisplayChoice();
+  const { theme, unitSystem, updateDisplay } = useDisplayChoice();
   return (
     <Card className="gap-3.5 p-3.5">
       <Field label="Theme">
@@ -21,7 +21,7 @@ export function DisplayCard() {
           label="Theme"
           options={THEME_OPTIONS}
           value={theme}
-          onChange={value => update({ theme: value })}
+          onChange={value => updateDisplay({ theme: value })}
         />
       </Field>
       <Field label="Units">
@@ -29,7 +29,7 @@ export function DisplayCard() {
           label="Units"
           options={UNIT_OPTIONS}
           value={unitSystem}
-          onChange={value => update({ unitSystem: value })}
+          onChange={value => updateDisplay({ unitSystem: value })}
         />
       </Field>
     </Card>
