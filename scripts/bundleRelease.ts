@@ -1,14 +1,11 @@
 import { readFileSync } from 'node:fs';
-import { type Bundle, buildBundle } from './release/buildBundle';
+import { buildBundle, EXAMPLE_API_URL, type Bundle } from './release/buildBundle';
 import { findUnstyledClasses, listClassLists } from './release/classNames';
 import { findDevelopmentModules } from './release/developmentModules';
 import { findMissingHermesApis } from './release/hermesApis';
 import { compileStyledClasses } from './release/nativeStyles';
 import { parseSourceFile } from './release/sourceFile';
 import { runScript } from './runScript';
-
-/** These bundles are only checked: Gradle and Xcode build the ones that ship. */
-const EXAMPLE_API_URL = 'https://api.stillgood.example';
 
 function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1_000_000).toFixed(2)} MB`;

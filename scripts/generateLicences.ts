@@ -1,10 +1,9 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import appManifest from '../package.json';
-import { buildBundle } from './release/buildBundle';
+import { buildBundle, EXAMPLE_API_URL } from './release/buildBundle';
 import { runScript } from './runScript';
 
 const OUTPUT_PATH = 'screens/settings/licences/notices.generated.ts';
-const EXAMPLE_API_URL = 'https://api.stillgood.example';
 const NOTICE_FILE_PATTERN = /^(licen[cs]e|notice|copying)/i;
 
 interface Notice {

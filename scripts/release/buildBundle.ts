@@ -12,6 +12,9 @@ export interface Bundle {
   modulePaths: string[];
 }
 
+/** For bundles that are only inspected: Gradle and Xcode build the ones that ship. */
+export const EXAMPLE_API_URL = 'https://api.stillgood.example';
+
 const HERMES_COMPILERS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
