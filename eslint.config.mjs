@@ -139,7 +139,7 @@ export default defineConfig(
   },
   {
     files: ['**/*.{ts,tsx,mts}'],
-    ignores: [...TEST_FILES, 'benchmarks/**'],
+    ignores: [...TEST_FILES, 'benchmarks/**', 'e2e/**'],
     rules: restrictImports(NATIVE_IMPLEMENTATIONS, TEST_UTILS, ICON_INDEX),
   },
   {

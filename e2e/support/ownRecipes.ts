@@ -1,28 +1,10 @@
 import type { Page } from '@playwright/test';
+import { buildRecipePage } from '../../test-utils/recipeSources';
 import { clickButton, openTab } from './recipes';
 
 export const RECIPE_URL = 'https://food.example/curry';
 
-export const RECIPE_PAGE = `<script type="application/ld+json">${JSON.stringify({
-  '@type': 'Recipe',
-  name: 'Chickpea and spinach curry',
-  recipeYield: '2 servings',
-  totalTime: 'PT35M',
-  recipeCuisine: 'Indian',
-  recipeIngredient: [
-    '2 (400 g) cans chickpeas, drained',
-    '1 large onion, finely chopped',
-    '3 cloves garlic',
-    '200 g spinach',
-    '2 tsp Auntie’s house blend',
-    '4 tbsp yogurt, to serve (optional)',
-  ],
-  recipeInstructions: [
-    'Soften the onion and garlic in oil for 8 minutes.',
-    'Add the spices and chickpeas, and simmer for 15 minutes.',
-    'Stir in the spinach and serve with the yogurt.',
-  ],
-})}</script>`;
+export const RECIPE_PAGE = buildRecipePage({ recipeYield: '2 servings' });
 
 export async function servePage(page: Page, body: string, status = 200) {
   await page.route(RECIPE_URL, route =>
