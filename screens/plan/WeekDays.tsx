@@ -10,7 +10,7 @@ import type { DayView } from '../../domain/planning/weekView';
 import { useAddMeal } from '../../hooks/plan/useMealActions';
 import type { WeekPlan } from '../../hooks/plan/useWeekPlan';
 import type { CalendarDate } from '../../shared/dates';
-import { MealCard } from './MealCard';
+import { PlannedMealCard } from './PlannedMealCard';
 import { MealSheet } from './MealSheet';
 import { MealSuggestions } from './MealSuggestions';
 
@@ -33,7 +33,7 @@ export function WeekDays({ plan }: { plan: WeekPlan }) {
           <SectionHeading title={formatRelativeDate(day.date)} detail={describeDay(day)} />
           <View className="gap-2.5">
             {day.meals.map(view => (
-              <MealCard
+              <PlannedMealCard
                 key={view.meal.id}
                 view={view}
                 onOpenOptions={() => setOpenMealId(view.meal.id)}

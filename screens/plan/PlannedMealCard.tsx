@@ -23,7 +23,13 @@ const PROBLEMS = {
   deleted: { label: 'Recipe gone', message: 'This recipe has been deleted. Swap it.' },
 };
 
-export function MealCard({ view, onOpenOptions }: { view: MealView; onOpenOptions: () => void }) {
+export function PlannedMealCard({
+  view,
+  onOpenOptions,
+}: {
+  view: MealView;
+  onOpenOptions: () => void;
+}) {
   const navigation = useStackNavigation();
   const { meal, recipe, state } = view;
   const { formatWeekday } = useFormatter();
