@@ -6,6 +6,6 @@ export const queryKeys = {
   table: (table: { name: string }, ...parameters: string[]) => [table.name, ...parameters] as const,
   setting: (setting: Pick<Setting<object>, 'id'>) => [settingsTable.name, setting.id] as const,
   onboarding: ['onboarding'] as const,
-  mediaUri: (fileName: string) => ['mediaUri', fileName],
-  notificationPermission: ['notificationPermission'],
+  mediaUri: (fileName: string) => ['mediaUri', fileName] as const,
+  notificationPermission: ['notificationPermission'] as const,
 };
