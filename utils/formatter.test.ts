@@ -31,6 +31,8 @@ test.each([
 test.each([
   [453.592, 'g', '1 lb'],
   [141.748, 'g', '5 oz'],
+  [160, 'g', '5.6 oz'],
+  [120, 'ml', '4.1 fl oz'],
   [3785.41, 'ml', '1 gallon'],
   [2, 'tbsp', '2 tbsp'],
 ])('%d %s shows as %s in US units', (quantity, unit, expected) => {

@@ -41,6 +41,7 @@ export function createFormatter(locale: DeviceLocale, unitSystem: UnitSystem, to
 
   const formatInteger = createNumberFormat({ maximumFractionDigits: 0 });
   const formatThreeDigits = createNumberFormat({ maximumSignificantDigits: 3 });
+  const formatOneDecimal = createNumberFormat({ maximumFractionDigits: 1 });
   const formatCurrency = createNumberFormat({ style: 'currency', currency: locale.currency });
   const formatWholeCurrency = createNumberFormat({
     style: 'currency',
@@ -55,7 +56,11 @@ export function createFormatter(locale: DeviceLocale, unitSystem: UnitSystem, to
   function formatNumberForUnit(quantity: number, unit: InputUnit): string {
     const tolerance = unit === 'pcs' ? PIECE_TOLERANCE : SPOON_TOLERANCE;
     const fraction = isKitchenUnit(unit) ? toKitchenFraction(quantity, tolerance) : null;
-    return fraction ?? (quantity >= 100 ? formatInteger(quantity) : formatThreeDigits(quantity));
+    if (fraction !== null) return fraction;
+    if (quantity >= 100) return formatInteger(quantity);
+    // Ounces are mostly converted from grams, and nobody measures 5.64 of them.
+    const isOunces = (unit === 'oz' || unit === 'fl oz') && quantity >= 1;
+    return isOunces ? formatOneDecimal(quantity) : formatThreeDigits(quantity);
   }
 
   /** "1.75 kg", "1½ tbsp", "12 pcs". */
