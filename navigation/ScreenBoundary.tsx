@@ -1,4 +1,5 @@
 import { Suspense, type ReactElement } from 'react';
+import { Deferred } from '../components/Deferred';
 import { LoadingState } from '../components/LoadingState';
 import { Screen } from '../components/Screen';
 
@@ -15,4 +16,9 @@ export function renderScreenBoundary({ children }: { children: ReactElement }) {
       {children}
     </Suspense>
   );
+}
+
+/** The `layout` of a tab that mounts on its first tap: the tab bar answers before the screen is built. */
+export function renderDeferredBoundary({ children }: { children: ReactElement }) {
+  return <Deferred>{renderScreenBoundary({ children })}</Deferred>;
 }

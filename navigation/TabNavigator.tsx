@@ -5,7 +5,7 @@ import { RecipesScreen } from '../screens/recipes/RecipesScreen';
 import { SavingsScreen } from '../screens/savings/SavingsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { FloatingTabBar } from './FloatingTabBar';
-import { renderScreenBoundary } from './ScreenBoundary';
+import { renderDeferredBoundary, renderScreenBoundary } from './ScreenBoundary';
 import type { TabParamList } from './types';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -14,10 +14,10 @@ export function TabNavigator() {
   return (
     <Tabs.Navigator
       tabBar={props => <FloatingTabBar {...props} />}
-      screenLayout={renderScreenBoundary}
+      screenLayout={renderDeferredBoundary}
       screenOptions={{ headerShown: false }}
     >
-      <Tabs.Screen name="Inventory" component={InventoryScreen} />
+      <Tabs.Screen name="Inventory" component={InventoryScreen} layout={renderScreenBoundary} />
       <Tabs.Screen name="Recipes" component={RecipesScreen} />
       <Tabs.Screen name="Plan" component={PlanScreen} />
       <Tabs.Screen name="Savings" component={SavingsScreen} />

@@ -1,4 +1,5 @@
 import { inventoryItemsTable } from '../database/inventoryItems';
+import { scheduleSetting } from '../database/schedule';
 import { displaySetting, preferencesSetting } from '../database/settings';
 import { createAppServices, type AppDependencies } from './appServices';
 import { createOnboardingQuery, createSettingQuery, createTableQuery } from './queries';
@@ -13,6 +14,8 @@ export async function startApp(dependencies: AppDependencies) {
     queryClient.query(createTableQuery(services, inventoryItemsTable)),
     queryClient.query(createSettingQuery(services, displaySetting)),
     queryClient.query(createSettingQuery(services, preferencesSetting)),
+    // The Recipes and Plan tabs would suspend on it, and React shows a fallback for 300 ms.
+    queryClient.query(createSettingQuery(services, scheduleSetting)),
   ]);
   return { services, queryClient };
 }
