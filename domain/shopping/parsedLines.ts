@@ -2,7 +2,7 @@ import { findFood } from '../../shared/foods';
 import { parseItemList, type ItemListOptions } from '../../shared/itemList';
 import { isHouseholdGood } from '../../shared/itemList/householdGoods';
 import { MAX_NAME_LENGTH, MAX_QUANTITY, MAX_REVIEW_ITEMS, MIN_QUANTITY } from '../../shared/limits';
-import { isIncludedByDefault, type ParsedLine } from '../../shared/parsedLine';
+import { MIN_INCLUDED_CONFIDENCE, type ParsedLine } from '../../shared/parsedLine';
 import { getUnitKind, isSpoonUnit, type Amount } from '../../shared/units';
 import { sumNeeds, getBaseQuantity } from './amounts';
 import type { FoodNeed } from './listEdits';
@@ -17,10 +17,11 @@ export function parseTypedEntries(
 ): { lines: ParsedLine[] } | { error: string } {
   const lines = parseItemList(text, options);
   if (lines.length === 0) return { error: 'Type what to buy, like “milk” or “6 eggs”.' };
-  if (lines.length > MAX_REVIEW_ITEMS)
-    return { error: `Add up to ${MAX_REVIEW_ITEMS} things at a time.` };
+  if (lines.length > MAX_REVIEW_ITEMS) {
+    return { error: `Add up to ${MAX_REVIEW_ITEMS} items at a time.` };
+  }
   // Household goods belong on a shopping list, though not in the inventory.
-  const invalidLine = lines.find(line => !isIncludedByDefault({ ...line, isFood: true }));
+  const invalidLine = lines.find(line => line.confidence < MIN_INCLUDED_CONFIDENCE);
   if (!invalidLine) return { lines };
   return {
     error: `Check “${invalidLine.name}”. Names go up to ${MAX_NAME_LENGTH} characters, and amounts from ${MIN_QUANTITY} to ${MAX_QUANTITY}.`,

@@ -130,6 +130,7 @@ export function RecipeImportScreen({ navigation }: StackScreenProps<'RecipeImpor
           )}
           {kind === 'link' && failure === null && (
             <EmptyState
+              isDense
               artwork="open-book"
               accents={['tomato', 'herb', 'lemon', 'garlic']}
               title="Just the recipe"

@@ -67,7 +67,7 @@ export function WeekSection({ plan, entries, sectionControl, onOpenList }: WeekS
             <Banner
               tone="danger"
               className="mt-3"
-              message={`${formatCount(unavailableCount, 'meal')} can’t be cooked as planned.`}
+              message={`${formatCount(unavailableCount, 'meal')} can’t be cooked.`}
               action={{ label: 'Replan', onPress: fillWeek }}
             />
           )}
@@ -93,6 +93,7 @@ export function WeekSection({ plan, entries, sectionControl, onOpenList }: WeekS
         </>
       ) : (
         <EmptyState
+          isDense
           artwork="shallow-pan-of-food"
           accents={['carrot', 'spiral-calendar', 'brown-mushroom', 'tomato']}
           title="What’s cooking?"

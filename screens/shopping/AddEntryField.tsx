@@ -28,7 +28,7 @@ export function AddEntryField({ text, onChangeText }: AddEntryFieldProps) {
   return (
     <TextField
       label="Add to the list"
-      placeholder="2 L milk, eggs"
+      placeholder="e.g. milk, 6 eggs"
       className="mt-3"
       value={text}
       error={error}

@@ -42,10 +42,11 @@ export function ShoppingList({ view, isRestricted, header }: ShoppingListProps) 
       ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState
+          isDense
           artwork="shopping-cart"
           accents={['lemon', 'milk-carton', 'baguette-bread', 'avocado']}
           title="Your list is empty"
-          message="Type what you need, or tap the basket on a recipe."
+          message="Add to it here, or from a recipe."
         />
       }
       ListFooterComponent={

@@ -1,4 +1,3 @@
-import clsx from 'clsx';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
@@ -39,7 +38,6 @@ export const ShoppingRow = memo(function ShoppingRow({
   const note = entry.status === 'stocked' ? 'In your inventory' : describeSources(entry);
   const warning = isRestricted ? 'Against your diet or allergies' : undefined;
   const isBought = entry.status !== 'needed';
-  const color = isBought ? 'textMuted' : 'text';
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
@@ -54,22 +52,19 @@ export const ShoppingRow = memo(function ShoppingRow({
           <CheckMark isChecked={isBought} />
           {!isLargeText && <Artwork name={getFoodArtwork(entry.name)} size={28} />}
           <View className="flex-1 gap-0.5">
-            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-              <Text
-                variant="label"
-                color={color}
-                className={clsx('shrink', isBought && 'line-through')}
-              >
-                {name}
-              </Text>
-              {amountText !== '' && (
-                <Text font="semibold" color={color} className="shrink">
+            <Text
+              variant="label"
+              color={isBought ? 'textMuted' : 'text'}
+              className={isBought ? 'line-through' : undefined}
+            >
+              {name}
+            </Text>
+            {(amountText !== '' || note !== undefined) && (
+              <Text variant="caption" color="textMuted">
+                <Text variant="caption" font="semibold" color={isBought ? 'textMuted' : 'text'}>
                   {amountText}
                 </Text>
-              )}
-            </View>
-            {note !== undefined && (
-              <Text variant="caption" color="textMuted" numberOfLines={2}>
+                {amountText !== '' && note !== undefined && ' · '}
                 {note}
               </Text>
             )}

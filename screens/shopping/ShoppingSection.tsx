@@ -36,7 +36,7 @@ export function ShoppingSection({
   const isListBehind = useMemo(() => isListBehindPlan(entries, matches), [entries, matches]);
   const hasPlanNeeds = entries.some(({ needs }) => needs.some(({ source }) => source?.isPlanned));
   const neededCount = entries.length - view.boughtEntries.length;
-  const doneText = entries.length > 0 ? 'All bought' : 'Nothing to buy';
+  const doneText = entries.length > 0 ? 'All bought' : 'Nothing on the list';
 
   const header = (
     <>
