@@ -41,6 +41,11 @@ describe('amounts', () => {
     ['two four hundred gram cans of tomatoes', '800 g Canned tomatoes'],
     ['2 x 400g chickpeas', '800 g Chickpeas'],
     ['2 cans tomatoes (400 g)', '800 g Canned tomatoes'],
+    ['two cans of tuna, 5 ounces each', '283.495 g Tuna'],
+    ['1 and 1/2 cups sugar', '1.5 cup Sugar'],
+    ['80/20 ground beef 1 kg', '1 kg 80/20 ground beef'],
+    ['two percent milk', '1 pcs Two percent milk'],
+    ['several lemons', '3 pcs Lemons'],
     ['two packs of six eggs', '12 pcs Eggs'],
     ['three cloves of garlic', '9 g Garlic'],
   ])('reads "%s"', (text, expected) => {
@@ -84,6 +89,11 @@ describe('names', () => {
     ['Zorblax milk', ['Zorblax milk']],
     ['butter, unsalted', ['Butter, unsalted']],
     ['2% milk', ['2% milk']],
+    ['you know, some garlic, I guess', ['Garlic']],
+    ['apples or pears', ['Apples', 'Pears']],
+    ['olive oil (extra virgin)', ['Olive oil (extra virgin)']],
+    ['Dairy: milk, cheese', ['Milk', 'Cheese']],
+    ['milk: 2 l, eggs: 6', ['Milk', 'Eggs']],
     ['JALAPEÑOS', ['Jalapeños']],
     ['no added sugar jam', ['No added sugar jam']],
   ])('reads "%s"', (text, expected) => {
@@ -106,6 +116,21 @@ describe('names', () => {
   it('pairs amounts with the names before them in a list with no commas', () => {
     expect(summarizeList('milk 2 l eggs 12')).toEqual(['2 l Milk', '12 pcs Eggs']);
   });
+
+  it('reads a list that has one amount after its name and the next before', () => {
+    expect(summarizeList('beef 1 kg twelve eggs')).toEqual(['1 kg Beef', '12 pcs Eggs']);
+  });
+
+  it('leaves an unknown word in a sentence unchecked', () => {
+    expect(parseList('hi love, can you get milk').map(isIncludedByDefault)).toEqual([false, true]);
+  });
+
+  it.each(['no eggs, milk', "I didn't get eggs but I got milk", "we're out of eggs. Milk"])(
+    'leaves the negated food in "%s" unchecked',
+    text => {
+      expect(parseList(text).map(isIncludedByDefault)).toEqual([false, true]);
+    },
+  );
 
   it('reads every food of the lexicon as one line', () => {
     const misreadNames = foods
@@ -148,6 +173,12 @@ describe('prices', () => {
     ['milk 1 l 1.29', 1.29],
     ['six eggs for two dollars fifty', 2.5],
     ['milk for one ninety nine', 1.99],
+    ['butter two pounds fifty', 2.5],
+    ['steak cost me twelve bucks', 12],
+    ['2 lb chicken at $3.99/lb', 7.98],
+    ['500 g cheese at £12 per kilo', 6],
+    ['chicken at $3.99/lb', null],
+    ['2 x 400 g chickpeas 50p each', 1],
     ['3 lemons 50p each', 1.5],
     ['two pounds of beef for five pounds', 5],
   ])('reads "%s"', (text, expected) => {
@@ -165,6 +196,9 @@ describe('use-by dates', () => {
     ['use by the twenty first', '2027-01-21'],
     ['use by 30 December', '2026-12-30'],
     ['use by 2027-02-03', '2027-02-03'],
+    ['goes off on Monday', '2027-01-11'],
+    ['best before February 2028', '2028-02-29'],
+    ['best before 04/2028', '2028-04-30'],
     ['use by 25/01', '2027-01-25'],
     ['use by 3.2.27', '2027-02-03'],
   ])('reads "%s"', (phrase, expected) => {
@@ -184,6 +218,7 @@ describe('pasted lists', () => {
     ['blank lines', '\n1.5 l milk\n\n\n6 eggs\n  \nrice\n'],
     ['a title', 'Shopping list\n1.5 l milk\n6 eggs\nrice'],
     ['a title above a blank line', 'Corner market\n\n1.5 l milk\n6 eggs\nrice'],
+    ['a dated title', 'Costco run 6/14\n1.5 l milk\n6 eggs\nrice'],
     ['section headings', '## Cheese and milk\n1.5 l milk\n6 eggs\nOther:\nrice'],
     ['a code fence', '```text\n1.5 l milk\n6 eggs\nrice\n```'],
     ['upper case', '1.5 L MILK\n6 EGGS\nRICE'],

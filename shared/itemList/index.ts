@@ -22,7 +22,7 @@ export function parseItemList(text: string, options: ItemListOptions): ParsedLin
 
     if (row.isHeading || items.length === 0 || (!hasFood && isTitle(rows, index))) {
       const location = phrases.find(phrase => phrase.kind === 'location')?.location;
-      // "Pantry list" is a title; "Pantry:" says where the next items are kept.
+      // "Pantry list" is a title; "Pantry:" sets the location of the next items.
       if (row.isHeading || location) sectionLocation = items.length === 0 ? location : undefined;
       continue;
     }

@@ -12,6 +12,8 @@ export interface StatedItem {
   location?: Location;
   /** Null when a date is stated but cannot be read. */
   useBy?: CalendarDate | null;
+  /** True for a negated name ("no eggs"), and for an unknown word in a sentence ("hi love"). */
+  isDoubtful: boolean;
   start: number;
   end: number;
 }
@@ -56,6 +58,8 @@ class ItemCollector {
   readonly items: StatedItem[] = [];
   private openAmount: AmountPhrase | undefined;
   private isCorrecting = false;
+  private isNegating = false;
+  private clauseHasFiller = false;
   /** The first item that a following "in the freezer" applies to. */
   private locationScopeStart = 0;
 
@@ -63,6 +67,8 @@ class ItemCollector {
 
   addClause(clause: readonly ItemPhrase[], isHeading: boolean): void {
     const isAmountTrailing = hasTrailingAmounts(clause);
+    this.isNegating = false;
+    this.clauseHasFiller = clause.some(({ kind }) => kind === 'filler');
     for (const phrase of clause) {
       if (phrase.kind === 'location' && (isHeading || this.items.length === 0)) {
         this.defaultLocation = phrase.location;
@@ -72,7 +78,7 @@ class ItemCollector {
       if (isAmountTrailing) this.attachOpenAmount();
     }
     // In "six eggs and five hundred" the amount belongs to an item that was never named.
-    const isNewItem = clause[0]?.kind === 'conjunction' || this.lastItem?.amount !== undefined;
+    const isNewItem = clause[0]?.kind === 'conjunction' || !this.canCompleteLastAmount();
     if (isNewItem && !this.isCorrecting && !clause.some(({ kind }) => kind === 'name')) {
       this.openAmount = undefined;
     }
@@ -81,6 +87,13 @@ class ItemCollector {
 
   private get lastItem(): StatedItem | undefined {
     return this.items[this.items.length - 1];
+  }
+
+  /** True when the last item has no amount, or the open amount is the size of its containers. */
+  private canCompleteLastAmount(): boolean {
+    const amount = this.lastItem?.amount;
+    if (!amount) return true;
+    return amount.hasContainer && amount.unit === null && Boolean(this.openAmount?.amount.unit);
   }
 
   private addPhrase(phrase: ItemPhrase): void {
@@ -97,6 +110,9 @@ class ItemCollector {
         return this.addLocation(phrase.location, phrase.end);
       case 'correction':
         this.isCorrecting = true;
+        return;
+      case 'negation':
+        this.isNegating = true;
         return;
       case 'retraction':
         this.items.pop();
@@ -118,7 +134,15 @@ class ItemCollector {
     this.isCorrecting = false;
   }
 
+  /** True for "two pounds" in "beef two pounds twelve eggs", once the second amount is reached. */
+  private isOpenAmountTrailing(): boolean {
+    const { lastItem, openAmount } = this;
+    if (this.isCorrecting || !lastItem || lastItem.amount || !openAmount?.amount.unit) return false;
+    return openAmount.start <= lastItem.end + 1;
+  }
+
   private addAmount(phrase: AmountPhrase): void {
+    if (this.isOpenAmountTrailing()) this.attachOpenAmount();
     const open = this.openAmount;
     if (!open) {
       this.openAmount = phrase;
@@ -137,6 +161,7 @@ class ItemCollector {
       ...corrected,
       amount: this.openAmount?.amount ?? corrected?.amount,
       name,
+      isDoubtful: this.isNegating || (this.clauseHasFiller && !name.hasFood && !this.openAmount),
       end: name.end,
     });
     this.openAmount = undefined;
@@ -163,16 +188,31 @@ class ItemCollector {
   }
 }
 
+const isColon = (phrase: ItemPhrase | undefined) =>
+  phrase?.kind === 'punctuation' && phrase.text === ':';
+
+/** Removes the label of "Dairy: milk, cheese", but not the name in "rice: 1 kg". */
+function removeLabel(phrases: readonly ItemPhrase[]): readonly ItemPhrase[] {
+  const colonIndex = phrases.findIndex(isColon);
+  if (colonIndex < 0) return phrases;
+  const [label, rest] = [phrases.slice(0, colonIndex), phrases.slice(colonIndex + 1)];
+  const [firstClause = []] = splitClauses(rest);
+  const isLabel =
+    label.every(({ kind }) => kind !== 'amount' && kind !== 'location') &&
+    !rest.some(isColon) &&
+    firstClause.some(phrase => phrase.kind === 'name' && phrase.hasFood);
+  return isLabel ? rest : phrases;
+}
+
 /** Collects the items of one row. `defaultLocation` comes from a heading above the row. */
 export function collectItems(
   phrases: readonly ItemPhrase[],
   defaultLocation: Location | undefined,
 ): StatedItem[] {
   const collector = new ItemCollector(defaultLocation);
-  const clauses = splitClauses(phrases);
+  const clauses = splitClauses(removeLabel(phrases));
   for (const [index, clause] of clauses.entries()) {
-    const separator = clauses[index + 1]?.[0];
-    collector.addClause(clause, separator?.kind === 'punctuation' && separator.text === ':');
+    collector.addClause(clause, isColon(clauses[index + 1]?.[0]));
   }
   return collector.items;
 }

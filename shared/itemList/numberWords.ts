@@ -29,4 +29,5 @@ export const GROUP_WORDS: ReadonlyMap<string, number> = new Map([
   ['couple', 2],
   ['pair', 2],
   ['few', 3],
+  ['several', 3],
 ]);

@@ -7,6 +7,7 @@ import {
   FILLERS,
   HESITATIONS,
   LOCATION_WORDS,
+  NEGATIONS,
   RETRACTIONS,
 } from './phraseWords.ts';
 import { readAmount, type StatedAmount } from './readAmount.ts';
@@ -23,7 +24,13 @@ export interface ItemListOptions {
 }
 
 type MarkerKind =
-  'punctuation' | 'conjunction' | 'hesitation' | 'filler' | 'correction' | 'retraction';
+  | 'punctuation'
+  | 'conjunction'
+  | 'hesitation'
+  | 'filler'
+  | 'correction'
+  | 'retraction'
+  | 'negation';
 
 type Meaning =
   | { kind: MarkerKind }
@@ -40,6 +47,7 @@ const LOCATION_PREPOSITIONS = ['in', 'into', 'to', 'for', 'from'];
 const MARKERS: readonly [MarkerKind, readonly string[]][] = [
   ['retraction', RETRACTIONS],
   ['correction', CORRECTIONS],
+  ['negation', NEGATIONS],
   ['conjunction', CONJUNCTIONS],
   ['hesitation', HESITATIONS],
   ['filler', FILLERS],
@@ -62,6 +70,17 @@ function isCorrectingNo(tokens: readonly Token[], index: number): boolean {
   );
 }
 
+/** "No" negates in "no eggs", but not in "no salt butter". */
+function isNegatingNo(tokens: readonly Token[], index: number): boolean {
+  const food = getWord(tokens, index) === 'no' ? readFood(tokens, index + 1) : null;
+  const startsClause = index === 0 || isClauseBoundary(getWord(tokens, index - 1));
+  return food !== null && startsClause && isClauseBoundary(getWord(tokens, food.next));
+}
+
+function isClauseBoundary(word: string): boolean {
+  return word === '' || isPunctuation(word) || CONJUNCTIONS.includes(word);
+}
+
 /** "7up" and "B12" are names, not amounts. */
 function isPartOfWord(tokens: readonly Token[], index: number, next: number): boolean {
   const isJoined = (left: number) =>
@@ -75,6 +94,7 @@ function readSingleToken(tokens: readonly Token[], index: number): Match<Meaning
   const next = index + 1;
   if (isPunctuation(getWord(tokens, index))) return { value: { kind: 'punctuation' }, next };
   if (isCorrectingNo(tokens, index)) return { value: { kind: 'correction' }, next };
+  if (isNegatingNo(tokens, index)) return { value: { kind: 'negation' }, next };
   const isSymbol = /^[$£€x]$/.test(getWord(tokens, index));
   return { value: { kind: isSymbol ? 'filler' : 'unknownWord' }, next };
 }

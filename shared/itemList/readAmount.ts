@@ -11,6 +11,8 @@ export interface StatedAmount {
   /** Null for a bare number, and for a count of containers. */
   unit: InputUnit | null;
   hasContainer: boolean;
+  /** The 2 of "2 x 400 g", whose `quantity` is the total. */
+  packCount?: number;
 }
 
 const SIZE_WORDS = ['big', 'large', 'medium', 'small', 'little', 'whole', 'full', 'more'];
@@ -59,6 +61,7 @@ function readTerm(
 ): Match<StatedAmount> | null {
   const number =
     readAbbreviatedHundreds(tokens, index) ?? readNumber(tokens, index, decimalSeparator);
+  if (number && getWord(tokens, number.next) === 'percent') return null;
   let quantity = number?.value ?? 1;
   let next = number?.next ?? index;
   if (quantity < 1) next = skipPhrase(tokens, next, ['of a', 'of an', 'a', 'an']);
@@ -90,7 +93,13 @@ export function combineAmounts(first: StatedAmount, second: StatedAmount): State
     const unit = first.unit ?? second.unit;
     const isCountPerPack = unit === null && hasContainer;
     if (unit === null && !isCountPerPack) return null;
-    return { quantity: first.quantity * second.quantity, unit: unit ?? 'pcs', hasContainer };
+    const packCount = first.unit === null ? first.quantity : second.quantity;
+    return {
+      quantity: first.quantity * second.quantity,
+      unit: unit ?? 'pcs',
+      hasContainer,
+      packCount,
+    };
   }
   if (first.unit === second.unit) return null;
   const { quantity, unit } = toAmount(first.quantity, first.unit);

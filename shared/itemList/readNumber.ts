@@ -69,12 +69,14 @@ function readDigits(
   decimalSeparator: DecimalSeparator,
 ): Match<number> | null {
   const word = getWord(tokens, index);
-  if (!/^\.?\d/.test(word)) return null;
-  const following = getWord(tokens, index + 1);
-  // "1 1/2" and "1 000" are one number; "2 400" is a count and a size.
-  const wordCount = /^\d+$/.test(word) && /^(\d\/\d|0\d\d)$/.test(following) ? 2 : 1;
-  const value = parseNumber(wordCount === 2 ? `${word} ${following}` : word, decimalSeparator);
-  return value === null ? null : { value, next: index + wordCount };
+  // "80/20" is a fat content and "6/14" a date, not a fraction.
+  if (!/^\.?\d/.test(word) || /\/\d\d|\d\d\//.test(word)) return null;
+  const partIndex = skipPhrase(tokens, index + 1, ['and']);
+  const part = getWord(tokens, partIndex);
+  // "1 1/2", "1 and 1/2" and "1 000" are one number; "2 400" is a count and a size.
+  const hasPart = /^\d+$/.test(word) && /^(\d\/\d|0\d\d)$/.test(part);
+  const value = parseNumber(hasPart ? `${word} ${part}` : word, decimalSeparator);
+  return value === null ? null : { value, next: hasPart ? partIndex + 1 : index + 1 };
 }
 
 function readGroup(tokens: readonly Token[], index: number): Match<number> | null {

@@ -8,7 +8,7 @@ import { getWord, skipPhrase, type Match, type Token } from './tokens.ts';
 type DateMatch = Match<CalendarDate | null>;
 
 const INTRODUCTIONS =
-  'use by, used by, use before, use within, use, eat by, best before, best by, sell by, bb, by, until, good until, good for, expires, expire, expiring, expiry, exp'.split(
+  'use by, used by, use before, use within, use, eat by, best before, best by, sell by, bb, by, until, good until, good for, good till, goes off, going off, goes bad, expires, expire, expiring, expiry, exp'.split(
     ', ',
   );
 const DAY_OFFSETS = new Map([
@@ -120,6 +120,17 @@ function readNamedDate(
     : { value: resolveDate(today, day.value, month), next };
 }
 
+/** Reads "March 2028" and "03/2028" as the last day of that month. */
+function readMonthAndYear(tokens: readonly Token[], index: number): DateMatch | null {
+  const word = getWord(tokens, index);
+  const namedMonth = findNameIndex(MONTH_WORDS, word) + 1;
+  const text = namedMonth > 0 ? `${namedMonth}/${getWord(tokens, index + 1)}` : word;
+  const [month, year] = /^(\d\d?)\/(20[2-9]\d)$/.exec(text)?.slice(1).map(Number) ?? [];
+  if (month === undefined || year === undefined) return null;
+  const lastDay = [31, 30, 29, 28].map(day => formatDate(year, month, day)).find(isCalendarDate);
+  return { value: lastDay ?? null, next: index + (namedMonth > 0 ? 2 : 1) };
+}
+
 /** Reads a phrase such as "use by Friday" or "expires in three days". */
 export function readUseBy(
   tokens: readonly Token[],
@@ -134,5 +145,5 @@ export function readUseBy(
   if (relativeDate) return relativeDate;
   const numericDate = readNumericDate(getWord(tokens, start), today);
   if (numericDate !== undefined) return { value: numericDate, next: start + 1 };
-  return readNamedDate(tokens, start, today);
+  return readMonthAndYear(tokens, start) ?? readNamedDate(tokens, start, today);
 }

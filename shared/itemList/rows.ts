@@ -46,7 +46,7 @@ export function splitRows(text: string): Row[] {
 }
 
 const TITLE_WORD =
-  /\b(list|shop|shopping|grocery|groceries|haul|inventory|items?|products?|to buy|week|weekly|weekend|(?:mon|tues|wednes|thurs|fri|satur|sun)day|total|qty|quantity)\b/i;
+  /\b(list|shop|shopping|grocery|groceries|haul|run|trip|order|aldi|asda|coles|costco|kroger|lidl|tesco|walmart|inventory|items?|products?|to buy|week|weekly|weekend|(?:mon|tues|wednes|thurs|fri|satur|sun)day|total|qty|quantity)\b/i;
 const SECTION_NAME =
   /^(produce|dairy|bakery|frozen|drinks|snacks|other|misc|(fruits? (and|&) )?veg(etables)?)$/i;
 

@@ -2,21 +2,26 @@ import pluralize from 'pluralize';
 import { findFood } from '../foods/index.ts';
 import { MAX_NAME_LENGTH, MAX_PRICE, MAX_QUANTITY, MIN_QUANTITY } from '../limits.ts';
 import type { ParsedLine } from '../parsedLine.ts';
-import { fromBaseQuantity, toAmount, toBaseQuantity } from '../units.ts';
+import { convertAmount, fromBaseQuantity, toAmount, toBaseQuantity } from '../units.ts';
 import { isHouseholdGood } from './householdGoods.ts';
 import type { StatedItem } from './items.ts';
 import type { StatedAmount } from './readAmount.ts';
+import type { StatedPrice } from './readPrice.ts';
 
 const KNOWN_FOOD_CONFIDENCE = 1;
 const UNKNOWN_FOOD_CONFIDENCE = 0.7;
-/** For a line with a value that is out of range or unreadable: it starts unchecked. */
+/** For a doubtful item, or one with a value that is out of range or unreadable: it starts unchecked. */
 const DOUBTFUL_CONFIDENCE = 0.3;
 
 const CAN = /\b(cans?|tins?)\b/i;
 
 /** "Two tins of tomatoes" are canned tomatoes, which keep for years and not for a week. */
 function readName(row: string, { name, start, end }: StatedItem): string {
-  const writtenName = row.slice(name.start, name.end).replace(/\s+/g, ' ');
+  const writtenName = row
+    .slice(name.start, name.end)
+    .replace(/\s+/g, ' ')
+    // A name ends with a word, so its closing bracket lies outside it.
+    .replace(/\([^)]*$/, '$&)');
   if (!CAN.test(`${row.slice(start, name.start)} ${row.slice(name.end, end)}`)) return writtenName;
   const cannedName = `canned ${writtenName}`;
   const cannedFood = findFood(cannedName);
@@ -40,10 +45,22 @@ function isPackCount(name: string, amount: StatedAmount | undefined): boolean {
   return true;
 }
 
+/** Returns how many times `price` was paid, or null when `amount` is not of its unit's kind. */
+function getPriceMultiplier({ per }: StatedPrice, amount: StatedAmount | undefined): number | null {
+  if (per === null) return 1;
+  if (per === 'item') return amount?.unit === null ? amount.quantity : (amount?.packCount ?? 1);
+  if (!amount) return null;
+  const pricedAmount = toAmount(per.factor, per.unit);
+  const quantity = convertAmount(
+    toAmount(amount.quantity, amount.unit ?? 'pcs'),
+    pricedAmount.unit,
+  );
+  return quantity === null ? null : quantity / pricedAmount.quantity;
+}
+
 function getLineTotal({ price, amount }: StatedItem): number | null {
-  if (!price) return null;
-  const itemCount = price.isPerItem && amount?.unit === null ? amount.quantity : 1;
-  return Math.round(price.value * itemCount * 100) / 100;
+  const multiplier = price ? getPriceMultiplier(price, amount) : null;
+  return price && multiplier !== null ? Math.round(price.value * multiplier * 100) / 100 : null;
 }
 
 export function toParsedLine(row: string, item: StatedItem): ParsedLine {
@@ -65,7 +82,7 @@ export function toParsedLine(row: string, item: StatedItem): ParsedLine {
     isPackCount: isPackCount(name, item.amount),
     price: isPriceValid ? price : null,
     discount: 0,
-    confidence: isValid ? nameConfidence : DOUBTFUL_CONFIDENCE,
+    confidence: isValid && !item.isDoubtful ? nameConfidence : DOUBTFUL_CONFIDENCE,
     isFood: !isHouseholdGood(name),
     location: item.location ?? null,
     useBy: item.useBy ?? null,
