@@ -45,6 +45,7 @@ export async function readRows(image: GrayImage): Promise<RecognizedText[]> {
   return rows;
 }
 
+/** See `RecognitionContext.interpretText`. */
 function interpretText(text: string): number | boolean {
   const { kind, description, code, cents } = classifyRow({ text, confidence: 1 });
   if (kind === 'item') return isProductName(description);

@@ -12,7 +12,7 @@ interface Detail {
 
 /**
  * Gives each weight, multiplier or lone price to the item above or below it, updating `items`.
- * Shops print them on either side, so the arithmetic decides, and failing that the receipt's habit.
+ * Shops print them on either side, so the arithmetic decides, and failing that the majority of rows.
  */
 export function attachDetails(items: readonly ReceiptItem[], body: readonly ReceiptRow[]): void {
   const details = body.flatMap((row, rowIndex) =>

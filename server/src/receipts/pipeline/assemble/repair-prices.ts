@@ -14,13 +14,13 @@ export function repairPrices(
 ): ReceiptItem[] | null {
   const excessCents = getPaidTotal(items) - subtotalCents;
   for (const isPlausible of [isConfirmedByRate, hasMisreadCurrencySign, hasMisreadDigit]) {
-    const [suspect, ...otherSuspects] = items.filter(item => {
+    const [candidate, ...otherCandidates] = items.filter(item => {
       const cents = (item.cents ?? 0) - excessCents;
       return item.cents !== null && cents > item.discountCents && isPlausible(item, cents);
     });
-    if (suspect && otherSuspects.length === 0) {
+    if (candidate && otherCandidates.length === 0) {
       return items.map(item =>
-        item === suspect ? { ...item, cents: (item.cents ?? 0) - excessCents } : item,
+        item === candidate ? { ...item, cents: (item.cents ?? 0) - excessCents } : item,
       );
     }
   }

@@ -13,6 +13,9 @@ const TARE = /\btare\b[^\d]*[\d.]*(?: ?(?:lb|kg))?/i;
 /** "$2.99 ea or 2/$5.00" states an offer; the row after it says what was charged. */
 const OFFER_TERMS = /\d ?(?:ea )?(?:or|lmt|limit) ?\d{1,2}[/,]/i;
 
+/** Three letters in a row, two pairs of letters, or one of the few shorter names of products. */
+const PRODUCT_TEXT = /\p{L}{3}|\p{L}{2}.*\p{L}{2}|\b(?:7 ?UP|V8|OJ|M ?& ?M)/iu;
+
 /** Splits a recognized row into its fields, and decides what it is without regard to its neighbours. */
 export function classifyRow({ text, confidence }: RecognizedText): ReceiptRow {
   const { remainingText: textWithoutMeasure, measure } = extractMeasure(
@@ -29,7 +32,7 @@ function getKind(row: Omit<ReceiptRow, 'kind'>, isNegative: boolean): RowKind {
   if (keywordKind === 'other' && row.measure && !/gross/i.test(row.description)) return 'detail';
   if (keywordKind) return keywordKind;
 
-  const hasWord = /\p{L}{3}|\p{L}{2}.*\p{L}{2}/u.test(row.description);
+  const hasWord = PRODUCT_TEXT.test(row.description);
   if (!hasWord) return row.measure || row.cents !== null ? 'detail' : 'other';
   return row.cents === null && findDepartment(row.description) ? 'department' : 'item';
 }

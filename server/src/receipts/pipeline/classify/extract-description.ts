@@ -3,7 +3,8 @@ import { AMOUNT_PATTERN } from './extract-price.js';
 /** A long number with any tax letters joined to it, or a short one at either end of the row. */
 const CODE =
   /(?<![\d.])(\d[\dO]{4,}\d)(?:[A-Z]{1,2}\b)?|^(?:[A-Z] +)?(\d{4,5})(?![\d.]| ?(?:g|ml)\b)|^(?:[A-Z] +)?(\d{2,3}) {2}|\s(\d{4,5})$/i;
-const LEADING_MARKS = /^(?:[^\p{L}\d(]+|(?:WT|SC|[EFT]) +|[A-Z] {2}|[A-Z]-(?=[A-Z]{3})(?!BONE))+/u;
+const LEADING_MARKS =
+  /^(?:[^\p{L}\d(]+|(?:WT|SC|[EFT]) +|[A-Z] {2}|[A-Z]-(?=[A-Z]{3})(?!BONE|CUP))+/u;
 const TRAILING_FLAGS =
   /(?: +(?:[FTNXABSEHJDW*<#^$@-]|[NTK]F|PC|F[TSABCW]|[HG]?P?M?RJ|[HG]?MRQ?|RQ))+$/;
 const UNIT_PRICE = new RegExp(

@@ -41,7 +41,7 @@ export function alignPriceColumn(boxes: readonly LevelledBox[], boxHeight: numbe
   let alignments: Alignment[] = SHIFTS.map(shift => ({ cost: 0, shift, previous: null }));
   for (const { box, level } of priceBoxes) {
     alignments = SHIFTS.map(shift => {
-      const best = getCheapest(
+      const best = findLowestCostAlignment(
         alignments.map(previous => ({
           cost: previous.cost + SHIFT_CHANGE_COST * Math.abs(shift - previous.shift),
           shift,
@@ -55,7 +55,7 @@ export function alignPriceColumn(boxes: readonly LevelledBox[], boxHeight: numbe
   }
 
   const alignedBoxes = boxes.filter(box => !isInPriceColumn(box));
-  let alignment = getCheapest(alignments);
+  let alignment = findLowestCostAlignment(alignments);
   for (const box of priceBoxes.toReversed()) {
     alignedBoxes.push({ ...box, level: box.level + alignment.shift * boxHeight });
     alignment = alignment.previous ?? alignment;
@@ -63,7 +63,7 @@ export function alignPriceColumn(boxes: readonly LevelledBox[], boxHeight: numbe
   return alignedBoxes;
 }
 
-function getCheapest(alignments: readonly Alignment[]): Alignment {
+function findLowestCostAlignment(alignments: readonly Alignment[]): Alignment {
   return alignments.reduce((best, alignment) => (alignment.cost < best.cost ? alignment : best));
 }
 

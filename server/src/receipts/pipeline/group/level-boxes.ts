@@ -8,7 +8,7 @@ const MAX_WEIGHTED_ASPECT_RATIO = 10;
 const TRACE_STEP_COUNT = 6;
 
 /** A box in the frame of the page, where text reads left to right. */
-interface PlacedBox {
+interface PageBox {
   box: TextBox;
   center: Point;
   left: number;
@@ -16,7 +16,7 @@ interface PlacedBox {
   slope: number;
 }
 
-export interface LevelledBox extends PlacedBox {
+export interface LevelledBox extends PageBox {
   /** The height at which the box's row crosses the middle of the page. */
   level: number;
 }
@@ -27,16 +27,16 @@ export function levelBoxes(boxes: readonly TextBox[], boxHeight: number): Levell
     getSum(boxes.map(box => box.width * Math.sin(box.angle))),
     getSum(boxes.map(box => box.width * Math.cos(box.angle))),
   );
-  const placedBoxes = boxes.map(box => placeBox(box, pageAngle));
-  const wordBoxes = placedBoxes.filter(({ box }) => isElongated(box));
+  const pageBoxes = boxes.map(box => toPageBox(box, pageAngle));
+  const wordBoxes = pageBoxes.filter(({ box }) => isElongated(box));
   const middleX = getMedian(wordBoxes.map(({ center }) => center.x));
-  return placedBoxes.map(placed => ({
-    ...placed,
-    level: traceRow(placed.center, middleX, wordBoxes, boxHeight),
+  return pageBoxes.map(pageBox => ({
+    ...pageBox,
+    level: traceRow(pageBox.center, middleX, wordBoxes, boxHeight),
   }));
 }
 
-function placeBox(box: TextBox, pageAngle: number): PlacedBox {
+function toPageBox(box: TextBox, pageAngle: number): PageBox {
   const center = rotatePoint(box.center, -pageAngle);
   const slope = Math.tan(box.angle - pageAngle);
   return { box, center, slope, left: center.x - box.width / 2, right: center.x + box.width / 2 };
@@ -45,7 +45,7 @@ function placeBox(box: TextBox, pageAngle: number): PlacedBox {
 function traceRow(
   start: Point,
   endX: number,
-  boxes: readonly PlacedBox[],
+  boxes: readonly PageBox[],
   boxHeight: number,
 ): number {
   const stepX = (endX - start.x) / TRACE_STEP_COUNT;
@@ -56,7 +56,7 @@ function traceRow(
   return y;
 }
 
-function getLocalSlope(point: Point, boxes: readonly PlacedBox[], boxHeight: number): number {
+function getLocalSlope(point: Point, boxes: readonly PageBox[], boxHeight: number): number {
   let weightSum = Number.MIN_VALUE;
   let slopeSum = 0;
   for (const { box, center, left, right, slope } of boxes) {

@@ -26,7 +26,8 @@ const UNIT_SPELLINGS: readonly [spelling: string, unit: InputUnit, factor?: numb
   ['gal|gallons?|gl', 'gallon'],
 ];
 const UNIT = `(?<unit>${UNIT_SPELLINGS.map(([spelling]) => spelling).join('|')})(?![a-z])`;
-const NUMBER = String.raw`(?<![\d.])(?<number>[13]\/[24]|\d{0,4}\.\d{1,3}|\d{1,4})`;
+/** The point in "POT.10LB" ends an abbreviation, and is not decimal. */
+const NUMBER = String.raw`(?<!\d|(?<![a-z])\.)(?<number>[13]\/[24]|(?:\d{1,4}|(?<![a-z]))\.\d{1,3}|\d{1,4})`;
 
 const SIZE_PATTERNS = [
   String.raw`(?<![\d.])(?!1\/2)(?<count>\d{1,2}) ?[x/] ?${NUMBER} ?${UNIT}`,

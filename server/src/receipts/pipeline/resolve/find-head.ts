@@ -30,9 +30,15 @@ export function findHead(
     .at(-1);
 }
 
-/** True for the second food in "TUNA OLIVE OIL", "CHEDDAR BAR" and "CUMIN SEASONING". */
+/**
+ * True for the second food in "GROUND BEEF ROLL", "MELON ORANGE", "CHEDDAR BAR", "CUMIN SEASONING"
+ * and "TUNA OLIVE OIL".
+ */
 function isAccompaniment({ term }: TermMatch, previousMatch: TermMatch | undefined): boolean {
   const previousCategory = previousMatch?.term.food?.category;
+  if (previousMatch?.term.food?.name.startsWith('ground ') && term.name.endsWith('rolls'))
+    return true;
+  if (previousCategory === 'produce') return term.name === 'oranges';
   if (previousCategory === 'dairy') return term.name === 'bar';
   if (previousCategory === 'spice') return ['seasoning', 'powder'].includes(term.name);
   return previousCategory === 'canned' && PACKING_LIQUIDS.includes(term.words.at(-1) ?? '');
@@ -48,13 +54,27 @@ function getPriority(match: TermMatch): number {
   );
 }
 
+const RANKS = {
+  hint: -2,
+  flavoring: 0,
+  produce: 1,
+  food: 2,
+  unlistedForm: 2.5,
+  brand: 2.7,
+  form: 3,
+};
+
 function getRank({ term }: TermMatch): number {
   const key = term.words.join(' ');
-  if (term.kind === 'hint') return -2;
-  if (term.kind === 'product_brand') return 2.7;
+  if (term.kind === 'hint') return RANKS.hint;
+  if (term.kind === 'product_brand') return RANKS.brand;
   // "MAGNUM BAR" says more by its brand than by a form that the lexicon lacks.
-  if (!term.food) return 2.5;
-  if (PRODUCT_FORM_KEYS.has(key) || PRODUCT_FORM_KEYS.has(term.words.at(-1) ?? '')) return 3;
-  if (FLAVORING_KEYS.has(key) || term.food.category === 'spice') return 0;
-  return term.food.category === 'produce' || FLAVORING_KEYS.has(term.words.at(-1) ?? '') ? 1 : 2;
+  if (!term.food) return RANKS.unlistedForm;
+  if (FLAVORING_KEYS.has(key)) return RANKS.flavoring;
+  if (PRODUCT_FORM_KEYS.has(key) || PRODUCT_FORM_KEYS.has(term.words.at(-1) ?? ''))
+    return RANKS.form;
+  if (term.food.category === 'spice') return RANKS.flavoring;
+  return term.food.category === 'produce' || FLAVORING_KEYS.has(term.words.at(-1) ?? '')
+    ? RANKS.produce
+    : RANKS.food;
 }

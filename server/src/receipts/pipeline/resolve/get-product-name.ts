@@ -1,9 +1,12 @@
-import type { Diet } from '../../../../../shared/enums.js';
+import type { Allergen, Diet } from '../../../../../shared/enums.js';
 import { findFood, getDiets, type Food } from '../../../../../shared/foods/index.js';
+import { isEnglishWord } from './expand-token.js';
 import type { TermMatch } from './match-terms.js';
-import { BRAND_WORDS, toTermWords, type Term } from './vocabulary.js';
+import { BRAND_WORDS, MEANINGS_BY_ABBREVIATION, toTermWords, type Term } from './vocabulary.js';
 
 const MAX_ALIAS_WORD_COUNT = 2;
+const MIN_FLAVOR_LIKELIHOOD = 0.78;
+const NUT_ALLERGENS: readonly Allergen[] = ['peanut', 'tree_nut'];
 const DIET_BY_QUALIFIER: Record<string, Diet> = {
   vegan: 'vegan',
   'plant based': 'vegan',
@@ -28,9 +31,25 @@ export function getProductName(
   // A product that the lexicon lacks is named with its flavour: "cherry strudel".
   const flavor =
     term.food || term.kind !== 'food'
-      ? undefined
+      ? findNutFlavor(head, matches)
       : matches.findLast(match => match !== head && match.term.kind === 'food');
-  return [...new Set(qualifiers), ...(flavor?.term.words ?? []), chooseName(term)].join(' ');
+  const name = chooseName(term);
+  const addedQualifiers = [...new Set(qualifiers)].filter(
+    qualifier => !name.startsWith(`${qualifier} `),
+  );
+  return [...addedQualifiers, ...(flavor?.term.words ?? []), name].join(' ');
+}
+
+/** Named "crackers", peanut butter crackers would cover an ingredient despite a peanut allergy. */
+function findNutFlavor(head: TermMatch, matches: readonly TermMatch[]): TermMatch | undefined {
+  const hasAllergen = ({ term }: TermMatch, allergen: Allergen) =>
+    term.food?.allergens.includes(allergen) ?? false;
+  const unnamedAllergens = NUT_ALLERGENS.filter(allergen => !hasAllergen(head, allergen));
+  return matches.find(
+    match =>
+      match.likelihood >= MIN_FLAVOR_LIKELIHOOD &&
+      unnamedAllergens.some(allergen => hasAllergen(match, allergen)),
+  );
 }
 
 /** "Vegan" changes sausages, but not soy milk. */
@@ -52,9 +71,18 @@ function chooseName({ kind, name, words, food }: Term): string {
     foodWords.includes(words.at(-2) ?? '') &&
     !foodWords.includes(words.at(-1) ?? '');
   if (isShortForm || namesPlantPart || words.some(word => BRAND_WORDS.has(word))) return food.name;
-  if (words.length <= MAX_ALIAS_WORD_COUNT) return name;
+  if (words.length <= MAX_ALIAS_WORD_COUNT) return expandAbbreviations(name, foodWords);
 
   const ending = name.split(' ').slice(-MAX_ALIAS_WORD_COUNT).join(' ');
   if (findFood(ending) === food) return ending;
   return food.name.length < name.length ? food.name : name;
+}
+
+/** Some of the lexicon's aliases abbreviate a word of the food's name: "tom puree". */
+function expandAbbreviations(alias: string, foodWords: readonly string[]): string {
+  const expandWord = (word: string) =>
+    isEnglishWord(word)
+      ? word
+      : (MEANINGS_BY_ABBREVIATION.get(word)?.find(meaning => foodWords.includes(meaning)) ?? word);
+  return alias.split(' ').map(expandWord).join(' ');
 }

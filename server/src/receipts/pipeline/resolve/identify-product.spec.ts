@@ -17,6 +17,8 @@ describe('food names', () => {
     ['JS S/SKIM MLK', 'semi skimmed milk'],
     ['KS ORG EVOO', 'olive oil'],
     ['SWT POT', 'sweet potatoes'],
+    ['PLAIN BRD CRMBS', 'breadcrumbs'],
+    ['OJ', 'orange juice'],
   ])('expands the abbreviations in "%s"', expectCheckedFood);
 
   it.each([
@@ -24,6 +26,8 @@ describe('food names', () => {
     ['UNSALTED BUTT', 'unsalted butter'],
     ['TRMRC', 'turmeric'],
     ['RDSHS', 'radishes'],
+    ['G/NUT OIL', 'peanut oil'],
+    ['S/BERRIES', 'strawberries'],
   ])('completes the shortened word in "%s"', expectCheckedFood);
 
   it.each([
@@ -53,6 +57,9 @@ describe('food names', () => {
   it.each([
     ['CRACKERS ROSEMARY', 'crackers'],
     ['GARLIC BUTTER SHRIMP', 'shrimp'],
+    ['CHOC CHIP MUFFIN', 'muffins'],
+    ['CAULIFLOWER ORANGE', 'cauliflower'],
+    ['GRND BEEF ROLL', 'ground beef'],
     ['SARDINES IN OLIVE OIL', 'sardines'],
   ])('tells the product from its flavour in "%s"', expectCheckedFood);
 
@@ -79,10 +86,42 @@ describe('food names', () => {
   it.each([
     ['BNLS THIGHS', 'chicken thighs'],
     ['ORG 2%', 'milk'],
+    ['PINK LADY', 'apples'],
   ])('infers the food that "%s" leaves out', expectCheckedFood);
 
   it('does not read an English word as an abbreviation', () => {
     expect(parseProduct('CHAMP')?.confidence).toBeLessThan(0.6);
+  });
+
+  it.each(['FRENCH VANILLA', 'LEMON LIME', 'STRAWBERRY BANANA'])(
+    'leaves the flavour "%s" unchecked',
+    description => {
+      expect(parseProduct(description)?.confidence).toBeLessThan(0.6);
+    },
+  );
+
+  it.each(['7UP 2L', 'V8', "M&M'S"])('returns a line for the short name "%s"', description => {
+    expect(parseProduct(description)?.price).toBe(2.49);
+  });
+
+  it('spells out an abbreviated alias', () => {
+    expect(parseProduct('TOM PUREE')?.name).toBe('Tomato puree');
+  });
+
+  it('reads the size after an abbreviation that ends in a point', () => {
+    expect(parseProduct('RUSSET POT.2KG')).toMatchObject({ quantity: 2, unit: 'kg' });
+  });
+
+  it.each([
+    ['PB CRACKERS', 'Peanut butter crackers'],
+    ['PEANUT GRANOLA', 'Peanut granola'],
+    ['WALNUT BREAD', 'Walnut bread'],
+  ])('keeps the nut in "%s"', (description, name) => {
+    expect(parseProduct(description)?.name).toBe(name);
+  });
+
+  it('names a food as frozen once', () => {
+    expect(parseProduct('FRZ YASSO FRZ YGRT BAR')?.name).toBe('Frozen yogurt');
   });
 
   it('writes the name in sentence case', () => {
@@ -106,6 +145,7 @@ describe('non-foods', () => {
     'PPR TWLS',
     'FRISKIES SALMON',
     'VANILLA CANDLE',
+    'EGG TIMER',
   ])('recognizes "%s"', description => {
     expect(parseProduct(description)?.isFood).toBe(false);
   });

@@ -33,11 +33,11 @@ export function matchTerms(tokens: readonly Token[], department: Department | nu
 
   const matches: TermMatch[] = [];
   for (const candidate of candidates) {
-    const rival = matches.find(match =>
+    const overlappingMatch = matches.find(match =>
       match.tokenIndexes.some(index => candidate.tokenIndexes.includes(index)),
     );
-    if (!rival) matches.push(candidate);
-    else if (isCloseAlternative(candidate, rival)) rival.isAmbiguous = true;
+    if (!overlappingMatch) matches.push(candidate);
+    else if (isCloseAlternative(candidate, overlappingMatch)) overlappingMatch.isAmbiguous = true;
   }
   return matches.sort((a, b) => Math.max(...a.tokenIndexes) - Math.max(...b.tokenIndexes));
 }

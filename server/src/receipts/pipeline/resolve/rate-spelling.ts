@@ -34,12 +34,12 @@ export function getShorteningLikelihood(token: string, word: string): number {
   const isTruncation = index === token.length;
   const cutConsonantCount = word.slice(index).replace(/[aeiouy]/g, '').length;
   // Tills tend to drop all the vowels or none, so a token with some left is more often another word.
-  const keptVowelCount = isTruncation ? 0 : token.slice(1).replace(/[^aeiou]/g, '').length;
+  const remainingVowelCount = isTruncation ? 0 : token.slice(1).replace(/[^aeiou]/g, '').length;
   const lengthLikelihood = Math.min(0.94, 0.36 + 0.115 * token.length);
   return (
     lengthLikelihood -
     0.1 * droppedConsonantCount -
-    0.06 * keptVowelCount -
+    0.06 * remainingVowelCount -
     (isTruncation ? 0.015 : 0.06) * cutConsonantCount
   );
 }

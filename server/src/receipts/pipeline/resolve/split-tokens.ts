@@ -1,7 +1,7 @@
-import { splitWords } from '../../../../../shared/foods/words.js';
+import { splitWords, toSingular } from '../../../../../shared/foods/words.js';
 import { expandToken, isKnownToken, type Expansions } from './expand-token.js';
 import { joinBrokenWords, splitJoinedWords } from './repair-spaces.js';
-import { MEANINGS_BY_ABBREVIATION } from './vocabulary.js';
+import { KNOWN_WORDS, MEANINGS_BY_ABBREVIATION } from './vocabulary.js';
 
 export interface Token {
   text: string;
@@ -10,6 +10,7 @@ export interface Token {
 
 const MAX_TOKEN_COUNT = 14;
 const MAX_TOKEN_LENGTH = 32;
+const MIN_ENDING_LENGTH = 3;
 const DIGIT_IN_WORD = /(?<=[a-z]{2})[015](?=[a-z])|(?<=[a-z]|\b)[015](?=[a-z]{3})/gi;
 const LETTER_BY_DIGIT: Record<string, string> = { 0: 'o', 1: 'i', 5: 's' };
 const MILK_FAT = /(?<![\d.])(?:[12]|3\.25) ?%/g;
@@ -32,9 +33,15 @@ export function splitTokens(description: string): Token[] {
     .map(word => ({ text: word, expansions: expandToken(word) }));
 }
 
-/** "B/S" and "S/SKIM" are one abbreviation each. */
+/** "B/S" is one abbreviation, and "G/NUT" is a word without its middle, if only one word fits. */
 function joinIfAbbreviation(text: string, first: string, second: string): string {
-  return isKnownToken(`${first}${second}`.toLowerCase()) ? first + second : text;
+  if (isKnownToken(`${first}${second}`.toLowerCase())) return first + second;
+  if (second.length < MIN_ENDING_LENGTH) return text;
+  const ending = toSingular(second.toLowerCase());
+  const [word, ...otherWords] = [...KNOWN_WORDS].filter(
+    known => known !== ending && known.startsWith(first.toLowerCase()) && known.endsWith(ending),
+  );
+  return word && otherWords.length === 0 ? word : text;
 }
 
 function expandPhraseAbbreviation(word: string): string[] {

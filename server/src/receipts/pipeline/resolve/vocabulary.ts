@@ -3,7 +3,13 @@ import { splitWords, toSingular } from '../../../../../shared/foods/words.js';
 import { ABBREVIATIONS } from './data/abbreviations.js';
 import { NEUTRAL_BRANDS, NON_FOOD_BRANDS, PRODUCT_BRANDS } from './data/brands.js';
 import { NON_FOOD_TERMS, WEAK_NON_FOOD_TERMS } from './data/non-foods.js';
-import { FILLER_WORDS, IMPLIED_FOODS, PRODUCT_FORMS, QUALIFIERS } from './data/product-words.js';
+import {
+  FILLER_WORDS,
+  FLAVOR_NAMES,
+  IMPLIED_FOODS,
+  PRODUCT_FORMS,
+  QUALIFIERS,
+} from './data/product-words.js';
 
 export type TermKind =
   'food' | 'product_brand' | 'hint' | 'qualifier' | 'filler' | 'weak_non_food' | 'non_food';
@@ -63,7 +69,7 @@ function groupValues<Value>(entries: (readonly [string, Value])[]): Map<string, 
 const TERMS: Term[] = [
   ...createTerms('qualifier', QUALIFIERS),
   ...createTermsForFoods('hint', IMPLIED_FOODS),
-  ...createTerms('filler', FILLER_WORDS),
+  ...createTerms('filler', `${FILLER_WORDS}, ${FLAVOR_NAMES}`),
   ...createTermsForFoods('product_brand', PRODUCT_BRANDS),
   ...foods.flatMap(food =>
     [food.name, ...food.aliases].map(name => createTerm('food', name, food)),

@@ -24,7 +24,7 @@ export const ABBREVIATIONS = `
   italian: ital itl itln; mexican: mex; french: frnch fren frch; english: eng engl; greek: grk gk; american: amer amrcn
   british: brit; australian: aus aust; atlantic: atl; california: calif cal; imported: imp; premium: prem prm
   package: pkg pkt pck; prepacked: pp ppk prepack; bunch: bnch bch bn bu; bottle: btl; loose: lse; each: ea
-  apple: apl appl app; banana: ban bnna bana bnn; orange: orng orn org oj; lemon: lem lmn; lime: lme
+  apple: apl appl app; banana: ban bnna bana bnn; orange: orng orn org; lemon: lem lmn; lime: lme
   strawberry: strwb straw strawb strwbry strbry stby strw stwb sberry; blueberry: blueb blubry bluebry blbry blub bberry
   raspberry: rasp rspbry rasb rspb; blackberry: blkbry blkberry blackb; cranberry: cran crnbry; berry: bry brry
   grape: grp grps; grapefruit: grpfrt gfruit; pineapple: pine pnapl papple pineap; watermelon: wtrmln wmelon
@@ -37,13 +37,13 @@ export const ABBREVIATIONS = `
   iceberg: icebrg icbrg; spinach: spin spnch; mushroom: mush mshrm mushrm shroom shrooms msh; portobello: porta portabella
   zucchini: zuc zucc zuch; squash: sqsh sq squ; butternut: bnut btrnut; asparagus: asp aspar; cabbage: cab cabb
   celery: cel clry; cilantro: cil cilan; parsley: pars prsly; ginger: gngr ging; brussels: brus brussel brsl
-  sprout: sprt; bean: bn bns; salad: sld sal; spring: sprg spr; heart: hrt hrts; floret: flrt flor; crown: crwn crn
+  sprout: sprt; bean: bn bns; salad: sld sal; solid: sld; spring: sprg spr; heart: hrt hrts; floret: flrt flor; crown: crwn crn
   corn: crn; pumpkin: pmpkn pump pkn; artichoke: arti; capsicum: caps; continental: cont; leaf: lf
   milk: mlk mk mil; buttermilk: btrmlk bmilk; butter: btr bttr butr but butt; margarine: marg; egg: eg
   cheese: chs chse ches che chz chees; cheddar: ched chd chdr chedd; mozzarella: mozz moz mozzar; parmesan: parm prmsn
   provolone: prov; monterey: mont mtry; jack: jck jk; swiss: sws; ricotta: ric; cottage: cott cot ctg cttg
   cream: crm cr crem; creamer: crmr; creamy: crmy; whipping: whp whip whpg; double: dbl; single: sgl sngl
-  yogurt: yog ygt ygrt yogh yogrt ygr yo yghrt yogs; half and half: hh hnh; half: hlf hf; ice cream: ic icecrm icrm
+  yogurt: yog ygt ygrt yogh yogrt ygr yo yghrt yogs; half and half: hh hnh; half: hlf hf; ice cream: icecrm icrm
   chicken: chkn chk ckn chick chic chix chx chik chckn ck; breast: brst brs bst bre brsts; thigh: thgh thi thg
   drumstick: drum drums drmstk drmstck dstick; wing: wng; tender: tndr tend; tenderloin: tndrln tloin; rotisserie: rotis rot
   beef: bf bef; steak: stk; sirloin: srln sirl; ribeye: rbeye; chuck: chk chck; pack: pk; pork: prk pk; chop: chp; loin: ln
@@ -58,7 +58,7 @@ export const ABBREVIATIONS = `
   rice: rce; basmati: bas basm; jasmine: jas jasm; grinder: grndr grindr; grain: grn gr; long: lng; flour: flr; sugar: sug sgr sugr; granulated: gran
   powdered: pwd powd pwdrd; powder: pwdr pwd pdr powd; baking: bkg bkng bak; vanilla: van vnla vnl vanl; extract: ext extr; cinnamon: cinn cin
   chocolate: chc choco chclt cho; caramel: crml; honey: hny hon; syrup: syr syrp; maple: mpl; preserves: pres prsrv
-  peanut: pnt pnut; peanut butter: pb pbutter pbtr; almond: alm almd almnd; walnut: wlnt wal; cashew: cshw; pistachio: pist
+  peanut: pnt pnut; groundnut: gnut; peanut butter: pb pbutter pbtr; almond: alm almd almnd; walnut: wlnt wal; cashew: cshw; pistachio: pist
   sauce: sce sc sau sauc; soup: sp; paste: pst; broth: brth; stock: stk stck; dressing: drsg drs dress drsng; vinegar: vin vngr vgr
   vinaigrette: vinaig; balsamic: bals; ketchup: ktchp ketch ketc catsup; mustard: must mstrd; olive: olv; oil: ol
   extra virgin olive oil: evoo xvoo; worcestershire: worc worcs; seasoning: seas ssng ssn seasng; marinara: mrnra; pickle: pkl pckl
@@ -69,4 +69,13 @@ export const ABBREVIATIONS = `
   laundry: lndry laun; cleaner: clnr cln; liquid: liq lqd; shampoo: shmp shamp shmpoo; conditioner: cond; deodorant: deod deo
   toothpaste: tpaste tthpst; toothbrush: tbrush; body wash: bw; battery: batt btry; aluminum: alum; napkin: npkn nap
   deposit: dep dpst; recycling: recyc; charge: chg chrg; fabric: fab; dishwasher: dw; tablet: tab tabs; disinfectant: disinf
+  scottish: scot; breadcrumb: crmb crmbs; cocktail: cktl cktail ccktl; string: strng strg; quarter: qtr qtrs; kernel: krnl; whole kernel: wk; rising: rsng; sweetened: swtnd
+  evaporated: evap; condensed: cond cndnsd; unbleached: unbl unblch; semisweet: semiswt; crunchy: crnchy crnch
+  spreadable: sprdbl; thickened: thknd; colby: clby; gorgonzola: gorg; muenster: muen; mascarpone: masc; rigatoni: rig; lasagna: las lasag
+  nectarine: nect; tangerine: tang; pomegranate: pom; apricot: apr; honeydew: hdew hnydw; plantain: plntn; radish: rad; scallion: scal
+  eggplant: eggplt egplnt; aubergine: aub; courgette: courg; coriander: cori; arugula: arug; cremini: crim; yukon: yuk ykn; vidalia: vid
+  cutlet: ctlt cutl; sirloin: sir; brisket: brskt; nugget: nug nugg; wiener: wnr; salami: slmi; bologna: bolo; haddock: hadd; sardine: sard
+  cannellini: cann; chickpea: chkpea cpea; lentil: lntl; bouillon: bouil boul; teriyaki: teri; alfredo: alf; enchilada: ench; caesar: caes
+  wholemeal: whlml; ciabatta: ciab; brioche: brio; crumpet: crmpt; digestive: dig digest; doughnut: dnut dnt; pudding: pud puds
+  blackcurrant: bcurrant blkcurr; raspberry: rberry; marshmallow: mrshmlw marsh; barbecue: bbq; seltzer: sltzr seltz; smoothie: smthie
 `;

@@ -35,7 +35,26 @@ export const NEUTRAL_BRANDS = `
   hellmanns, best foods, frenchs, colmans, hidden valley, kens, newmans own, sweet baby rays, annies, amys, earthbound farm,
   taylor farms, fresh express, ore ida, mccain, starkist, bumble bee, chicken of the sea, john west, princes, clover leaf,
   sirena, gortons, youngs, high liner, uncle bens, bens original, tilda, mahatma, sunrice, edgell, spc, golden circle,
-  leggos, sharwoods, pataks, blue dragon, branston, batchelors, unico, aylmer, sanitarium, uncle tobys, arm and hammer
+  leggos, sharwoods, pataks, blue dragon, branston, batchelors, unico, aylmer, sanitarium, uncle tobys, arm and hammer,
+  srbb, mjr, fyfga, gfs, mi tienda, true goodness, fredericks, taste of inspirations, natures basket, natures place, our family,
+  spartan, shurfine, best yet, always save, thats smart, crav n flavor, culinary tours, raleys, stater bros, save mart, sunny select,
+  weis, price chopper, pics, big y, tops, ingles, laura lynn, schnucks, roundys, fresh thyme, fresh market, clover valley,
+  berkley jensen, amazon fresh, happy belly, specialty selected, earth grown, live g free, park street, lunch mate, never any,
+  fremont, casa mamita, pueblo lindo, tuscan garden, chefs cupboard, little salad bar, simply done, irr, irres, oakham,
+  herons, farmfoods, booths, budgens, nisa, happy shopper, ashfield farm, village bakery, bramwells, harvest morn,
+  country kitchen, life smart, longos, farm boy, panache, suraj, rooster brand, ziggys, goldenvale, brannans, beautifully butterfully,
+  tuttorosso, red gold, contadina, muir glen, san marzano, dei fratelli, pastene, prince, creamette, american beauty, catelli, garofalo,
+  rummo, banza, lundberg, near east, zatarains, rosarita, la costena, herdez, la preferida, el mexicano, cacique, ole, la victoria,
+  college inn, pacific foods, kitchen basics, imagine, better than, lee kum kee, la choy, thai kitchen, amoy, ayam, huy fong,
+  white lily, martha white, five roses, white wings, allinson, mcdougalls, homepride, billingtons, rogers, lantic, dr oetker,
+  krusteaz, pearl milling, aunt jemima, log cabin, mrs butterworth, karo, clabber girl, fleischmanns, badia, lawrys, saxa, maldon,
+  bonne maman, hartleys, robertsons, cottees, ed smith, wishbone, wish bone, marzetti, litehouse, bolthouse, grey poupon, maille,
+  mezzetta, lindsay, pearls, sun maid, sunsweet, wonderful, fisher, emerald, naturipe, naturesweet, sunset, grimmway, cal organic,
+  organicgirl, little potato, pictsweet, arctic gardens, aunt bessies, bernard matthews, cauldron, linda mccartney, nasoya,
+  eckrich, bar s, buddig, land o frost, hebrew national, nathans, sabrett, aidells, farmer john, hatfield, gwaltney, wright,
+  sanderson farms, pilgrims pride, just bare, bell and evans, shady brook, honeysuckle, dietz and watson, columbus, hellers, tegel,
+  polly o, sorrento, frigo, borden, crystal farms, athenos, knudsen, prairie farms, kemps, shamrock, alta dena, challenge,
+  saputo, tre stelle, castello, meadow fresh, norco, brownes, mrs bairds, franz, brownberry, martins, kings hawaiian, ardmona
 `;
 
 /** Each entry is a product, a colon, and the brands and trade names that stand for it. */
@@ -63,24 +82,65 @@ export const PRODUCT_BRANDS = `
   water: dasani, aquafina, evian, volvic, poland spring, ozarka, deer park, arrowhead, smartwater, fiji, buxton,
     highland spring, pure life, ice mountain, zephyrhills, crystal geyser, mount franklin;
   sports drink: gatorade, powerade, lucozade, bodyarmor; energy drink: red bull, monster, celsius, rockstar;
-  orange juice: tropicana, floridas natural; juice: capri sun, ribena, robinsons, naked; iced tea: snapple, arizona, pure leaf;
+  orange juice: tropicana, floridas natural; juice: capri sun, naked; iced tea: snapple, arizona, pure leaf;
   coffee: folgers, maxwell house, nescafe, starbucks, peets, lavazza, kenco, moccona, nespresso, bustelo, tim hortons, k cup;
   tea: lipton, twinings, tetley, pg tips, bigelow, tazo, celestial seasonings, dilmah, typhoo;
   beer: budweiser, bud light, coors, miller lite, corona, heineken, modelo, stella artois, guinness, michelob, peroni, carling, molson;
   wine: barefoot, yellow tail, sutter home, charles shaw, hardys, jacobs creek, echo falls;
   vodka: smirnoff, titos, absolut; whiskey: jack daniels, jameson, jim beam; rum: bacardi, captain morgan;
   soup: campbells, progresso, baxters; pasta sauce: prego, ragu, classico, raos, dolmio; peanut butter: jif, skippy;
-  hot sauce: tabasco, cholula, franks redhot, tapatio; hummus: sabra; pickles: vlasic, claussen, mt olive, bicks;
+  hot sauce: tabasco, cholula, franks redhot, franks red hot, texas pete, tapatio; hummus: sabra; pickles: vlasic, claussen, mt olive, bicks;
   stock cubes: oxo; gravy: bisto; instant noodles: maruchan, nissin, pot noodle, indomie; waffles: eggo;
   pizza: digiorno, red baron, totinos, tombstone, goodfellas, delissio; popcorn: orville, skinny pop, skinnypop, smartfood, butterkist;
   ready meal: lean cuisine, stouffers, healthy choice, marie callenders, hot pockets, lunchables, banquet;
   mandarins: cuties, halos; bread: daves killer; cooking spray: frylight;
   cakes: little debbie, lil debbie, hostess, entenmanns, mr kipling, tastykake; hard seltzer: white claw;
-  macaroni and cheese: kraft dinner, kd, kraft mac; sandwiches: uncrustables; frozen yogurt: yasso;
+  macaroni and cheese: kraft dinner, kd, kraft mac, shells and cheese; sandwiches: uncrustables; frozen yogurt: yasso;
   sausages: polish sausage; hot dogs: corn dog, beef dog, turkey dog, veggie dog; cupcakes: fairy cakes;
   mushroom soup: cream of mushroom; bread: honey wheat; goat cheese: goat log; bell peppers: mixed pepper;
   ice cream: butter pecan, mint chocolate chip, rocky road, neapolitan, klondike, turkey hill;
-  tortilla chips: tortilla strips, tortilla rounds; orange juice: simply orange
+  tortilla chips: tortilla strips, tortilla rounds; orange juice: simply orange;
+  cereal: honey nut os, cocoa puffs, cocoa pebbles, fruity pebbles, apple jacks, corn pops, golden grahams, honeycomb cereal, grape nuts,
+    shredded wheat, life cereal, honey smacks, reeses puffs, cookie crisp, wheaties, trix, frosties, all bran, sultana bran, rice bubbles, vector;
+  oats: ready brek, oat so simple, oatso simple; muesli: alpen, dorset cereals; rice: rice a roni, minute rice;
+  pasta: hamburger helper, pasta roni; canned spaghetti: chef boyardee, spaghettios; stuffing: stove top, paxo;
+  potato chips: herrs, zapps, old dutch, thins chips, bluebird, sun chips, sunchips, popchips;
+  crisps: discos, pom bear, nik naks, seabrook, tayto; pretzels: snyders, rold gold;
+  crackers: club crackers, town house, tuc, breton, salada, cruskits, mini cheddars, premium plus;
+  cookies: nutter butter, nilla, famous amos, teddy grahams, lorna doone, dads cookies;
+  biscuits: rich tea, bourbon creams, malted milk biscuits, jammie dodgers, foxs, tunnocks, scotch finger, griffins, party rings;
+  chocolate: whittakers, tonys chocolonely, green and blacks, godiva, ritter sport, terrys, yorkie, minstrels, freddo, cherry ripe,
+    caramilk, coffee crisp, almond joy, baby ruth, three musketeers, quality street, celebrations, after eight;
+  candy: percy pig, swedish fish, airheads, nerds, trolli, life savers, tootsie, mike and ike, rowntrees, maynards, jelly babies,
+    wine gums, fruit pastilles, lemon drops;
+  granola bars: fiber one, nutrigrain, luna bar, made good, madegood, go ahead;
+  yogurt: petits filous, frubes, danimals, light and fit, two good, brown cow, wallaby, rachels, longley farm, vaalia, fresh n fruity;
+  yogurt drink: yakult, actimel, danactive, yop; kefir: lifeway; whipped cream: reddi wip, reddi whip; cream: elmlea;
+  cheddar: davidstow, wyke farms, seriously strong; cheese: leerdammer, port salut, saint agur, cheez whiz;
+  margarine: i cant believe, utterly butterly, vitalite, meadow lea, meadowlea, olivio, brummel;
+  ice cream: creamy creations, blue bunny, haagen, carte dor, viennetta, mackies, connoisseur,
+    moose tracks;
+  ice pops: popsicle, outshine, calippo, zooper dooper; coffee creamer: nutpods, natural bliss;
+  almond milk: silk almond, califia almond, alpro almond; oat milk: planet oat, oat barista, silk oat, alpro oat;
+  almond yogurt: silk almond yogurt; soy yogurt: silk soy yogurt, alpro soya yogurt;
+  soy milk: silk soy, alpro soya, vitasoy, bonsoy; protein shake: premier protein, muscle milk, core power, ensure, up and go;
+  soda: seven up, squirt, fresca, shasta, jarritos, zevia, starry, sierra mist, vimto, tango, lilt, bundaberg;
+  root beer: barqs; cordial: ribena, robinsons, kool aid, crystal light, miwadi; juice: sunny d, sunnyd, juicy juice, honest kids, fruit shoot;
+  sparkling water: polar seltzer, sparkling ice, clear american, badoit; iced tea: gold peak, nestea;
+  water: lifewtr, glaceau, eska; energy drink: alani, bang energy, relentless; hot chocolate: swiss miss, nesquik;
+  coffee: dunkin, yuban, donut shop, green mountain, community coffee, illy, douwe egberts, tassimo, nabob, vittoria;
+  tea: yorkshire tea, luzianne, yogi, pukka tea, clipper, barrys, bushells;
+  beer: busch, pabst, yuengling, blue moon, sam adams, sierra nevada, lagunitas, dos equis, pacifico, tecate, labatt,
+    carlsberg, san miguel, moretti, brewdog;
+  cider: strongbow, thatchers, kopparberg, magners, angry orchard; gin: gordons, tanqueray, bombay sapphire;
+  wine: kendall jackson, josh cellars, apothic, woodbridge, la marca, bota box, franzia, oyster bay, casillero, blossom hill, mcguigan;
+  canned tomatoes: rotel, ro tel; baked beans: beanz; yeast extract: bovril; pasta sauce: loyd grossman;
+  instant noodles: top ramen, cup noodles, super noodles, nongshim, buldak, mr noodles; instant potatoes: idahoan;
+  pizza: freschetta, jacks pizza, tonys pizza, chicago town, ristorante, pizza rolls, bagel bites;
+  ready meal: hungry man, smart ones, michelinas, kid cuisine, charlie bighams, rustlers;
+  hot dogs: franks, wieners, beef franks; bacon: rashers; dill pickles: dill spears, kosher dill, baby dills, dill chips;
+  pierogi: perogies, pierogies; filled pasta: agnolotti, cappelletti, girasoli; chicken soup: chicken noodle; chicken tenders: chicken strips; curry: tikka masala, jalfrezi, rogan josh;
+  sausages: pigs in blankets; salad greens: salad kit, chopped kit, caesar kit; taco shells: taco kit, stand n stuff
 `;
 
 /** Brands that make no food. */
@@ -98,5 +158,11 @@ export const NON_FOOD_BRANDS = `
   equate, up and up, upup, life brand, mainstays, purina, friskies, fancy feast, meow mix, whiskas, felix, sheba, iams,
   pedigree, cesar, beneful, blue buffalo, milk bone, temptations, dreamies, tidy cats, ol roy, special kitty, dentastix,
   duracell, energizer, rayovac, hallmark, crayola, sharpie, lego, hanes, rubbermaid, sterilite, pyrex, brita, kingsford,
-  duraflame, miracle gro, raid, marlboro
+  duraflame, miracle gro, raid, marlboro,
+  ecover, zoflora, cillit, woolite, shout, resolve, spic and span, scrubbing bubbles, orange glo,
+  armor all, puffs plus, spongetowels, solo cup, tupperware, parkside, livarno,
+  silvercrest, crofton, fructis, ogx, batiste, sanex, imperial leather, mitchum, speed stick,
+  stayfree, poise, depend, bodyform, aquaphor, neosporin, sudafed, robitussin, dayquil, excedrin, ricola, strepsils,
+  rennie, imodium, miralax, metamucil, spring valley, natures bounty, blackmores, swisse, jamieson, nine lives, kibbles, greenies,
+  nutrish, fresh step, winalot, harringtons, schmackos, go cat
 `;

@@ -13,13 +13,20 @@ export const PRODUCT_FORMS = `
   bread, loaf, bagels, buns, rolls, baguette, croissants, tortillas, wraps, naan, flatbread, focaccia, pizza, sandwich,
   burrito, quiche, lasagna, lasagne, ravioli, tortellini, tortelloni, noodles, ramen, risotto, dumplings, gyoza,
   potstickers, samosas, sushi, curry, stew, casserole, ready meal, slaw, sausages, burgers, patties, meatballs,
-  nuggets, kiev, jerky, pate, fries, filling, stuffing, croutons, frosting, icing
+  nuggets, kiev, jerky, pate, fries, filling, stuffing, breadcrumbs, croutons, frosting, icing
 `;
 
 /** Foods that more often flavour another food in their row than name the product. */
 export const FLAVORINGS = `
   garlic, lemon, lime, honey, maple, vanilla, caramel, chili, ginger, mint, basil, herb, barbecue, ranch, butter, cream,
-  sugar, olive, sesame, coconut, almond, wheat, rye, oat, seed, nut, fruit, vegetable, ice
+  chocolate chip, sugar, olive, sesame, coconut, almond, wheat, rye, oat, seed, nut, fruit, vegetable, ice
+`;
+
+/** Flavours that are no food by themselves: "LEMON LIME" is not limes, nor "VANILLA" an extract. */
+export const FLAVOR_NAMES = `
+  vanilla, french vanilla, salted caramel, lemon lime, cherry lime, strawberry banana, strawberry kiwi, peach mango, orange mango,
+  apple cinnamon, apple blackcurrant, honey barbecue, honey garlic, honey nut, sour cream and onion, sour cream onion,
+  salt and vinegar, cookies and cream, chicken flavor, beef flavor, butter flavor, cotton candy
 `;
 
 /** Words that change a food, so that its name keeps them. */
@@ -52,7 +59,13 @@ export const FILLER_WORDS = `
   whole wheat, whole grain, multigrain, wholemeal, seeded, virgin, extra virgin, vine, hothouse, greenhouse, field, cluster,
   pack, package, packet, family pack, multipack, prepacked, loose, bunch, bunched, head, stalk, crown, heart, floret, leaf, root,
   bagged, carton, jar, jug, tub, pot, pouch, punnet, clamshell, block, stick, piece, chunk, strip, wedge, halves, portion, fillet, links,
-  wafer thin, bicolor, cotton candy, salt and vinegar, cookies and cream, sea salted, breakfast, lunch, dinner, cooking, baking, eating, table, chilled, cold, cool, pulp, kids, plus, more, count, weight, item
+  wafer thin, bicolor, sea salted, breakfast, lunch, dinner, cooking, baking, eating, table, chilled, cold, cool, pulp, kids, plus, more, count, weight, item,
+  solid, flaked, tidbits, spears, rings, cubes, cubed, bits, ends, tips, sides, split, center, centre, top, bottom, shank, joint, rack,
+  chub, cutlet, medallions, crumbles, rounds, squares, deveined, tail off, tail on, previously, air chilled, outdoor bred,
+  dry cured, honey roast, mesquite, maplewood, peppered, marbled, streaky, rindless, old fashioned, rolled, stone ground, unbleached,
+  bleached, refined, cold pressed, concentrate, from concentrate, some pulp, no pulp, calcium, decaf, purified, still, pasture,
+  brushed, unwaxed, tree ripe, vine ripe, snacking, living, hydroponic, heirloom, field grown, cello, sleeve, class, catchweight,
+  cornish, jersey, chilean, peruvian, norwegian, dutch, german, korean, texas, georgia, ontario, tasmanian
 `;
 
 /** Each entry is a food, a colon, and words that imply it in a row that names no food: "BNLS BREAST". */
@@ -64,7 +77,7 @@ export const IMPLIED_FOODS = `
   margarine: imperial, blue bonnet, parkay; yogurt: greek, yeo valley, kite hill; sour cream: daisy;
   chicken breasts: breast; chicken thighs: thigh; chicken legs: leg quarters; chicken: roaster, fryer, rotisserie;
   ground beef: ground chuck, ground round, ground sirloin; beef: angus; pork ribs: baby back; pork: butt, loin;
-  sausages: viennas, bangers, wieners, franks, links, johnsonville, jimmy dean; turkey: butterball, ovengold;
+  sausages: viennas, bangers, links, johnsonville, jimmy dean; turkey: butterball, ovengold;
   plant-based meat: beyond meat, beyond, impossible, gardein, morningstar; tuna: starkist, bumble bee, chunk light;
   pasta: barilla, ronzoni, de cecco, san remo; rice: tilda, mahatma, sunrice, uncle bens, bens original;
   bread: warburtons, hovis, kingsmill, dempsters, natures own, oroweat, tip top, helgas, sunbeam, toastie, wholemeal,
@@ -73,5 +86,18 @@ export const IMPLIED_FOODS = `
   apples: gala, fuji, honeycrisp, braeburn, mcintosh, envy, ambrosia, jazz, cosmic crisp, granny smith;
   oranges: navel, valencia; pears: bartlett, anjou, bosc, conference; potatoes: russets, yukon, maris piper, king edward;
   tomatoes: roma, campari, truss; avocados: hass; corn: sweet corn; sweet onions: vidalia; bananas: chiquita, cavendish; blueberries: blues;
-  mushrooms: bella, baby bella, closed cup; soup: bisque, chowder; black pepper: pepper grinder
+  mushrooms: bella, baby bella, closed cup; soup: bisque, chowder; black pepper: pepper grinder;
+  apples: pink lady, red delicious, golden delicious, bramley, cox, empire, cortland, jonagold, kanzi, sweetango, pacific rose, opal;
+  pears: packham, comice, forelle, williams; oranges: cara cara; mandarins: tangelo, minneola, sumo, murcott, afourer;
+  mangoes: ataulfo, kensington, tommy atkins; grapes: red seedless, green seedless, white seedless, black seedless, thompson, red globe;
+  potatoes: charlotte, desiree, rooster, sebago, kipfler, agria, bakers, fingerling; dates: medjool, deglet;
+  tomatoes: piccolo, piccolini, sungold, cherubs, on the vine; canned tomatoes: petite diced, fire roasted, whole peeled;
+  white beans: great northern; kidney beans: kidney; bell peppers: bell; pork chops: chop; corn: whole kernel; macaroni: elbows; chocolate chips: morsels; french fries: wedges, crinkle cut, shoestring;
+  steak: ny strip, new york strip, flat iron, porterhouse, striploin; beef roast: eye round, eye of round, bottom round, top round, silverside, topside;
+  bacon: streaky, thick cut, center cut; ham: black forest, spiral; sausages: richmond, cumberland, lincolnshire, snags;
+  tuna: solid white, chunk white, john west; veggie burgers: boca; shrimp: deveined;
+  cheddar: extra mature, extra sharp; heavy cream: heavy whipping; half-and-half: half half;
+  milk: full cream, blue top, green top, pauls, pura, sealtest, dairyland; crisps: ready salted, salt and vinegar;
+  bread: farmhouse white, soft white, seeded batch, white sliced, thick white, medium white, artesano, vogels, abbotts, burgen, brownberry;
+  bread rolls: kaiser, hoagie, bolillo, telera, petit pain; potato chips: smiths; crackers: shapes; vanilla extract: pure vanilla, imitation vanilla; ice cream: ic
 `;
