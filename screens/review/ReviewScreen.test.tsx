@@ -106,7 +106,7 @@ test('a full disk is reported, and the review can then be added', async () => {
 });
 
 test('past 200 items the review refuses, and offers to keep the rest for later', async () => {
-  const app = await openReview(Array(205).fill({}));
+  await openReview(Array(205).fill({}));
   expect(screen.getByText(/up to 200 items at once, and 205 are ticked/)).toBeOnTheScreen();
 
   await pressButton('Keep the last 5 for later');
@@ -133,7 +133,7 @@ test('an edited transcript is parsed again on the device', async () => {
 });
 
 test('the photo opens from the review', async () => {
-  const app = await openReview([{}]);
+  await openReview([{}]);
 
   await pressButton('See the photo');
 
