@@ -1,4 +1,5 @@
 import { SAMPLE_PANTRY, test } from '../support';
+import { scrollToHeading } from '../support/scrolling';
 
 const BACKUP_FIXTURE_PATH = 'test-utils/fixtures/backup-v1.json';
 
@@ -13,7 +14,7 @@ test('settings', async ({ device, page, captureScreen }) => {
   await page.getByRole('radio', { name: '12 people' }).click();
   await captureScreen('settings-household');
   await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByRole('button', { name: /^Licences/ }).scrollIntoViewIfNeeded();
+  await scrollToHeading(page, 'About');
   await captureScreen('settings-end');
   await device.setControls({ hasLargeText: true });
   await page.getByRole('heading', { name: 'Settings' }).scrollIntoViewIfNeeded();

@@ -21,10 +21,7 @@ export function RemindersScreen() {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
-    <SettingsPage
-      title="Reminders"
-      introduction="At most one a day, and only when food needs using."
-    >
+    <SettingsPage title="Reminders" introduction="At most one a day, when food needs using.">
       {reminders.isBlocked && (
         <Banner
           tone="warning"
