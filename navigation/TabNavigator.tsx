@@ -4,7 +4,7 @@ import { PlanScreen } from '../screens/plan/PlanScreen';
 import { RecipesScreen } from '../screens/recipes/RecipesScreen';
 import { SavingsScreen } from '../screens/savings/SavingsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { FloatingTabBar } from './FloatingTabBar';
+import { AppTabBar } from './AppTabBar';
 import { renderDeferredBoundary, renderScreenBoundary } from './ScreenBoundary';
 import type { TabParamList } from './types';
 
@@ -13,7 +13,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 export function TabNavigator() {
   return (
     <Tabs.Navigator
-      tabBar={props => <FloatingTabBar {...props} />}
+      tabBar={props => <AppTabBar {...props} />}
       screenLayout={renderDeferredBoundary}
       screenOptions={{ headerShown: false }}
     >

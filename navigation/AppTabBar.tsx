@@ -25,7 +25,7 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Settings,
 };
 
-export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
+export function AppTabBar({ state, navigation }: BottomTabBarProps) {
   const { haptics } = useDevice();
   const bottom = useTabBarOffset();
   const [tabWidth, setTabWidth] = useState(0);
