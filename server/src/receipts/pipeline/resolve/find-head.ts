@@ -36,8 +36,7 @@ export function findHead(
  */
 function isAccompaniment({ term }: TermMatch, previousMatch: TermMatch | undefined): boolean {
   const previousCategory = previousMatch?.term.food?.category;
-  if (previousMatch?.term.food?.name.startsWith('ground ') && term.name.endsWith('rolls'))
-    return true;
+  if (previousMatch?.term.words[0] === 'ground' && term.name.endsWith('rolls')) return true;
   if (previousCategory === 'produce') return term.name === 'oranges';
   if (previousCategory === 'dairy') return term.name === 'bar';
   if (previousCategory === 'spice') return ['seasoning', 'powder'].includes(term.name);

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findFood } from '../../../../../shared/foods/index.js';
+import { findFood, getAllergens } from '../../../../../shared/foods/index.js';
 import { isIncludedByDefault } from '../../../../../shared/parsedLine.js';
 import { parseProduct, parseText } from '../../../../test/receipts/parse-text.js';
 
@@ -18,6 +18,7 @@ describe('food names', () => {
     ['KS ORG EVOO', 'olive oil'],
     ['SWT POT', 'sweet potatoes'],
     ['PLAIN BRD CRMBS', 'breadcrumbs'],
+    ['S/R FLOUR', 'self-raising flour'],
     ['OJ', 'orange juice'],
   ])('expands the abbreviations in "%s"', expectCheckedFood);
 
@@ -60,6 +61,7 @@ describe('food names', () => {
     ['CHOC CHIP MUFFIN', 'muffins'],
     ['CAULIFLOWER ORANGE', 'cauliflower'],
     ['GRND BEEF ROLL', 'ground beef'],
+    ['HAMBURGER ROLLS', 'bread rolls'],
     ['SARDINES IN OLIVE OIL', 'sardines'],
   ])('tells the product from its flavour in "%s"', expectCheckedFood);
 
@@ -103,6 +105,13 @@ describe('food names', () => {
   it.each(['7UP 2L', 'V8', "M&M'S"])('returns a line for the short name "%s"', description => {
     expect(parseProduct(description)?.price).toBe(2.49);
   });
+
+  it.each(['SATAY CHICKEN', 'SNICKERS', 'REESES', 'NUTTER BUTTER'])(
+    'gives "%s" a name that shows its peanuts',
+    description => {
+      expect(getAllergens(parseProduct(description)?.name ?? '')).toContain('peanut');
+    },
+  );
 
   it('spells out an abbreviated alias', () => {
     expect(parseProduct('TOM PUREE')?.name).toBe('Tomato puree');

@@ -1,7 +1,8 @@
 /**
  * Each entry is a meaning, a colon and its abbreviations. Plain truncations ("BROCC") and dropped
  * vowels ("SPNCH") need no entry unless they are short or could mean several words. An abbreviation
- * that is listed more than once prefers its first meaning.
+ * that is listed more than once prefers its first meaning. The last row spells out trade names whose
+ * nuts would be lost if they stood for a plain product.
  */
 export const ABBREVIATIONS = `
   organic: org orgn orgnc og or orgc orga ogc; fresh: frsh frs fr; frozen: frz frzn fz fzn froz fro
@@ -78,4 +79,5 @@ export const ABBREVIATIONS = `
   cannellini: cann; chickpea: chkpea cpea; lentil: lntl; bouillon: bouil boul; teriyaki: teri; alfredo: alf; enchilada: ench; caesar: caes
   wholemeal: whlml; ciabatta: ciab; brioche: brio; crumpet: crmpt; digestive: dig digest; doughnut: dnut dnt; pudding: pud puds
   blackcurrant: bcurrant blkcurr; raspberry: rberry; marshmallow: mrshmlw marsh; barbecue: bbq; seltzer: sltzr seltz; smoothie: smthie
+  peanut butter cookies: nutter; peanut chocolate bar: snickers butterfinger; hazelnut chocolates: rocher
 `;

@@ -60,14 +60,14 @@ export const NEUTRAL_BRANDS = `
 /** Each entry is a product, a colon, and the brands and trade names that stand for it. */
 export const PRODUCT_BRANDS = `
   cereal: cheerios, frosted flakes, froot loops, lucky charms, special k, rice krispies, raisin bran, chex, mini wheats,
-    cinnamon toast crunch, honey bunches, capn crunch, weetabix, weet bix, shreddies, coco pops, crunchy nut, nutri grain, kashi;
+    cinnamon toast crunch, honey bunches, capn crunch, weetabix, weet bix, shreddies, coco pops, nutri grain, kashi;
   potato chips: lays, ruffles, pringles, kettle brand, cape cod, utz, miss vickies, red rock deli;
   crisps: walkers, mccoys, tyrrells, hula hoops, quavers, wotsits, monster munch;
   tortilla chips: doritos, tostitos, santitas, takis; corn chips: fritos; cheese puffs: cheetos, twisties;
   crackers: ritz, triscuit, wheat thins, cheez it, goldfish, jacobs, ryvita, jatz, vita weat;
   cookies: oreo, chips ahoy, milano, keebler, biscoff; biscuits: mcvities, hobnobs, tim tam, arnotts, jaffa cakes, belvita;
   chocolate: hersheys, cadbury, lindt, lindor, ghirardelli, galaxy, toblerone, milka, ferrero, dairy milk, maltesers,
-    kit kat, kitkat, snickers, twix, reeses, kinder, m and ms, m and m, aero, crunchie, milky way, milky bar, mars, butterfinger, wispa, twirl, dove chocolate, dove dark, smarties;
+    kit kat, kitkat, twix, kinder, m and ms, m and m, aero, crunchie, milky way, milky bar, mars, wispa, twirl, dove chocolate, dove dark, smarties;
   candy: skittles, starburst, twizzlers, haribo, sour patch, jolly rancher, werthers, mentos, tic tac;
   chewing gum: trident, orbit, wrigleys; granola bars: nature valley, clif, larabar, kind bar, rxbar;
   yogurt: yoplait, dannon, danone, activia, stonyfield, noosa, siggis, muller, onken, liberte, iogo, astro, jalna, gogurt;
@@ -100,17 +100,17 @@ export const PRODUCT_BRANDS = `
   mushroom soup: cream of mushroom; bread: honey wheat; goat cheese: goat log; bell peppers: mixed pepper;
   ice cream: butter pecan, mint chocolate chip, rocky road, neapolitan, klondike, turkey hill;
   tortilla chips: tortilla strips, tortilla rounds; orange juice: simply orange;
-  cereal: honey nut os, cocoa puffs, cocoa pebbles, fruity pebbles, apple jacks, corn pops, golden grahams, honeycomb cereal, grape nuts,
-    shredded wheat, life cereal, honey smacks, reeses puffs, cookie crisp, wheaties, trix, frosties, all bran, sultana bran, rice bubbles, vector;
+  cereal: cocoa puffs, cocoa pebbles, fruity pebbles, apple jacks, corn pops, golden grahams, honeycomb cereal, grape nuts,
+    shredded wheat, life cereal, honey smacks, cookie crisp, wheaties, trix, frosties, all bran, sultana bran, rice bubbles, vector;
   oats: ready brek, oat so simple, oatso simple; muesli: alpen, dorset cereals; rice: rice a roni, minute rice;
   pasta: hamburger helper, pasta roni; canned spaghetti: chef boyardee, spaghettios; stuffing: stove top, paxo;
   potato chips: herrs, zapps, old dutch, thins chips, bluebird, sun chips, sunchips, popchips;
   crisps: discos, pom bear, nik naks, seabrook, tayto; pretzels: snyders, rold gold;
   crackers: club crackers, town house, tuc, breton, salada, cruskits, mini cheddars, premium plus;
-  cookies: nutter butter, nilla, famous amos, teddy grahams, lorna doone, dads cookies;
+  cookies: nilla, famous amos, teddy grahams, lorna doone, dads cookies;
   biscuits: rich tea, bourbon creams, malted milk biscuits, jammie dodgers, foxs, tunnocks, scotch finger, griffins, party rings;
   chocolate: whittakers, tonys chocolonely, green and blacks, godiva, ritter sport, terrys, yorkie, minstrels, freddo, cherry ripe,
-    caramilk, coffee crisp, almond joy, baby ruth, three musketeers, quality street, celebrations, after eight;
+    caramilk, coffee crisp, three musketeers, quality street, celebrations, after eight;
   candy: percy pig, swedish fish, airheads, nerds, trolli, life savers, tootsie, mike and ike, rowntrees, maynards, jelly babies,
     wine gums, fruit pastilles, lemon drops;
   granola bars: fiber one, nutrigrain, luna bar, made good, madegood, go ahead;
@@ -120,15 +120,16 @@ export const PRODUCT_BRANDS = `
   margarine: i cant believe, utterly butterly, vitalite, meadow lea, meadowlea, olivio, brummel;
   ice cream: creamy creations, blue bunny, haagen, carte dor, viennetta, mackies, connoisseur,
     moose tracks;
+  peanut butter cups: reeses;
   ice pops: popsicle, outshine, calippo, zooper dooper; coffee creamer: nutpods, natural bliss;
   almond milk: silk almond, califia almond, alpro almond; oat milk: planet oat, oat barista, silk oat, alpro oat;
   almond yogurt: silk almond yogurt; soy yogurt: silk soy yogurt, alpro soya yogurt;
   soy milk: silk soy, alpro soya, vitasoy, bonsoy; protein shake: premier protein, muscle milk, core power, ensure, up and go;
-  soda: seven up, squirt, fresca, shasta, jarritos, zevia, starry, sierra mist, vimto, tango, lilt, bundaberg;
+  soda: seven up, squirt, shasta, jarritos, zevia, starry, sierra mist, vimto, lilt;
   root beer: barqs; cordial: ribena, robinsons, kool aid, crystal light, miwadi; juice: sunny d, sunnyd, juicy juice, honest kids, fruit shoot;
   sparkling water: polar seltzer, sparkling ice, clear american, badoit; iced tea: gold peak, nestea;
   water: lifewtr, glaceau, eska; energy drink: alani, bang energy, relentless; hot chocolate: swiss miss, nesquik;
-  coffee: dunkin, yuban, donut shop, green mountain, community coffee, illy, douwe egberts, tassimo, nabob, vittoria;
+  coffee: dunkin, yuban, donut shop, green mountain, community coffee, illy, douwe egberts, tassimo, nabob;
   tea: yorkshire tea, luzianne, yogi, pukka tea, clipper, barrys, bushells;
   beer: busch, pabst, yuengling, blue moon, sam adams, sierra nevada, lagunitas, dos equis, pacifico, tecate, labatt,
     carlsberg, san miguel, moretti, brewdog;
@@ -140,7 +141,7 @@ export const PRODUCT_BRANDS = `
   ready meal: hungry man, smart ones, michelinas, kid cuisine, charlie bighams, rustlers;
   hot dogs: franks, wieners, beef franks; bacon: rashers; dill pickles: dill spears, kosher dill, baby dills, dill chips;
   pierogi: perogies, pierogies; filled pasta: agnolotti, cappelletti, girasoli; chicken soup: chicken noodle; chicken tenders: chicken strips; curry: tikka masala, jalfrezi, rogan josh;
-  sausages: pigs in blankets; salad greens: salad kit, chopped kit, caesar kit; taco shells: taco kit, stand n stuff
+  sausages: pigs in blankets; self-raising flour: sr flour; salad greens: salad kit, chopped kit, caesar kit; taco shells: taco kit, stand n stuff
 `;
 
 /** Brands that make no food. */
@@ -164,5 +165,5 @@ export const NON_FOOD_BRANDS = `
   silvercrest, crofton, fructis, ogx, batiste, sanex, imperial leather, mitchum, speed stick,
   stayfree, poise, depend, bodyform, aquaphor, neosporin, sudafed, robitussin, dayquil, excedrin, ricola, strepsils,
   rennie, imodium, miralax, metamucil, spring valley, natures bounty, blackmores, swisse, jamieson, nine lives, kibbles, greenies,
-  nutrish, fresh step, winalot, harringtons, schmackos, go cat
+  nutrish, sunlight, earthwise, fresh step, winalot, harringtons, schmackos, go cat
 `;

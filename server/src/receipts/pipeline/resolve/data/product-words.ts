@@ -25,13 +25,13 @@ export const FLAVORINGS = `
 /** Flavours that are no food by themselves: "LEMON LIME" is not limes, nor "VANILLA" an extract. */
 export const FLAVOR_NAMES = `
   vanilla, french vanilla, salted caramel, lemon lime, cherry lime, strawberry banana, strawberry kiwi, peach mango, orange mango,
-  apple cinnamon, apple blackcurrant, honey barbecue, honey garlic, honey nut, sour cream and onion, sour cream onion,
+  apple cinnamon, apple blackcurrant, honey barbecue, honey garlic, sour cream and onion, sour cream onion,
   salt and vinegar, cookies and cream, chicken flavor, beef flavor, butter flavor, cotton candy
 `;
 
 /** Words that change a food, so that its name keeps them. */
 export const QUALIFIERS = `
-  frozen, canned, dried, pickled, breaded, vegan, vegetarian, plant based, meat free, meatless, gluten free, dairy free,
+  frozen, canned, dried, pickled, breaded, satay, crunchy nut, vegan, vegetarian, plant based, meat free, meatless, gluten free, dairy free,
   lactose free
 `;
 
@@ -98,6 +98,6 @@ export const IMPLIED_FOODS = `
   tuna: solid white, chunk white, john west; veggie burgers: boca; shrimp: deveined;
   cheddar: extra mature, extra sharp; heavy cream: heavy whipping; half-and-half: half half;
   milk: full cream, blue top, green top, pauls, pura, sealtest, dairyland; crisps: ready salted, salt and vinegar;
-  bread: farmhouse white, soft white, seeded batch, white sliced, thick white, medium white, artesano, vogels, abbotts, burgen, brownberry;
+  bread: molenberg, farmhouse white, soft white, seeded batch, white sliced, thick white, medium white, artesano, vogels, abbotts, burgen, brownberry;
   bread rolls: kaiser, hoagie, bolillo, telera, petit pain; potato chips: smiths; crackers: shapes; vanilla extract: pure vanilla, imitation vanilla; ice cream: ic
 `;
