@@ -99,15 +99,20 @@ class ItemCollector {
   private addPhrase(phrase: ItemPhrase): void {
     switch (phrase.kind) {
       case 'name':
-        return this.addName(phrase);
+        this.addName(phrase);
+        return;
       case 'amount':
-        return this.addAmount(phrase);
+        this.addAmount(phrase);
+        return;
       case 'price':
-        return this.updateLastItem({ price: phrase.price, end: phrase.end });
+        this.updateLastItem({ price: phrase.price, end: phrase.end });
+        return;
       case 'useBy':
-        return this.updateLastItem({ useBy: phrase.useBy, end: phrase.end });
+        this.updateLastItem({ useBy: phrase.useBy, end: phrase.end });
+        return;
       case 'location':
-        return this.addLocation(phrase.location, phrase.end);
+        this.addLocation(phrase.location, phrase.end);
+        return;
       case 'correction':
         this.isCorrecting = true;
         return;

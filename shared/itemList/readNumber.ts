@@ -43,7 +43,7 @@ function readDecimals(tokens: readonly Token[], index: number): Match<number> | 
   let digits = '';
   let next = index + 1;
   for (let part = readSmallCardinal(tokens, next); part; part = readSmallCardinal(tokens, next)) {
-    digits += part.value;
+    digits += String(part.value);
     next = part.next;
   }
   return digits === '' ? null : { value: Number(`0.${digits}`), next };
