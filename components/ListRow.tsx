@@ -9,7 +9,12 @@ import { useIsLargeText } from './useIsLargeText';
 
 interface ListRowProps extends Pick<
   PressableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'accessibilityActions' | 'onAccessibilityAction'
+  | 'role'
+  | 'aria-label'
+  | 'aria-checked'
+  | 'accessibilityActions'
+  | 'onAccessibilityAction'
+  | 'onTouchStart'
 > {
   title: string;
   subtitle?: string;
@@ -33,7 +38,7 @@ export function ListRow({
   trailing,
   control,
   onPress,
-  ...accessibilityProps
+  ...pressableProps
 }: ListRowProps) {
   const isStacked = useIsLargeText();
   const content = (
@@ -68,7 +73,7 @@ export function ListRow({
         onPress();
       }}
       className={`${ROW_CLASS_NAME} active:bg-surface-muted`}
-      {...accessibilityProps}
+      {...pressableProps}
     >
       {content}
     </Pressable>

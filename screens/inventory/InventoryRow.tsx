@@ -37,12 +37,13 @@ export const InventoryRow = memo(function InventoryRow({
   const { formatAmount, formatDate } = useFormatter();
   const urgency = getUrgency(item, useToday());
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [hasBeenDragged, setHasBeenDragged] = useState(false);
+  const [isSwiping, setIsSwiping] = useState(false);
   const amountText = formatAmount(item);
   const urgencyText = formatUrgency(urgency, formatDate);
 
   // Stable, so that the render at the start of a drag does not reconfigure the active gesture.
-  const startDrag = useCallback(() => setHasBeenDragged(true), []);
+  const startSwipe = useCallback(() => setIsSwiping(true), []);
+  const endSwipe = useCallback(() => setIsSwiping(false), []);
   const deleteBySwipe = useCallback(() => {
     onDelete(item.id);
     // The row is still there if the delete fails.
@@ -54,8 +55,9 @@ export const InventoryRow = memo(function InventoryRow({
       <Swipeable
         ref={swipeableRef}
         rightThreshold={DELETE_THRESHOLD}
-        renderRightActions={() => <DeleteAction hasLabel={hasBeenDragged} />}
-        onSwipeableOpenStartDrag={startDrag}
+        renderRightActions={() => <DeleteAction hasLabel={isSwiping} />}
+        onSwipeableOpenStartDrag={startSwipe}
+        onSwipeableClose={endSwipe}
         onSwipeableOpen={deleteBySwipe}
       >
         <ListRow
@@ -64,7 +66,12 @@ export const InventoryRow = memo(function InventoryRow({
           aria-label={`${item.name}, ${amountText}, ${urgencyText}`}
           leading={<ArtworkTile name={getFoodArtwork(item.name, item.category)} />}
           trailing={<Badge label={urgencyText} tone={URGENCY_TONES[urgency.level]} />}
-          onPress={() => onOpen(item.id)}
+          onPress={() => {
+            // With a mouse, the release that ends a swipe also counts as a press.
+            if (!isSwiping) onOpen(item.id);
+          }}
+          // A swipe that the system cancels reports no close.
+          onTouchStart={endSwipe}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={() => onDelete(item.id)}
         />
@@ -73,7 +80,7 @@ export const InventoryRow = memo(function InventoryRow({
   );
 });
 
-/** Lies behind every row, so its label is mounted only once a drag can reveal it. */
+/** Lies behind every row, so its label is mounted only during a swipe. */
 function DeleteAction({ hasLabel }: { hasLabel: boolean }) {
   return (
     <View
@@ -82,7 +89,6 @@ function DeleteAction({ hasLabel }: { hasLabel: boolean }) {
     >
       {hasLabel && (
         <>
-          {' '}
           <Icon icon={Trash} color="danger" />
           <Text font="semibold" color="danger">
             Delete
