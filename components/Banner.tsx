@@ -61,7 +61,7 @@ export function Banner({ message, tone = 'neutral', icon, action, className }: B
           }}
           className={clsx(
             'min-h-11 min-w-11 justify-center active:opacity-60',
-            isStacked ? '-mt-3.5 pl-[27px]' : 'max-w-[40%] items-end',
+            isStacked ? '-mt-2.5 pb-2.5 pl-[27px]' : 'max-w-[40%] items-end',
           )}
         >
           <Text variant="caption" font="bold" color={color} className="underline">

@@ -21,7 +21,7 @@ export function WhyLine({ explanation }: { explanation: MatchExplanation }) {
           {', '}
         </Fragment>
       ))}
-      {preventWrapping(`${coveredCount}/${requiredCount} ingredients`)}
+      {coveredCount}/{requiredCount} ingredients
       {neededFoods.length > 0 && (
         <>
           {'.\n'}

@@ -1,6 +1,7 @@
 import { expect, SAMPLE_PANTRY, test } from '../support';
 import {
   clickButton,
+  finishSteps,
   getRecipeCards,
   openRecipe,
   openTab,
@@ -98,4 +99,25 @@ test('recipes for food that is about to expire', async ({ app, device, page, cap
   await captureScreen('browser-use-soon');
   await clickButton(page, 'Add a recipe');
   await captureScreen('browser-add-recipe');
+});
+
+test('recipes for an item that was bought by weight', async ({ app, page, captureScreen }) => {
+  await app.open({ items: [{ name: 'Onions', quantity: 1.5, unit: 'kg', price: 2.4 }] });
+  await clickButton(page, /^Onions, /);
+  await clickButton(page, 'Find recipes');
+  await getRecipeCards(page).first().waitFor();
+  await captureScreen('browser-item');
+  await page.getByRole('searchbox').fill('French onion soup');
+  await clickButton(page, /^French onion soup/);
+  await clickButton(page, 'Make Recipe');
+  await finishSteps(page);
+  await captureScreen('cook-deductions-estimate');
+});
+
+test('a recipe that uses no stock', async ({ app, page, captureScreen }) => {
+  await app.open();
+  await openRecipe(page, 'Egg fried rice');
+  await clickButton(page, 'Make Recipe');
+  await finishSteps(page);
+  await captureScreen('cook-deductions-empty');
 });

@@ -29,7 +29,7 @@ export function AmountShortcuts({ row, input, onChange }: AmountShortcutsProps) 
       <Text variant="caption" color="textMuted" className="shrink">
         {recipeAmount ? `Recipe: ${formatter.formatAmount(recipeAmount)}` : 'Recipe: to taste'}
       </Text>
-      <View className="max-w-full flex-row flex-wrap gap-x-1.5">
+      <View className="max-w-full flex-row flex-wrap gap-x-1">
         {listShortcuts(row, formatter).map(({ label, spokenLabel, amount }) => {
           const shortcutInput = createInput(amount, unit, formatter);
           const isSelected = input.text === shortcutInput.text;

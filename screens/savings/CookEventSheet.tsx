@@ -51,9 +51,7 @@ export function CookEventSheet({
           <ListRow
             title="Estimated saving"
             subtitle={
-              deductions.some(({ value }) => value === 0)
-                ? 'Food without a price counts as 0'
-                : undefined
+              deductions.some(({ value }) => value === 0) ? 'Unpriced food counts as 0' : undefined
             }
             trailing={
               <Text variant="heading" color="success">
