@@ -42,8 +42,8 @@ export const InventoryRow = memo(function InventoryRow({
   const urgencyText = formatUrgency(urgency, formatDate);
 
   // Stable, so that the render at the start of a drag does not reconfigure the active gesture.
-  const startSwipe = useCallback(() => setIsSwiping(true), []);
-  const endSwipe = useCallback(() => setIsSwiping(false), []);
+  const startSwipe = useCallback(() => setIsSwiping(true), [setIsSwiping]);
+  const endSwipe = useCallback(() => setIsSwiping(false), [setIsSwiping]);
   const deleteBySwipe = useCallback(() => {
     onDelete(item.id);
     // The row is still there if the delete fails.
