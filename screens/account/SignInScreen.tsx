@@ -26,9 +26,9 @@ const REASONS = {
 };
 
 const ASSURANCES = [
-  'Your first code creates your account.',
+  'New here? This signs you up.',
   'Your pantry stays on this phone.',
-  'No password, and no other email.',
+  'No password, no newsletters.',
 ];
 
 export function SignInScreen({ navigation, route }: StackScreenProps<'SignIn'>) {
