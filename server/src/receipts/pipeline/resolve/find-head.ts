@@ -30,15 +30,18 @@ export function findHead(
     .at(-1);
 }
 
-/**
- * True for the second food in "GROUND BEEF ROLL", "MELON ORANGE", "CHEDDAR BAR", "CUMIN SEASONING"
- * and "TUNA OLIVE OIL".
- */
-function isAccompaniment({ term }: TermMatch, previousMatch: TermMatch | undefined): boolean {
+/** True for the shape of the pack in "GROUND BEEF ROLL" and "CHEDDAR BAR". */
+export function isPackShape({ term }: TermMatch, previousMatch: TermMatch | undefined): boolean {
+  if (previousMatch?.term.words[0] === 'ground') return term.name.endsWith('rolls');
+  return previousMatch?.term.food?.category === 'dairy' && term.name === 'bar';
+}
+
+/** True for the second food in "MELON ORANGE", "CUMIN SEASONING" and "TUNA OLIVE OIL". */
+function isAccompaniment(match: TermMatch, previousMatch: TermMatch | undefined): boolean {
+  if (isPackShape(match, previousMatch)) return true;
+  const { term } = match;
   const previousCategory = previousMatch?.term.food?.category;
-  if (previousMatch?.term.words[0] === 'ground' && term.name.endsWith('rolls')) return true;
   if (previousCategory === 'produce') return term.name === 'oranges';
-  if (previousCategory === 'dairy') return term.name === 'bar';
   if (previousCategory === 'spice') return ['seasoning', 'powder'].includes(term.name);
   return previousCategory === 'canned' && PACKING_LIQUIDS.includes(term.words.at(-1) ?? '');
 }

@@ -1,12 +1,10 @@
-import type { Allergen, Diet } from '../../../../../shared/enums.js';
+import type { Diet } from '../../../../../shared/enums.js';
 import { findFood, getDiets, type Food } from '../../../../../shared/foods/index.js';
 import { isEnglishWord } from './expand-token.js';
 import type { TermMatch } from './match-terms.js';
 import { BRAND_WORDS, MEANINGS_BY_ABBREVIATION, toTermWords, type Term } from './vocabulary.js';
 
 const MAX_ALIAS_WORD_COUNT = 2;
-const MIN_FLAVOR_LIKELIHOOD = 0.78;
-const NUT_ALLERGENS: readonly Allergen[] = ['peanut', 'tree_nut'];
 const DIET_BY_QUALIFIER: Record<string, Diet> = {
   vegan: 'vegan',
   'plant based': 'vegan',
@@ -31,25 +29,13 @@ export function getProductName(
   // A product that the lexicon lacks is named with its flavour: "cherry strudel".
   const flavor =
     term.food || term.kind !== 'food'
-      ? findNutFlavor(head, matches)
+      ? undefined
       : matches.findLast(match => match !== head && match.term.kind === 'food');
   const name = chooseName(term);
   const addedQualifiers = [...new Set(qualifiers)].filter(
     qualifier => !name.startsWith(`${qualifier} `),
   );
   return [...addedQualifiers, ...(flavor?.term.words ?? []), name].join(' ');
-}
-
-/** Named "crackers", peanut butter crackers would cover an ingredient despite a peanut allergy. */
-function findNutFlavor(head: TermMatch, matches: readonly TermMatch[]): TermMatch | undefined {
-  const hasAllergen = ({ term }: TermMatch, allergen: Allergen) =>
-    term.food?.allergens.includes(allergen) ?? false;
-  const unnamedAllergens = NUT_ALLERGENS.filter(allergen => !hasAllergen(head, allergen));
-  return matches.find(
-    match =>
-      match.likelihood >= MIN_FLAVOR_LIKELIHOOD &&
-      unnamedAllergens.some(allergen => hasAllergen(match, allergen)),
-  );
 }
 
 /** "Vegan" changes sausages, but not soy milk. */

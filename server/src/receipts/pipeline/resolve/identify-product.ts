@@ -1,5 +1,6 @@
 import { findFood, type Food } from '../../../../../shared/foods/index.js';
 import type { Department } from '../classify/departments.js';
+import { findAllergenPhrases } from './find-allergen-phrases.js';
 import { findHead } from './find-head.js';
 import { getProductName } from './get-product-name.js';
 import { matchTerms, type TermMatch } from './match-terms.js';
@@ -53,8 +54,9 @@ export function identifyProduct(description: string, department: Department | nu
     return { ...printedProduct, isFood, confidence: UNKNOWN_PRODUCT_CONFIDENCE };
   }
 
-  const name = getProductName(head, matches, isFrozen);
-  const food = findFood(name);
+  const productName = getProductName(head, matches, isFrozen);
+  const name = [...findAllergenPhrases(productName, matches, tokens), productName].join(' ');
+  const food = findFood(productName);
   const confidence =
     head.likelihood ** LIKELIHOOD_EXPONENT *
     getUnknownWordFactor(head, matches, tokens) *

@@ -12,7 +12,14 @@ import {
 } from './data/product-words.js';
 
 export type TermKind =
-  'food' | 'product_brand' | 'hint' | 'qualifier' | 'filler' | 'weak_non_food' | 'non_food';
+  | 'food'
+  | 'product_brand'
+  | 'brand'
+  | 'hint'
+  | 'qualifier'
+  | 'filler'
+  | 'weak_non_food'
+  | 'non_food';
 
 /** A word or phrase that a description can contain. */
 export interface Term {
@@ -77,7 +84,7 @@ const TERMS: Term[] = [
   ...createTerms('food', PRODUCT_FORMS),
   ...createTerms('non_food', `${NON_FOOD_TERMS}, ${NON_FOOD_BRANDS}`),
   ...createTerms('weak_non_food', WEAK_NON_FOOD_TERMS),
-  ...createTerms('filler', NEUTRAL_BRANDS),
+  ...createTerms('brand', NEUTRAL_BRANDS),
 ];
 
 export const TERMS_BY_FIRST_WORD = groupValues(TERMS.map(term => [term.words[0] ?? '', term]));

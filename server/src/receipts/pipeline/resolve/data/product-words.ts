@@ -31,7 +31,7 @@ export const FLAVOR_NAMES = `
 
 /** Words that change a food, so that its name keeps them. */
 export const QUALIFIERS = `
-  frozen, canned, dried, pickled, breaded, satay, crunchy nut, vegan, vegetarian, plant based, meat free, meatless, gluten free, dairy free,
+  frozen, canned, dried, pickled, breaded, crunchy nut, vegan, vegetarian, plant based, meat free, meatless, gluten free, dairy free,
   lactose free
 `;
 
