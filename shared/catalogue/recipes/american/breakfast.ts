@@ -258,7 +258,7 @@ export const breakfast: RecipeDefinition[] = [
     title: 'Make-ahead egg muffins',
     minutes: 35,
     servings: 4,
-    artwork: 'cupcake',
+    artwork: 'omelette',
     isBatchFriendly: true,
     required: [
       ['eggs', 8, 'pcs'],

@@ -208,7 +208,7 @@ export const lunch: RecipeDefinition[] = [
     title: 'Creamy mash with sweet onions',
     minutes: 30,
     servings: 2,
-    artwork: 'porridge-bowl',
+    artwork: 'potato',
     seasons: ['autumn', 'winter'],
     required: [
       ['potatoes', 600, 'g', 'peeled and quartered'],

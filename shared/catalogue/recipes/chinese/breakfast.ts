@@ -23,7 +23,7 @@ export const breakfast: RecipeDefinition[] = [
     title: 'Chicken and ginger congee',
     minutes: 75,
     servings: 4,
-    artwork: 'porridge-bowl',
+    artwork: 'steaming-bowl',
     seasons: ['autumn', 'winter'],
     isBatchFriendly: true,
     required: [

@@ -31,7 +31,7 @@ export const dinner: RecipeDefinition[] = [
     title: 'Khichdi',
     minutes: 40,
     servings: 3,
-    artwork: 'porridge-bowl',
+    artwork: 'curry-rice',
     isBatchFriendly: true,
     required: [
       ['rice', 150, 'g', 'brown takes longer'],

@@ -27,7 +27,7 @@ export const lunch: RecipeDefinition[] = [
     title: 'Curd rice',
     minutes: 35,
     servings: 2,
-    artwork: 'porridge-bowl',
+    artwork: 'cooked-rice',
     seasons: ['summer'],
     required: [
       ['rice', 130, 'g', 'brown takes longer'],

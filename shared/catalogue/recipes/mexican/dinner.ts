@@ -6,7 +6,7 @@ export const dinner: RecipeDefinition[] = [
     title: 'Chicken and spinach quesadillas',
     minutes: 20,
     servings: 2,
-    artwork: 'stuffed-flatbread',
+    artwork: 'taco',
     required: [
       ['tortillas', 4, 'pcs'],
       ['chicken', 250, 'g', 'boneless, in small dice'],

@@ -6,7 +6,7 @@ export const lunch: RecipeDefinition[] = [
     title: 'Cheese quesadillas',
     minutes: 10,
     servings: 2,
-    artwork: 'stuffed-flatbread',
+    artwork: 'flatbread',
     required: [
       ['tortillas', 2, 'pcs', 'large'],
       ['cheese', 120, 'g', 'grated'],

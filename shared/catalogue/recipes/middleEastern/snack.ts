@@ -6,7 +6,7 @@ export const snack: RecipeDefinition[] = [
     title: 'Hummus',
     minutes: 10,
     servings: 4,
-    artwork: 'bowl-with-spoon',
+    artwork: 'beans',
     isBatchFriendly: true,
     required: [
       ['chickpeas', 400, 'g', '1 can, drained'],
