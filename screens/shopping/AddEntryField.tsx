@@ -15,12 +15,12 @@ interface AddEntryFieldProps {
 
 export function AddEntryField({ text, onChangeText }: AddEntryFieldProps) {
   const today = useToday();
-  const { decimalSeparator } = useFormatter().locale;
+  const { decimalSeparator, region } = useFormatter().locale;
   const [error, setError] = useState<string>();
   const addEntries = useAddTypedEntries(() => onChangeText(''));
 
   function submitText() {
-    const result = parseTypedEntries(text, { today, decimalSeparator });
+    const result = parseTypedEntries(text, { today, decimalSeparator, region });
     if ('error' in result) setError(result.error);
     else addEntries.run(result.lines);
   }
@@ -28,7 +28,7 @@ export function AddEntryField({ text, onChangeText }: AddEntryFieldProps) {
   return (
     <TextField
       label="Add to the list"
-      placeholder="e.g. milk, 6 eggs"
+      placeholder="e.g. 6 eggs"
       className="mt-3"
       value={text}
       error={error}
