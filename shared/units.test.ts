@@ -33,3 +33,10 @@ test('a base quantity survives a round trip through any unit', () => {
     ),
   );
 });
+
+test.each([
+  ['GB', 568.261],
+  ['US', 473.176],
+])('a pint in region %s is %d ml', (region, expected) => {
+  expect(toAmount(1, 'pint', region)).toEqual({ quantity: expected, unit: 'ml' });
+});

@@ -70,10 +70,14 @@ function isCustomaryUnit(unit: InputUnit): unit is CustomaryUnit {
   return unit in CUSTOMARY_UNITS;
 }
 
-/** Converts an entered quantity to a storable unit. */
-export function toAmount(quantity: number, unit: InputUnit): Amount {
+export const IMPERIAL_PINT: Amount = { quantity: 568.261, unit: 'ml' };
+const IMPERIAL_PINT_REGIONS = ['GB', 'IE', 'AU', 'NZ'];
+
+/** Converts an entered quantity to a storable unit. `region` settles the size of a pint. */
+export function toAmount(quantity: number, unit: InputUnit, region = 'US'): Amount {
   if (!isCustomaryUnit(unit)) return { quantity, unit };
-  const size = CUSTOMARY_UNITS[unit];
+  const isImperialPint = unit === 'pint' && IMPERIAL_PINT_REGIONS.includes(region);
+  const size = isImperialPint ? IMPERIAL_PINT : CUSTOMARY_UNITS[unit];
   return { quantity: roundBaseQuantity(quantity * size.quantity), unit: size.unit };
 }
 

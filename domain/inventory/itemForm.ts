@@ -29,6 +29,7 @@ export interface ItemFormValues extends Pick<
 export interface ItemFormContext {
   today: CalendarDate;
   decimalSeparator: DecimalSeparator;
+  region: string;
   /** The item being edited, if it is already in the inventory. */
   storedItem: ItemDraft | null;
 }
@@ -53,12 +54,15 @@ export function proposeFormUseBy(
 export function createItemFormSchema(
   context: ItemFormContext,
 ): z.ZodType<ItemDraft, ItemFormValues> {
-  const { decimalSeparator } = context;
+  const { decimalSeparator, region } = context;
   const amountSchema = z
     .object({ quantity: z.string(), unit: z.custom<InputUnit>() })
     .transform(
       ({ quantity, unit }): Amount =>
-        parseTypedAmount(quantity, unit, decimalSeparator) ?? { quantity: NaN, unit: 'pcs' },
+        parseTypedAmount(quantity, unit, decimalSeparator, region) ?? {
+          quantity: NaN,
+          unit: 'pcs',
+        },
     )
     .pipe(
       z.object({

@@ -15,6 +15,7 @@ export function parseTypedAmount(
   text: string,
   selectedUnit: InputUnit,
   decimalSeparator: DecimalSeparator,
+  region?: string,
 ): Amount | null {
   const amountText = collapseWhitespace(text).toLowerCase();
   if (amountText.length > MAX_TEXT_LENGTH) return null;
@@ -26,6 +27,6 @@ export function parseTypedAmount(
     unitText === undefined ? { unit: selectedUnit, factor: 1 } : UNIT_WORDS.get(unitText);
   const size = parseNumber(sizeText.replace(TRAILING_UNIT, ''), decimalSeparator);
   return unitWord && size !== null
-    ? toAmount(packCount * size * unitWord.factor, unitWord.unit)
+    ? toAmount(packCount * size * unitWord.factor, unitWord.unit, region)
     : null;
 }

@@ -10,7 +10,7 @@ import { useAction } from '../useAction';
 /** The text of `capture`, or of a new list if it is null. Saving parses it on the device. */
 export function useTranscriptForm(capture: Capture | null, onSaved: (captureId: string) => void) {
   const today = useToday();
-  const { decimalSeparator } = useFormatter().locale;
+  const { decimalSeparator, region } = useFormatter().locale;
   const save = useAction(saveTranscript, { isExclusive: true, onSuccess: onSaved });
   const {
     control,
@@ -18,7 +18,7 @@ export function useTranscriptForm(capture: Capture | null, onSaved: (captureId: 
     formState: { isDirty },
   } = useForm<{ text: string }, unknown, ParsedTranscript>({
     defaultValues: { text: capture?.transcript ?? '' },
-    resolver: zodResolver(createTranscriptSchema({ today, decimalSeparator })),
+    resolver: zodResolver(createTranscriptSchema({ today, decimalSeparator, region })),
   });
 
   return {

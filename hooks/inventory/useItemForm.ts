@@ -36,10 +36,10 @@ export function useItemForm(
 ) {
   const today = useToday();
   const formatter = useFormatter();
-  const { decimalSeparator } = formatter.locale;
+  const { decimalSeparator, region } = formatter.locale;
   const context = useMemo(
-    () => ({ today, decimalSeparator, storedItem: isStored ? initialDraft : null }),
-    [today, decimalSeparator, isStored, initialDraft],
+    () => ({ today, decimalSeparator, region, storedItem: isStored ? initialDraft : null }),
+    [today, decimalSeparator, region, isStored, initialDraft],
   );
   const [defaultValues] = useState(() =>
     toFormValues(initialDraft ?? createBlankDraft(blankPurchasedAt ?? today), isStored, formatter),

@@ -42,6 +42,7 @@ async function requestParsing(
   body.append('today', capture.purchasedAt);
 
   if (kind === 'voice') {
+    body.append('region', device.localization.getLocale().region);
     const { transcript, lines } = await session.withToken(token =>
       parsing.parseRecording({ body, token, signal }),
     );

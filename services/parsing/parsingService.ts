@@ -1,7 +1,7 @@
 import type { ParsedReceipt, ParsedRecording } from '../../shared/parsedLine';
 
 export interface ParsingRequest {
-  /** Multipart fields: `image` or `audio`, and `today`. */
+  /** Multipart fields: `today`, and either `image` or `audio` with `region`. */
   body: FormData;
   token: string;
   signal: AbortSignal;

@@ -26,7 +26,7 @@ export function parseItemList(text: string, options: ItemListOptions): ParsedLin
       if (row.isHeading || location) sectionLocation = items.length === 0 ? location : undefined;
       continue;
     }
-    for (const item of items) lines.push(toParsedLine(row.text, item));
+    for (const item of items) lines.push(toParsedLine(row.text, item, options.region));
   }
   return lines;
 }

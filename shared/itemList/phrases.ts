@@ -21,6 +21,8 @@ import type { Match, Token } from './tokens.ts';
 export interface ItemListOptions {
   today: CalendarDate;
   decimalSeparator?: DecimalSeparator;
+  /** ISO 3166-1 alpha-2. It settles the size of a pint. */
+  region?: string;
 }
 
 type MarkerKind =

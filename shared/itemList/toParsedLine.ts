@@ -63,9 +63,13 @@ function getLineTotal({ price, amount }: StatedItem): number | null {
   return price && multiplier !== null ? Math.round(price.value * multiplier * 100) / 100 : null;
 }
 
-export function toParsedLine(row: string, item: StatedItem): ParsedLine {
+export function toParsedLine(row: string, item: StatedItem, region?: string): ParsedLine {
   const name = toSentenceCase(readName(row, item));
-  const { quantity, unit } = toAmount(item.amount?.quantity ?? 1, item.amount?.unit ?? 'pcs');
+  const { quantity, unit } = toAmount(
+    item.amount?.quantity ?? 1,
+    item.amount?.unit ?? 'pcs',
+    region,
+  );
   const price = getLineTotal(item);
 
   const isQuantityValid = quantity >= MIN_QUANTITY && quantity <= MAX_QUANTITY;

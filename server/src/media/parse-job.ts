@@ -4,6 +4,7 @@ import type { MediaError } from './media-error.js';
 export interface ParseJob {
   media: Uint8Array;
   today: CalendarDate;
+  region?: string;
 }
 
 /** An error loses its class between processes, so a refusal travels as a value. */

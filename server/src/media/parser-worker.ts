@@ -15,11 +15,11 @@ process.on('disconnect', () => process.exit());
 
 /** Returns the function that a worker module exports as `handleJob`. */
 export function createJobHandler<Result>(
-  parse: (media: Uint8Array, today: CalendarDate) => Promise<Result>,
+  parse: (media: Uint8Array, today: CalendarDate, region?: string) => Promise<Result>,
 ) {
-  return async ({ media, today }: ParseJob): Promise<ParseOutcome<Result>> => {
+  return async ({ media, today, region }: ParseJob): Promise<ParseOutcome<Result>> => {
     try {
-      return { result: await parse(media, today) };
+      return { result: await parse(media, today, region) };
     } catch (error) {
       if (!(error instanceof MediaError)) throw error;
       return { refusal: { reason: error.reason, message: error.message } };

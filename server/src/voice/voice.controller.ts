@@ -15,9 +15,9 @@ export class VoiceController {
   @ApiOkResponse({ type: ParsedRecordingDto, description: 'The items. The audio is not kept.' })
   parseRecording(
     @UploadedBytes('audio') media: Uint8Array,
-    @Body() { today }: RecordingUploadDto,
+    @Body() { today, region }: RecordingUploadDto,
     @DisconnectSignal() disconnectSignal: AbortSignal,
   ): Promise<ParsedRecordingDto> {
-    return this.pool.parseMedia({ media, today }, disconnectSignal);
+    return this.pool.parseMedia({ media, today, region }, disconnectSignal);
   }
 }

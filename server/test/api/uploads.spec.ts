@@ -36,6 +36,12 @@ describe('upload fields', () => {
     expect(body.today).toBe('2026-03-01');
   });
 
+  it("passes the phone's region to the voice parser", async () => {
+    const { body } = await server.api.uploadRecording(token, 'recording').field('region', 'GB');
+
+    expect(body.region).toBe('GB');
+  });
+
   it('defaults to the UTC date', async () => {
     const { body } = await server.api.uploadRecording(token, 'recording');
 

@@ -7,7 +7,7 @@ const environmentAtLoad = { ...process.env };
 let jobCount = 0;
 
 /** A parser whose "media" is a command, for faults that the real engines cannot produce on demand. */
-export const handleJob = createJobHandler(async (media, today) => {
+export const handleJob = createJobHandler(async (media, today, region) => {
   jobCount += 1;
   const [command, directory] = Buffer.from(media).toString().split('\n');
 
@@ -21,7 +21,7 @@ export const handleJob = createJobHandler(async (media, today) => {
     writeFileSync(`${directory}/started`, '');
     while (!existsSync(`${directory}/released`)) await setTimeout(20);
   }
-  return { pid: process.pid, jobCount, today, byteCount: media.length, environmentAtLoad };
+  return { pid: process.pid, jobCount, today, region, byteCount: media.length, environmentAtLoad };
 });
 
 export { confirmReady } from '../../src/media/parser-worker.js';

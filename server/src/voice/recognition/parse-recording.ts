@@ -38,6 +38,7 @@ export async function warmUpEngine(): Promise<void> {
 export async function parseRecording(
   audio: Uint8Array,
   today: CalendarDate,
+  region?: string,
 ): Promise<ParsedRecording> {
   const voice = await isolateVoice(await decodeAudio(audio));
   const { engine, spokenFoods } = await getRecognizer();
@@ -45,6 +46,10 @@ export async function parseRecording(
     engine.recognize(utterance, voice.noisiness),
   );
   const transcript = createTranscript(phrases, spokenFoods);
-  const lines = rateLines(parseItemList(transcript.text, { today }), transcript, spokenFoods);
+  const lines = rateLines(
+    parseItemList(transcript.text, { today, region }),
+    transcript,
+    spokenFoods,
+  );
   return { transcript: lines.length > 0 ? transcript.text : '', lines };
 }

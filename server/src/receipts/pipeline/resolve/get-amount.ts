@@ -2,6 +2,7 @@ import type { Food } from '../../../../../shared/foods/index.js';
 import { MAX_QUANTITY, MIN_QUANTITY } from '../../../../../shared/limits.js';
 import {
   getUnitKind,
+  IMPERIAL_PINT,
   roundBaseQuantity,
   toAmount,
   type Amount,
@@ -14,7 +15,6 @@ export interface PurchasedAmount extends Amount {
   isPackCount: boolean;
 }
 
-const IMPERIAL_PINT_MILLILITERS = 568.261;
 /** A larger number before a food that is sold by the piece counts pieces, as in "12 EGGS". */
 const MAX_LEADING_PACK_COUNT = 3;
 
@@ -69,7 +69,7 @@ function toPackAmount(
   if (unit === 'oz' && isLiquid) return toAmount(quantity, 'fl oz');
   // Only Britain and Ireland sell milk in pints.
   if (unit === 'pint' && (quantity > 1 || food?.name.endsWith('milk'))) {
-    return { quantity: Math.round(quantity * IMPERIAL_PINT_MILLILITERS), unit: 'ml' };
+    return { quantity: Math.round(quantity * IMPERIAL_PINT.quantity), unit: 'ml' };
   }
   // On American receipts "1G" of a liquid is a gallon.
   if (unit === 'g' && isLiquid && quantity <= 2) return toAmount(quantity, 'gallon');
