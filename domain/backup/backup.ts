@@ -13,7 +13,7 @@ import type { ShoppingEntry } from '../shopping/shoppingEntry';
 export const BACKUP_FORMAT = 'stillgood-backup';
 /** Raise it with any change to `UserData`, and keep reading the earlier versions. */
 export const BACKUP_VERSION = 1;
-export const MAX_BACKUP_MEGABYTES = 20;
+export const MAX_BACKUP_MEGABYTES = 50;
 
 /** Everything that a household would miss on a new phone. */
 export interface UserData {

@@ -98,7 +98,7 @@ test.each([
   [/isn’t a Stillgood backup/, { status: 'picked', content: '{}' }],
   [/newer/, { status: 'picked', content: '{"format":"stillgood-backup","version":99}' }],
   [/damaged under “Inventory”/, { status: 'picked', content: BACKUP_TEXT.replace('"g"', '"x"') }],
-  [/over 20 MB/, { status: 'too_large' }],
+  [/over 50 MB/, { status: 'too_large' }],
   [/couldn’t be read/, { status: 'unreadable' }],
 ])('a refused file changes nothing and says %s', async (expectedMessage, document) => {
   const app = await renderWithPickedFile(document);
