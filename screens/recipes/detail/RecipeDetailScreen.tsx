@@ -113,8 +113,8 @@ function RecipeDetail({
           className="rounded-t-sheet bg-background px-5 pb-8 pt-5"
           style={{ marginTop: -SHEET_OVERLAP }}
         >
-          <RecipeSummary recipe={recipe} />
           <Deferred>
+            <RecipeSummary recipe={recipe} />
             <SectionHeading
               title="Ingredients"
               trailing={
