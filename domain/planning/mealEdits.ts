@@ -6,12 +6,10 @@ import {
   getLeftovers,
   getPlanDates,
   isMainMeal,
+  MAX_LEFTOVER_DAYS,
   needsCooking,
   type PlannedMeal,
 } from './plannedMeal';
-
-/** Cooked food keeps for this many days in a fridge. */
-export const MAX_LEFTOVER_DAYS = 3;
 
 type Meals = readonly PlannedMeal[];
 export type PlannableRecipe = Pick<Recipe, 'id' | 'title' | 'mealType'>;

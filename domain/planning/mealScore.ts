@@ -10,6 +10,7 @@ import { NO_RECIPE_FILTERS, passesFilters } from '../recipes/filters';
 import { getSeason } from '../seasons';
 import type { StockLedger } from './allocatePlan';
 import type { AtRiskItem } from './atRisk';
+import { getMainProtein } from './mainProtein';
 import type { PlanContext } from './planContext';
 
 /** For an at-risk item that no later meal could use. */
@@ -23,6 +24,7 @@ const STOCK_USE_POINTS = 1;
 /** For each food to buy, however many meals need it. */
 const PURCHASE_PENALTY = 12;
 const SAME_DISH_PENALTY = 14;
+const SAME_PROTEIN_PENALTY = 10;
 const SAME_CUISINE_PENALTY = 2;
 const OUT_OF_SEASON_PENALTY = 8;
 const PREFERRED_CUISINE_POINTS = 8;
@@ -79,9 +81,11 @@ export function createMealScorer(
     let points = recipe.mealType === 'dinner' ? DINNER_POINTS : 0;
     if (!passesFilters(recipe, filters)) points -= OUT_OF_SEASON_PENALTY;
     if (context.preferences.cuisines.includes(recipe.cuisine)) points += PREFERRED_CUISINE_POINTS;
+    const protein = getMainProtein(recipe);
     for (const { recipe: other } of otherMatches) {
       // Recipes with the same picture are the same kind of dish: two soups, two omelettes.
       if (other.artwork === recipe.artwork) points -= SAME_DISH_PENALTY;
+      if (protein !== null && getMainProtein(other) === protein) points -= SAME_PROTEIN_PENALTY;
       if (other.cuisine === recipe.cuisine) points -= SAME_CUISINE_PENALTY;
     }
     return points;

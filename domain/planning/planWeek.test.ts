@@ -39,6 +39,16 @@ function getPlannedAllocations(household) {
 }
 
 describe('choosing meals', () => {
+  test('prefers another meat to a second cut of chicken', () => {
+    const recipes = [
+      buildDish('A roast', { 'chicken thighs': 300 }, { artwork: 'roast-tray' }),
+      buildDish('B curry', { 'chicken breast': 300 }, { artwork: 'curry-rice' }),
+      buildDish('C stew', { beef: 300 }, { artwork: 'pot-of-food' }),
+    ];
+
+    expect(planTitles({ recipes, schedule: buildSchedule([0, 1]) })).toContain('C stew');
+  });
+
   test('uses the most urgent food first', () => {
     const items = [
       buildStock('Mushrooms', 200, 'g', { daysLeft: 4 }),

@@ -2,9 +2,9 @@ import { addDays, type CalendarDate } from '../../shared/dates';
 import { compareByScore } from '../matching/ranking';
 import { allocatePlan, recordMatch } from './allocatePlan';
 import { getAtRiskItems } from './atRisk';
-import { createMeal, MAX_LEFTOVER_DAYS } from './mealEdits';
+import { createMeal } from './mealEdits';
 import { hasMainMealOn, type PlanContext } from './planContext';
-import { getPlanDates, needsCooking, type PlannedMeal } from './plannedMeal';
+import { getPlanDates, MAX_LEFTOVER_DAYS, needsCooking, type PlannedMeal } from './plannedMeal';
 import { findCandidates, rankMeals } from './rankMeals';
 import { getScheduleDay } from './schedule';
 

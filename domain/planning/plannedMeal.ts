@@ -3,6 +3,8 @@ import { addDays, type CalendarDate } from '../../shared/dates';
 import { compareText } from '../ordering';
 
 export const PLAN_DAY_COUNT = 7;
+/** Cooked food keeps for this many days in a fridge. */
+export const MAX_LEFTOVER_DAYS = 3;
 
 export interface PlannedMeal {
   id: string;
@@ -50,13 +52,18 @@ export function compareMeals(left: PlannedMeal, right: PlannedMeal): number {
   );
 }
 
-/** Returns the meal that cooking `recipeId` on `today` ticks: the next one of that recipe. */
+/**
+ * Returns the meal that cooking `recipeId` on `today` ticks: the next one of that recipe, unless
+ * its leftovers are planned for later than food cooked today would keep.
+ */
 export function findMealToTick(
   meals: readonly PlannedMeal[],
   recipeId: string,
   today: CalendarDate,
 ): PlannedMeal | undefined {
+  const lastLeftoverDate = addDays(today, MAX_LEFTOVER_DAYS);
   return meals
     .filter(meal => meal.recipeId === recipeId && meal.date >= today && needsCooking(meal))
+    .filter(meal => getLeftovers(meals, meal).every(({ date }) => date <= lastLeftoverDate))
     .sort(compareMeals)[0];
 }

@@ -2,12 +2,8 @@ import { useState } from 'react';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../contexts/FormatterContext';
-import {
-  findDisplacedMeal,
-  getLeftoverDates,
-  getMoveDates,
-  MAX_LEFTOVER_DAYS,
-} from '../../domain/planning/mealEdits';
+import { findDisplacedMeal, getLeftoverDates, getMoveDates } from '../../domain/planning/mealEdits';
+import { MAX_LEFTOVER_DAYS } from '../../domain/planning/plannedMeal';
 import type { MealView } from '../../domain/planning/weekView';
 import { useMealActions } from '../../hooks/plan/useMealActions';
 import type { WeekPlan } from '../../hooks/plan/useWeekPlan';
