@@ -8,10 +8,10 @@ import type { Transcript } from './transcript.js';
  * human speech. It must be fitted again when the audio filters or the search settings change.
  */
 const COEFFICIENTS = {
-  intercept: 14.65,
-  foodScore: 10.03,
-  recordingScore: 15.48,
-  logFoodWeight: 0.59,
+  intercept: 13.18,
+  foodScore: 11.76,
+  recordingScore: 8.87,
+  logFoodWeight: 0.65,
   logFoodSeconds: 1.25,
 };
 

@@ -1,25 +1,28 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import createModule, { type Config, type Decoder, type Segment } from 'soundswallower';
+import {
+  BUNDLED_MODEL_DIRECTORY,
+  FEATURE_PARAMETERS,
+  WIDEBAND_MODEL_DIRECTORY,
+} from './acoustic-model.js';
 import type { Transition } from './grammar/transitions.js';
 import { Pronouncer } from './pronunciation/pronouncer.js';
 import { SAMPLE_RATE, type RecognizedPhrase, type SpeechEngine } from './speech-engine.js';
 import { formatDictionary, formatGrammar, toPhrase } from './sphinx-files.js';
 
-const MODEL_DIRECTORY = path.join(
-  path.dirname(createRequire(import.meta.url).resolve('soundswallower')),
-  'model/en-us',
-);
-
-/** Sphinx's language weight, pruning thresholds and number of Gaussians scored for a state. */
 const SEARCH_SETTINGS: Config = {
-  lw: 7.5,
-  beam: 1e-62,
-  pbeam: 1e-58,
-  wbeam: 1e-50,
-  topn: 3,
+  // The language weight, and the probabilities of inserting a word and a pause.
+  lw: 9,
+  wip: 0.2,
+  silprob: 0.05,
+  // The pruning thresholds of states, phones and words.
+  beam: 1e-68,
+  pbeam: 1e-64,
+  wbeam: 1e-54,
+  // The number of Gaussians scored for a state.
+  topn: 4,
   bestpath: false,
 };
 
@@ -32,18 +35,14 @@ const MIN_PROBABILITY = 0.0005;
 
 async function createDecoder(config: Config): Promise<Decoder> {
   const soundSwallower = await createModule();
-  const decoder = new soundSwallower.Decoder({
-    hmm: MODEL_DIRECTORY,
-    loglevel: 'FATAL',
-    ...config,
-  });
+  const decoder = new soundSwallower.Decoder({ loglevel: 'FATAL', ...config });
   await decoder.initialize();
   return decoder;
 }
 
-/** Returns a pronouncer over the model's own dictionary, which lists variants as `word(2)`. */
+/** Returns a pronouncer over the CMU dictionary, which lists variants as `word(2)`. */
 export async function loadPronouncer(): Promise<Pronouncer> {
-  const decoder = await createDecoder({});
+  const decoder = await createDecoder({ hmm: BUNDLED_MODEL_DIRECTORY });
   return new Pronouncer(word =>
     ['', '(2)', '(3)', '(4)'].map(suffix => decoder.lookup_word(word + suffix)).filter(Boolean),
   );
@@ -55,9 +54,19 @@ async function createGrammarDecoder(grammar: readonly Transition[]): Promise<Dec
   try {
     const fsg = path.join(directory, 'list.fsg');
     const dict = path.join(directory, 'list.dict');
+    const featparams = path.join(directory, 'features.json');
+    await writeFile(featparams, JSON.stringify(FEATURE_PARAMETERS));
     await writeFile(fsg, formatGrammar(grammar));
     await writeFile(dict, formatDictionary(grammar, await loadPronouncer()));
-    return await createDecoder({ fsg, dict, samprate: SAMPLE_RATE, ...SEARCH_SETTINGS });
+    return await createDecoder({
+      hmm: WIDEBAND_MODEL_DIRECTORY,
+      fdict: path.join(WIDEBAND_MODEL_DIRECTORY, 'noisedict'),
+      featparams,
+      fsg,
+      dict,
+      samprate: SAMPLE_RATE,
+      ...SEARCH_SETTINGS,
+    });
   } finally {
     await rm(directory, { recursive: true });
   }

@@ -1,19 +1,15 @@
+import { CEPSTRAL_DEVIATIONS, FEATURE_PARAMETERS } from '../acoustic-model.js';
 import {
   applyGains,
   BIN_COUNT,
   FRAMES_PER_SECOND,
   getSpeechPower,
   HERTZ_PER_BIN,
-  MAX_SPEECH_HERTZ,
-  MIN_SPEECH_HERTZ,
   type Frame,
 } from './spectrogram.js';
 import { getMean, getMeanSquare, getQuantile } from './statistics.js';
 
-/** The acoustic model's number of mel filters. */
-const FILTER_COUNT = 20;
-/** The standard deviations of cepstral coefficients 1 to 12 in the acoustic model, unliftered. */
-const MODEL_DEVIATIONS = [4.68, 3.42, 2.51, 1.87, 1.58, 1.4, 1.27, 1.18, 1.04, 1.01, 0.92, 0.84];
+const FILTER_COUNT = FEATURE_PARAMETERS.nfilt;
 /** How far contrast may be raised in a noisy recording. In a clean one it is only lowered. */
 const MAX_EXPANSION = 0.5;
 /** With this much speech, a deviation is trusted halfway. */
@@ -27,7 +23,7 @@ const toMel = (hertz: number) => Math.log(1 + hertz / 700);
 
 /** The position of each bin among the filters, whose centres are at 0 to `FILTER_COUNT - 1`. */
 const FILTER_POSITIONS = Array.from({ length: BIN_COUNT }, (_, bin) => {
-  const [min, max] = [toMel(MIN_SPEECH_HERTZ), toMel(MAX_SPEECH_HERTZ)];
+  const [min, max] = [toMel(FEATURE_PARAMETERS.lowerf), toMel(FEATURE_PARAMETERS.upperf)];
   return ((toMel(bin * HERTZ_PER_BIN) - min) / (max - min)) * (FILTER_COUNT + 1) - 1;
 });
 
@@ -74,7 +70,7 @@ export function normalizeContrast(frames: readonly Frame[], noisiness: number): 
   const isSpeech = powers.map(power => power >= minSpeechPower);
   const spectra = frames.map(frame => toLogMelSpectrum(frame, loudPower * RELATIVE_FLOOR));
 
-  const coefficients = MODEL_DEVIATIONS.map((modelDeviation, index) => {
+  const coefficients = CEPSTRAL_DEVIATIONS.map((modelDeviation, index) => {
     const filterBasis = Array.from({ length: FILTER_COUNT }, (_, filter) =>
       getCosineBasis(index + 1, filter),
     );

@@ -7,8 +7,8 @@ const HOP_LENGTH = 128;
 export const FRAMES_PER_SECOND = SAMPLE_RATE / HOP_LENGTH;
 export const BIN_COUNT = WINDOW_LENGTH / 2 + 1;
 export const HERTZ_PER_BIN = SAMPLE_RATE / WINDOW_LENGTH;
-export const MIN_SPEECH_HERTZ = 130;
-export const MAX_SPEECH_HERTZ = 3700;
+const MIN_SPEECH_HERTZ = 130;
+const MAX_SPEECH_HERTZ = 3700;
 
 const fft = new FFT(WINDOW_LENGTH);
 const hannWindow = Float32Array.from(
@@ -61,7 +61,7 @@ export function toSamples(frames: readonly Frame[]): Float32Array {
   return samples;
 }
 
-/** Returns the mean power of `frame` in the band that the acoustic model hears. */
+/** Returns the mean power of `frame` in the band that holds most of a voice's energy. */
 export function getSpeechPower({ power }: Frame): number {
   return getMean(
     power.subarray(MIN_SPEECH_HERTZ / HERTZ_PER_BIN, MAX_SPEECH_HERTZ / HERTZ_PER_BIN),

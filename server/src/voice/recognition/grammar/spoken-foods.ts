@@ -17,8 +17,8 @@ export interface SpokenFood {
 export type SpokenFoods = ReadonlyMap<string, SpokenFood>;
 
 const EVERYDAY_WEIGHT = 0.4;
-const RECIPE_FOOD_WEIGHT = 0.05;
-const OTHER_FOOD_WEIGHT = 0.01;
+const RECIPE_FOOD_WEIGHT = 0.02;
+const OTHER_FOOD_WEIGHT = 0.004;
 const ALIAS_FACTOR = 0.1;
 /** For an alias that shortens the name, as "tuna" does "canned tuna". */
 const SHORT_NAME_FACTOR = 0.5;
