@@ -1,5 +1,6 @@
 import type { RecipeIngredient } from '../../shared/catalogue/types';
 import { getUnitKind, roundBaseQuantity, toBaseQuantity, type Amount } from '../../shared/units';
+import type { Remainders } from './remainders';
 import type { StockEntry, Supply } from './stockIndex';
 
 export interface Allocation {
@@ -24,16 +25,13 @@ export interface LineMatch {
   supply: Supply;
 }
 
-/** The base quantity left of each entry that earlier lines of the recipe have drawn from. */
-export type Remainders = Map<StockEntry, number>;
-
 /** Draws `line.amount` from stock of the same unit kind, earliest use-by first. */
 export function allocateAmount(line: LineMatch, remainders: Remainders): void {
   if (line.amount === null) return;
   let neededQuantity = toBaseQuantity(line.amount.quantity, line.amount.unit);
 
   for (const entry of line.supply.usableByUnitKind[getUnitKind(line.amount.unit)]) {
-    const availableQuantity = remainders.get(entry) ?? entry.baseQuantity;
+    const availableQuantity = remainders.get(entry);
     if (availableQuantity === 0) continue;
     const baseQuantity = Math.min(availableQuantity, neededQuantity);
     line.allocations.push({ entry, baseQuantity });

@@ -1,13 +1,8 @@
 import { USE_SOON_DAYS } from '../inventory/urgency';
 import { scaleIngredient } from '../recipes/scaling';
-import {
-  allocateAmount,
-  allocatePresence,
-  isCovered,
-  type LineMatch,
-  type Remainders,
-} from './allocation';
+import { allocateAmount, allocatePresence, isCovered, type LineMatch } from './allocation';
 import type { Demand, PreparedRecipe } from './preparedRecipe';
+import { Remainders } from './remainders';
 import { createEmptySupply, type StockEntry, type StockIndex } from './stockIndex';
 
 export interface RecipeMatch extends PreparedRecipe {
@@ -50,7 +45,7 @@ export function matchRecipe(
     urgentEntries: [],
     score: 0,
   };
-  const remainders: Remainders = new Map();
+  const remainders = new Remainders();
   for (const demand of prepared.demands) matchDemand(match, demand, stock, remainders);
   match.score = calculateScore(match);
   return match;
@@ -63,7 +58,7 @@ function matchDemand(
   remainders: Remainders,
 ): void {
   const supply = stock.get(demand.normalizedName) ?? EMPTY_SUPPLY;
-  const lines = demand.lines.map(({ index, ingredient }) => {
+  for (const { index, ingredient } of demand.lines) {
     const line: LineMatch = {
       index,
       ingredient,
@@ -75,37 +70,46 @@ function matchDemand(
     };
     allocateAmount(line, remainders);
     match.lines[index] = line;
-    return line;
-  });
-
-  // Presence is settled after every amount of the food, so that it sees what they leave.
-  for (const line of lines) {
-    if (demand.isStaple) line.status = 'staple';
-    else if (!isCovered(line)) allocatePresence(line, remainders);
   }
-
-  if (!demand.isStaple) recordStockUse(match, lines);
-  if (demand.isOptional) return;
-  match.requiredCount += 1;
-  if (!lines.every(isCovered)) match.missingCount += 1;
+  // Presence is settled after every amount of the food, so that it sees what they leave.
+  settleDemand(match, demand, remainders);
 }
 
-function recordStockUse(match: RecipeMatch, lines: readonly LineMatch[]): void {
-  let mostUrgentEntry: StockEntry | undefined;
-  for (const line of lines) {
+/** Covers by presence what amounts did not, and adds the food to the totals of `match`. */
+function settleDemand(match: RecipeMatch, demand: Demand, remainders: Remainders): void {
+  let isMissing = false;
+  let urgentEntry: StockEntry | null = null;
+  for (const { index } of demand.lines) {
+    const line = match.lines[index];
+    if (line === undefined) throw new RangeError(`Line ${index} has not been allocated`);
+    if (demand.isStaple) {
+      line.status = 'staple';
+      continue;
+    }
+    if (!isCovered(line)) allocatePresence(line, remainders);
+    if (!isCovered(line)) isMissing = true;
     for (const { entry } of line.allocations) {
       match.usesStock = true;
-      const { daysLeft } = entry.urgency;
-      const maxDaysLeft = mostUrgentEntry
-        ? mostUrgentEntry.urgency.daysLeft - 1
-        : USE_THIS_WEEK_DAYS;
-      if (daysLeft >= 0 && daysLeft <= maxDaysLeft) mostUrgentEntry = entry;
+      if (isMoreUrgent(entry, urgentEntry)) urgentEntry = entry;
     }
   }
-  if (mostUrgentEntry === undefined) return;
-  const { normalizedName } = mostUrgentEntry.item;
-  if (!match.urgentEntries.some(({ item }) => item.normalizedName === normalizedName)) {
-    match.urgentEntries.push(mostUrgentEntry);
+
+  if (urgentEntry) addUrgentEntry(match.urgentEntries, urgentEntry);
+  if (demand.isOptional) return;
+  match.requiredCount += 1;
+  if (isMissing) match.missingCount += 1;
+}
+
+/** Only an entry that expires within the week, and has not yet, is urgent at all. */
+function isMoreUrgent({ urgency: { daysLeft } }: StockEntry, other: StockEntry | null): boolean {
+  if (daysLeft < 0 || daysLeft > USE_THIS_WEEK_DAYS) return false;
+  return other === null || daysLeft < other.urgency.daysLeft;
+}
+
+function addUrgentEntry(urgentEntries: StockEntry[], entry: StockEntry): void {
+  const { normalizedName } = entry.item;
+  if (!urgentEntries.some(({ item }) => item.normalizedName === normalizedName)) {
+    urgentEntries.push(entry);
   }
 }
 
