@@ -5,7 +5,9 @@ import type { Transcript } from './transcript.js';
 
 /**
  * A logistic regression on whether a food is the one that was said, fitted to synthesized and
- * human speech. It must be fitted again when the audio filters or the search settings change.
+ * human speech, with the clean lists weighted as much as all other clips. It must be fitted again
+ * when the model, the audio filters or the search settings change. `logFoodSeconds` is held below
+ * its best fit, which unchecks short names such as "eggs".
  */
 const COEFFICIENTS = {
   intercept: 13.18,
@@ -15,11 +17,14 @@ const COEFFICIENTS = {
   logFoodSeconds: 1.25,
 };
 
-const getSeconds = (phrase: RecognizedPhrase) => phrase.endSeconds - phrase.startSeconds;
+const getDurationSeconds = (phrase: RecognizedPhrase) => phrase.endSeconds - phrase.startSeconds;
 
 function getMeanScore(phrases: readonly RecognizedPhrase[]): number {
-  const total = phrases.reduce((sum, phrase) => sum + phrase.acousticScore * getSeconds(phrase), 0);
-  return total / phrases.reduce((sum, phrase) => sum + getSeconds(phrase), 0);
+  const total = phrases.reduce(
+    (sum, phrase) => sum + phrase.acousticScore * getDurationSeconds(phrase),
+    0,
+  );
+  return total / phrases.reduce((sum, phrase) => sum + getDurationSeconds(phrase), 0);
 }
 
 function estimateProbability(
@@ -32,7 +37,7 @@ function estimateProbability(
     COEFFICIENTS.foodScore * food.acousticScore +
     COEFFICIENTS.recordingScore * recordingScore +
     COEFFICIENTS.logFoodWeight * Math.log(weight) +
-    COEFFICIENTS.logFoodSeconds * Math.log(getSeconds(food));
+    COEFFICIENTS.logFoodSeconds * Math.log(getDurationSeconds(food));
   return Math.round(100 / (1 + Math.exp(-logOdds))) / 100;
 }
 

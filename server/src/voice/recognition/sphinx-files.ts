@@ -1,4 +1,4 @@
-import { CHATTER_MARK } from './grammar/chatter-grammar.js';
+import { GARBAGE_MARKER } from './grammar/garbage-grammar.js';
 import { FINAL_STATE, START_STATE, type Transition } from './grammar/transitions.js';
 import type { Pronouncer } from './pronunciation/pronouncer.js';
 
@@ -35,7 +35,7 @@ export function formatDictionary(grammar: readonly Transition[], pronouncer: Pro
   return [...phrases]
     .flatMap(phrase =>
       pronouncer
-        .pronouncePhrase(phrase.replace(CHATTER_MARK, ''))
+        .pronouncePhrase(phrase.replace(GARBAGE_MARKER, ''))
         .map(
           (phones, index) => `${toDecoderWord(phrase)}${index ? `(${index + 1})` : ''} ${phones}\n`,
         ),

@@ -1,6 +1,6 @@
 import { COMPOUND_HEADS } from '../../../../shared/itemList/phraseWords.js';
 import { toSingular } from '../../../../shared/foods/words.js';
-import { CHATTER_MARK } from './grammar/chatter-grammar.js';
+import { GARBAGE_MARKER } from './grammar/garbage-grammar.js';
 import type { SpokenFoods } from './grammar/spoken-foods.js';
 import type { RecognizedPhrase } from './speech-engine.js';
 
@@ -18,8 +18,8 @@ export interface Transcript {
   phrases: TranscribedPhrase[];
 }
 
-function isChatter(phrase: RecognizedPhrase): boolean {
-  return phrase.text.endsWith(CHATTER_MARK);
+function isGarbage(phrase: RecognizedPhrase): boolean {
+  return phrase.text.endsWith(GARBAGE_MARKER);
 }
 
 /** A food ends its item before a pause, and before another food unless the two are one name. */
@@ -28,7 +28,8 @@ function isItemEnd(
   next: RecognizedPhrase,
   spokenFoods: SpokenFoods,
 ): boolean {
-  if (!spokenFoods.has(phrase.text) || isChatter(next) || /^and\b/.test(next.text)) return false;
+  if (!spokenFoods.has(phrase.text) || isGarbage(next) || /^and\b/.test(next.text)) return false;
+  // Times restart with each utterance, so a negative gap is a pause too.
   const isBeforePause = Math.abs(next.startSeconds - phrase.endSeconds) >= MIN_PAUSE_SECONDS;
   return (
     isBeforePause || (spokenFoods.has(next.text) && !COMPOUND_HEADS.has(toSingular(next.text)))
@@ -44,7 +45,7 @@ export function createTranscript(
   const transcribedPhrases = phrases.map((phrase, index) => {
     const offset = text.length;
     const next = phrases[index + 1];
-    if (!isChatter(phrase)) {
+    if (!isGarbage(phrase)) {
       text += `${phrase.text}${next && isItemEnd(phrase, next, spokenFoods) ? ',' : ''} `;
     } else if (!text.endsWith(`${OMISSION} `)) {
       text += `${OMISSION} `;

@@ -1,6 +1,7 @@
 import { selectSpeechFrames, splitUtterances } from './find-speech.js';
 import type { IsolatedVoice } from './isolate-voice.js';
-import { normalizeContrast } from './normalize-contrast.js';
+import { normalizeCepstralVariance } from './normalize-cepstral-variance.js';
+import { createRandom } from './random.js';
 import { toFrames, toSamples } from './spectrogram.js';
 import { getMeanSquare } from './statistics.js';
 import { suppressBackground } from './suppress-background.js';
@@ -14,12 +15,10 @@ const COMFORT_NOISE_SMOOTHING = 0.9;
 function levelSamples(samples: Float32Array): Float32Array {
   const gain = SPEECH_RMS / Math.sqrt(getMeanSquare(samples));
   const noiseGain = COMFORT_NOISE_RMS * Math.sqrt(12 * (1 - COMFORT_NOISE_SMOOTHING ** 2));
-  const modulus = 2 ** 31 - 1;
-  let randomState = 1;
+  const random = createRandom(1);
   let noise = 0;
   return samples.map(sample => {
-    randomState = (randomState * 48_271) % modulus;
-    noise = COMFORT_NOISE_SMOOTHING * noise + randomState / modulus - 0.5;
+    noise = COMFORT_NOISE_SMOOTHING * noise + random() - 0.5;
     return gain * sample + noiseGain * noise;
   });
 }
@@ -29,7 +28,7 @@ export function prepareUtterances(voice: IsolatedVoice): Float32Array[] {
   const frames = suppressBackground(toFrames(voice.samples), voice.noisiness);
   const speechFrames = selectSpeechFrames(frames, voice.voiceProbabilities);
   if (speechFrames.length === 0) return [];
-  return splitUtterances(normalizeContrast(speechFrames, voice.noisiness))
+  return splitUtterances(normalizeCepstralVariance(speechFrames, voice.noisiness))
     .map(toSamples)
     .map(levelSamples);
 }

@@ -11,7 +11,7 @@ const ECHO_SHARE = 0.25;
 
 /** The weight of the previous frame in the estimate of the speech power. */
 const SPEECH_SMOOTHING = 0.9;
-/** Deeper suppression leaves gaps that the acoustic model has never heard. */
+/** Deeper suppression leaves gaps that the acoustic model's training data lacks. */
 const MIN_GAIN = 0.3;
 
 function estimateNoisePower(frames: readonly Frame[]): Float32Array {

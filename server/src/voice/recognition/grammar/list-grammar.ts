@@ -1,5 +1,5 @@
 import { AMOUNT_TRANSITIONS } from './amount-grammar.js';
-import { CHATTER_TRANSITIONS } from './chatter-grammar.js';
+import { GARBAGE_TRANSITIONS } from './garbage-grammar.js';
 import { DETAIL_TRANSITIONS } from './detail-grammar.js';
 import { createFoodTransitions } from './food-grammar.js';
 import type { SpokenFood } from './spoken-foods.js';
@@ -55,7 +55,7 @@ export function createListGrammar(spokenFoods: readonly SpokenFood[]): Transitio
   return [
     ...[...OPENINGS, ...ITEMS, ...CONTINUATIONS].flat(),
     ...AMOUNT_TRANSITIONS,
-    ...CHATTER_TRANSITIONS,
+    ...GARBAGE_TRANSITIONS,
     ...DETAIL_TRANSITIONS,
     ...createFoodTransitions(spokenFoods),
   ];

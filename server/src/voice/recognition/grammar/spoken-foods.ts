@@ -4,8 +4,11 @@ import { findFood, foldName, foods, type Food } from '../../../../../shared/food
 import { toPlural, toSingular } from '../../../../../shared/foods/words.js';
 import { EVERYDAY_PHRASES } from './everyday-phrases.js';
 
-/** Decides which amounts a name tends to follow: "six", "a", "a kilo of" or "a litre of". */
-export type FoodForm = 'plural' | 'singular' | 'solid' | 'liquid';
+/**
+ * Decides which amounts a name tends to follow: "six", "a", "a kilo of" or "a litre of". A `piece`,
+ * such as cabbage or pizza, follows "a" and also stands alone.
+ */
+export type FoodForm = 'plural' | 'singular' | 'piece' | 'solid' | 'liquid';
 
 export interface SpokenFood {
   phrase: string;
@@ -51,6 +54,11 @@ function isEverydayPhrase(phrase: string, food: Food): boolean {
     .some(form => EVERYDAY_PHRASES.has(form) && findFood(form) === food);
 }
 
+function getUninflectedForm({ unit }: Food): FoodForm {
+  if (unit === 'pcs') return 'piece';
+  return unit === 'ml' || unit === 'l' ? 'liquid' : 'solid';
+}
+
 function listForms(food: Food, phrase: string, weight: number): SpokenFood[] {
   const isCounted = food.unit === 'pcs';
   const singular = inflectLastWord(phrase, toSingular);
@@ -63,8 +71,7 @@ function listForms(food: Food, phrase: string, weight: number): SpokenFood[] {
       : [written];
   }
 
-  const isLiquid = food.unit === 'ml' || food.unit === 'l';
-  const written: SpokenFood = { phrase, form: isLiquid ? 'liquid' : 'solid', weight };
+  const written: SpokenFood = { phrase, form: getUninflectedForm(food), weight };
   if (!isCounted && weight < EVERYDAY_WEIGHT) return [written];
   const pluralWeight = weight * (isCounted ? PIECE_PLURAL_FACTOR : PACK_PLURAL_FACTOR);
   return [

@@ -36,6 +36,7 @@ describe('Pronouncer', () => {
 
   it.each([
     ['tomato', 'T AH M AA T OW'],
+    ['thyme', 'T AY M'],
     ['litres', 'L IY T ER Z'],
     ['tinned', 'T IH N D'],
     ['butternut', 'B AH T ER N AH T'],

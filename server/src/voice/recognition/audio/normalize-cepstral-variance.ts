@@ -10,9 +10,9 @@ import {
 import { getMean, getMeanSquare, getQuantile } from './statistics.js';
 
 const FILTER_COUNT = FEATURE_PARAMETERS.nfilt;
-/** How far contrast may be raised in a noisy recording. In a clean one it is only lowered. */
+/** How far a deviation may be raised in a noisy recording. In a clean one it is only lowered. */
 const MAX_EXPANSION = 0.5;
-/** With this much speech, a deviation is trusted halfway. */
+/** With this many frames of speech, half of the correction is applied. */
 const PRIOR_FRAME_COUNT = 0.3 * FRAMES_PER_SECOND;
 /** Frames further below the loud ones than this are silence. */
 const MIN_RELATIVE_POWER = 1e-3;
@@ -54,16 +54,16 @@ function getCorrections(
   const speechValues = values.filter((_, index) => isSpeech[index]);
   const mean = getMean(speechValues);
   const deviation = Math.sqrt(getMeanSquare(speechValues.map(value => value - mean)));
-  const trust = speechValues.length / (speechValues.length + PRIOR_FRAME_COUNT);
-  const scale = Math.min((modelDeviation / deviation) ** trust, maxScale);
+  const sampleWeight = speechValues.length / (speechValues.length + PRIOR_FRAME_COUNT);
+  const scale = Math.min((modelDeviation / deviation) ** sampleWeight, maxScale);
   return values.map(value => (scale - 1) * (value - mean));
 }
 
 /**
  * Normalizes the cepstral variance by filtering, since the decoder takes only audio. Noise
- * flattens the peaks of a spectrum, and some voices have sharper ones than the model knows.
+ * flattens the peaks of a spectrum, and some voices have sharper ones than the model's training data.
  */
-export function normalizeContrast(frames: readonly Frame[], noisiness: number): Frame[] {
+export function normalizeCepstralVariance(frames: readonly Frame[], noisiness: number): Frame[] {
   const powers = frames.map(getSpeechPower);
   const loudPower = getQuantile(powers, 0.95);
   const minSpeechPower = Math.max(getQuantile(powers, 0.25), loudPower * MIN_RELATIVE_POWER);

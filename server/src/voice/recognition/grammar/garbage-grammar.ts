@@ -19,21 +19,21 @@ const FREQUENT_WORDS = [
 ];
 
 /** Marks a phrase that is decoded only to keep other talk from being heard as food. */
-export const CHATTER_MARK = '~';
+export const GARBAGE_MARKER = '~';
 
-const CHATTER_PHRASES = FREQUENT_WORDS.join(' ')
+const GARBAGE_PHRASES = FREQUENT_WORDS.join(' ')
   .split(' ')
-  .map(word => `${word}${CHATTER_MARK}`);
+  .map(word => `${word}${GARBAGE_MARKER}`);
 
-/** A loop over frequent English words, which absorbs speech that is not part of a list. */
-export const CHATTER_TRANSITIONS: readonly Transition[] = [
-  connectStates(START_STATE, 'chatter', 0.04),
-  connectStates('afterFood', 'chatter', 0.005),
-  connectStates('amountOnly', 'chatter', 0.2),
-  addEntryState('chatterWords', connectStates('chatter', 'afterChatter', 1, CHATTER_PHRASES)),
-  connectStates('afterChatter', 'chatter', 0.7),
-  connectStates('afterChatter', 'item', 0.2),
-  connectStates('afterChatter', 'noAmount', 0.1),
-  connectStates('afterChatter', 'item', 0.03, 'and'),
-  connectStates('afterChatter', FINAL_STATE, 0.1),
+/** A garbage model: a loop over frequent English words, which matches speech that is not part of a list. */
+export const GARBAGE_TRANSITIONS: readonly Transition[] = [
+  connectStates(START_STATE, 'garbage', 0.04),
+  connectStates('afterFood', 'garbage', 0.005),
+  connectStates('amountOnly', 'garbage', 0.2),
+  addEntryState('garbageWords', connectStates('garbage', 'afterGarbage', 1, GARBAGE_PHRASES)),
+  connectStates('afterGarbage', 'garbage', 0.7),
+  connectStates('afterGarbage', 'item', 0.2),
+  connectStates('afterGarbage', 'noAmount', 0.1),
+  connectStates('afterGarbage', 'item', 0.03, 'and'),
+  connectStates('afterGarbage', FINAL_STATE, 0.1),
 ].flat();
