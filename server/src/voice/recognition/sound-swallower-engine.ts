@@ -27,7 +27,7 @@ const SEARCH_SETTINGS: Config = {
 };
 
 /** The decoder prunes harder above this many active phones. Noise keeps far more of them active. */
-const CLEAN_PHONE_LIMIT = 3500;
+const CLEAN_PHONE_LIMIT = 2200;
 const NOISY_PHONE_LIMIT = 1400;
 
 /** The decoder prints probabilities with three decimals. */
