@@ -1,5 +1,5 @@
+import { capitalize } from '../shared/capitalize';
 import { findFood } from '../shared/foods';
-import { capitalize } from './text';
 
 const PROPER_ADJECTIVE =
   /^(Greek|French|Italian|English|Swiss|Thai|Chinese|Brussels|Dijon|Worcester)/;

@@ -9,10 +9,6 @@ export function formatList(words: readonly string[]): string {
   return `${words.slice(0, -1).join(', ')} and ${words.slice(-1).join('')}`;
 }
 
-export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 /** Replaces the spaces in `text` with no-break spaces. */
 export function preventWrapping(text: string): string {
   return text.replace(/ /g, '\u00a0');

@@ -1,6 +1,6 @@
 import { scaleNote } from '../../domain/recipes/ingredientNote';
+import { capitalize } from '../../shared/capitalize';
 import type { RecipeIngredient } from '../../shared/catalogue/types';
-import { capitalize } from '../../utils/text';
 
 /** The caption under an ingredient's name: "Optional · 3 cloves, sliced". Undefined if it has none. */
 export function describeIngredient(

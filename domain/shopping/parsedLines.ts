@@ -1,3 +1,4 @@
+import { capitalize } from '../../shared/capitalize';
 import { findFood } from '../../shared/foods';
 import { parseItemList, type ItemListOptions } from '../../shared/itemList';
 import { isHouseholdGood } from '../../shared/itemList/householdGoods';
@@ -65,7 +66,7 @@ function listPurchases({ name, needs }: ShoppingEntry): Purchase[] {
 
 /** Returns the review lines of a ticked entry. The review proposes the size of its packs. */
 export function toReviewLines(entry: ShoppingEntry): (ParsedLine & { shoppingEntryId: string })[] {
-  const name = entry.name.charAt(0).toUpperCase() + entry.name.slice(1, MAX_NAME_LENGTH);
+  const name = capitalize(entry.name.slice(0, MAX_NAME_LENGTH));
   return listPurchases(entry).map(purchase => ({
     ...purchase,
     quantity: Math.min(Math.max(purchase.quantity, MIN_QUANTITY), MAX_QUANTITY),

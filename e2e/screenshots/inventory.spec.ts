@@ -1,5 +1,5 @@
+import { capitalize } from '../../shared/capitalize';
 import { foods } from '../../shared/foods';
-import { capitalize } from '../../utils/text';
 import { SAMPLE_PANTRY, test } from '../support';
 
 const LONG_NAME_ITEM = {

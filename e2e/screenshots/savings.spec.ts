@@ -1,8 +1,8 @@
 import type { CookEvent } from '../../domain/cooking/cookEvent';
 import type { Removal } from '../../domain/inventory/removal';
+import { capitalize } from '../../shared/capitalize';
 import { recipes } from '../../shared/catalogue';
 import { isStaple } from '../../shared/foods';
-import { capitalize } from '../../utils/text';
 import { test } from '../support';
 import { clickButton, openTab } from '../support/recipes';
 

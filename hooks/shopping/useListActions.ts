@@ -9,7 +9,8 @@ import {
   reviewEntries,
   toggleTick,
 } from '../../services/shopping/listActions';
-import { capitalize, formatCount } from '../../utils/text';
+import { capitalize } from '../../shared/capitalize';
+import { formatCount } from '../../utils/text';
 import { useUndoableAction } from '../useUndoableAction';
 import { useAction } from '../useAction';
 

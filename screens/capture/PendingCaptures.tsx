@@ -12,9 +12,10 @@ import type { UploadState } from '../../domain/capture/uploadState';
 import { useReviews, type Review } from '../../hooks/capture/useReviews';
 import { useUploadState } from '../../hooks/capture/useUploadState';
 import { useStackNavigation } from '../../navigation/stack';
+import { capitalize } from '../../shared/capitalize';
 import { toCalendarDate } from '../../shared/dates';
 import type { Tone } from '../../theme/tones';
-import { capitalize, formatCount } from '../../utils/text';
+import { formatCount } from '../../utils/text';
 import { CAPTURE_NOUNS, describeUpload, getNoItemsTitle } from './describeCapture';
 
 interface Appearance {

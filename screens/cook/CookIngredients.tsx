@@ -6,9 +6,9 @@ import { Text } from '../../components/Text';
 import { useFormatter } from '../../contexts/FormatterContext';
 import type { CookSession } from '../../domain/cooking/cookEvent';
 import { scaleIngredient } from '../../domain/recipes/scaling';
+import { capitalize } from '../../shared/capitalize';
 import type { RecipeIngredient } from '../../shared/catalogue/types';
 import { getFoodArtwork } from '../../utils/foodArtwork';
-import { capitalize } from '../../utils/text';
 
 interface CookIngredientsProps {
   session: CookSession;

@@ -7,8 +7,8 @@ import { useIsLargeText } from '../../components/useIsLargeText';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { getIngredientError } from '../../domain/ownRecipes/ingredientForm';
 import { needsConfirmation, type DraftIngredient } from '../../domain/ownRecipes/ownRecipe';
+import { capitalize } from '../../shared/capitalize';
 import { getFoodArtwork } from '../../utils/foodArtwork';
-import { capitalize } from '../../utils/text';
 
 interface DraftIngredientRowProps {
   ingredient: DraftIngredient;

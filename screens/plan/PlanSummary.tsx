@@ -11,7 +11,8 @@ import { isListBehindPlan } from '../../domain/shopping/listView';
 import type { ShoppingEntry } from '../../domain/shopping/shoppingEntry';
 import type { WeekPlan } from '../../hooks/plan/useWeekPlan';
 import { useAddPlanEntries } from '../../hooks/shopping/useListActions';
-import { capitalize, formatCount } from '../../utils/text';
+import { capitalize } from '../../shared/capitalize';
+import { formatCount } from '../../utils/text';
 import { OutlookSheet } from './OutlookSheet';
 import { describeFoods } from './wording';
 

@@ -10,8 +10,8 @@ import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useFormatter } from '../../contexts/FormatterContext';
 import type { ShoppingEntry } from '../../domain/shopping/shoppingEntry';
+import { capitalize } from '../../shared/capitalize';
 import { getFoodArtwork } from '../../utils/foodArtwork';
-import { capitalize } from '../../utils/text';
 import { describeSources, formatEntryAmount } from './wording';
 
 interface ShoppingRowProps {

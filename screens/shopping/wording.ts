@@ -1,9 +1,10 @@
 import { sumNeeds } from '../../domain/shopping/amounts';
 import type { ShoppingGroup } from '../../domain/shopping/listView';
 import type { ShoppingEntry } from '../../domain/shopping/shoppingEntry';
+import { capitalize } from '../../shared/capitalize';
 import type { Formatter } from '../../utils/formatter';
 import { CATEGORY_LABELS } from '../../utils/labels';
-import { capitalize, formatCount } from '../../utils/text';
+import { formatCount } from '../../utils/text';
 
 /** "200 g + 2 pcs"; empty when no amount is stated. */
 export function formatEntryAmount(entry: ShoppingEntry, { formatAmount }: Formatter): string {

@@ -1,6 +1,7 @@
 import type { DueFood } from '../../domain/reminders/planReminders';
+import { capitalize } from '../../shared/capitalize';
 import { toMidSentenceName } from '../../utils/foodName';
-import { capitalize, formatCount, formatList } from '../../utils/text';
+import { formatCount, formatList } from '../../utils/text';
 
 const MAX_NAMED_FOOD_COUNT = 3;
 

@@ -1,4 +1,5 @@
 import pluralize from 'pluralize';
+import { capitalize } from '../capitalize.ts';
 import { findFood } from '../foods/index.ts';
 import { MAX_NAME_LENGTH, MAX_PRICE, MAX_QUANTITY, MIN_QUANTITY } from '../limits.ts';
 import type { ParsedLine } from '../parsedLine.ts';
@@ -29,7 +30,7 @@ function readName(row: string, { name, start, end }: StatedItem): string {
 }
 
 function toSentenceCase(name: string): string {
-  return name.charAt(0).toUpperCase() + name.slice(1).toLowerCase();
+  return capitalize(name.toLowerCase());
 }
 
 /** A bare number counts packs of a food that has no pieces: "2 milk", but not "2 carrots". */

@@ -7,7 +7,7 @@ import { useIsLargeText } from '../../../components/useIsLargeText';
 import { useFormatter } from '../../../contexts/FormatterContext';
 import type { LineMatch } from '../../../domain/matching/allocation';
 import type { RecipeMatch } from '../../../domain/matching/matchRecipe';
-import { capitalize } from '../../../utils/text';
+import { capitalize } from '../../../shared/capitalize';
 import { getLineBadge, getStockRemark } from './lineStatus';
 
 export function IngredientList({ match }: { match: RecipeMatch }) {

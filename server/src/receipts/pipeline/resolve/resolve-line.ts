@@ -1,3 +1,4 @@
+import { capitalize } from '../../../../../shared/capitalize.js';
 import { MAX_NAME_LENGTH } from '../../../../../shared/limits.js';
 import { MIN_INCLUDED_CONFIDENCE, type ParsedLine } from '../../../../../shared/parsedLine.js';
 import { getPaidCents, type ReceiptItem } from '../assemble/receipt-item.js';
@@ -58,5 +59,5 @@ function readDescription({ description, continuation, department }: ReceiptItem)
 }
 
 function toSentenceCase(name: string): string {
-  return (name.charAt(0).toUpperCase() + name.slice(1)).slice(0, MAX_NAME_LENGTH).trim();
+  return capitalize(name).slice(0, MAX_NAME_LENGTH).trim();
 }
